@@ -1,0 +1,93 @@
+paths:
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Returns the caller's profile.
+      responses:
+        '200': {$ref: '#/components/responses/CurrentUser'}
+        default: {$ref: '#/components/responses/Failure'}
+    patch:
+      operationId: updateCurrentUser
+      summary: Changes the given properties of the caller's profile.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ProfileUpdate'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentUser'}
+        default: {$ref: '#/components/responses/Failure'}
+components:
+  responses:
+    CurrentUser:
+      description: The caller's profile.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/User'}
+  schemas:
+    ResourceName:
+      enum: [currentUser]
+    Email:
+      description: Case and surrounding spaces are ignored.
+      type: string
+      maxLength: 254
+      pattern: '^\s*[^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+\s*$'
+      x-message: Enter an email address, like name@example.com.
+    DisplayName:
+      type: string
+      maxLength: 50
+      pattern: '\S'
+      x-message: Enter a name of up to 50 characters.
+    PhoneNumber:
+      description: As typed. Empty means none.
+      type: string
+      maxLength: 30
+      pattern: '^\s*$|^[\s(]*\+?([\s()./-]*\d){7,15}\s*$'
+      x-message: Enter a phone number with its area code.
+    User:
+      type: object
+      required:
+        - id
+        - email
+        - displayName
+        - phone
+        - avatarUrl
+        - homeLat
+        - homeLng
+        - homeRadiusM
+        - timeZone
+        - tier
+        - features
+        - paused
+        - createdAt
+      properties:
+        id: {type: string, format: uuid}
+        email: {type: string}
+        displayName: {type: string}
+        phone: {type: string}
+        avatarUrl: {type: string, nullable: true}
+        homeLat: {type: number, format: double, nullable: true}
+        homeLng: {type: number, format: double, nullable: true}
+        homeRadiusM: {type: integer}
+        timeZone: {type: string, description: IANA name.}
+        tier: {$ref: '#/components/schemas/Tier'}
+        features:
+          description: The gated features that the user's effective plan includes.
+          type: array
+          items: {$ref: '#/components/schemas/Feature'}
+        paused: {type: boolean}
+        createdAt: {type: string, format: date-time}
+    ProfileUpdate:
+      description: homeLat and homeLng go together.
+      type: object
+      properties:
+        displayName: {$ref: '#/components/schemas/DisplayName'}
+        phone: {$ref: '#/components/schemas/PhoneNumber'}
+        homeLat: {$ref: '#/components/schemas/Latitude'}
+        homeLng: {$ref: '#/components/schemas/Longitude'}
+        homeRadiusM:
+          type: integer
+          minimum: 25
+          maximum: 2000
+          x-message: Choose a Home radius of 25 to 2,000 meters.
+        timeZone: {type: string, minLength: 1, maxLength: 64}

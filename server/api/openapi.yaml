@@ -1,0 +1,358 @@
+# Joined from domains/*.yaml by `go generate ./api`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Porchlight
+  version: 1.0.0
+  description: >-
+    Times are RFC 3339. `x-message` on a schema is the text that a user sees when a value violates that schema, both in the app's forms and in the server's 400 response.
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Succeeds once regions are loaded, while PostgreSQL is reachable.
+      security: []
+      responses:
+        '200': {description: The replica can serve requests.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Returns the caller's profile.
+      responses:
+        '200': {$ref: '#/components/responses/CurrentUser'}
+        default: {$ref: '#/components/responses/Failure'}
+    patch:
+      operationId: updateCurrentUser
+      summary: Changes the given properties of the caller's profile.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ProfileUpdate'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentUser'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/signup:
+    post:
+      operationId: signUp
+      summary: Creates an account and its first session.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SignUpRequest'}
+      responses:
+        '200': {$ref: '#/components/responses/SignedIn'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/login:
+    post:
+      operationId: logIn
+      summary: Creates a session from an email and a password.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LoginRequest'}
+      responses:
+        '200': {$ref: '#/components/responses/SignedIn'}
+        default: {$ref: '#/components/responses/Failure'}
+  /circle:
+    get:
+      operationId: getCircle
+      summary: Returns the caller's circle, or 404 with the code `no_circle`.
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCircle'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createCircle
+      summary: Creates a circle that the caller owns.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                name: {$ref: '#/components/schemas/CircleName'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCircle'}
+        default: {$ref: '#/components/responses/Failure'}
+  /circle/join:
+    post:
+      operationId: joinCircle
+      summary: Joins by invite code. A full circle gives 409.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [inviteCode]
+              properties:
+                inviteCode: {$ref: '#/components/schemas/InviteCode'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCircle'}
+        default: {$ref: '#/components/responses/Failure'}
+  /circle/members/{userId}:
+    delete:
+      operationId: removeCircleMember
+      summary: Leaves the circle (own ID) or, as its owner, removes a member.
+      parameters:
+        - name: userId
+          in: path
+          required: true
+          schema: {type: string, format: uuid}
+      responses:
+        '204': {description: The user is no longer a member.}
+        default: {$ref: '#/components/responses/Failure'}
+  /ws:
+    get:
+      operationId: openSocket
+      summary: Opens the WebSocket, which carries ServerFrame and ClientFrame as JSON text.
+      description: >-
+        The client sends a heartbeat frame every 25 s and the server echoes it. The server closes with code 4401 when the session is revoked.
+      responses:
+        '101': {description: Switching protocols.}
+        default: {$ref: '#/components/responses/Failure'}
+components:
+  securitySchemes:
+    bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
+  parameters:
+    PathId: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+  responses:
+    Failure:
+      description: The request was refused or failed.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/ErrorBody'}
+    CurrentUser:
+      description: The caller's profile.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/User'}
+    SignedIn:
+      description: The session token and its user.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/SignInResult'}
+    CurrentCircle:
+      description: The caller's circle.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/Circle'}
+  schemas:
+    ErrorBody:
+      type: object
+      required: [code, message, detail]
+      properties:
+        code: {type: string, example: plan_required}
+        message: {type: string, description: Text for the user.}
+        detail: {type: string, description: Technical cause.}
+        field: {type: string, description: The request property at fault.}
+    Latitude:
+      type: number
+      format: double
+      minimum: -90
+      maximum: 90
+      x-message: That location isn't on the map.
+    Longitude:
+      type: number
+      format: double
+      minimum: -180
+      maximum: 180
+      x-message: That location isn't on the map.
+    Coordinate:
+      type: object
+      required: [lat, lng]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+    ResourceName:
+      enum: [currentUser, circle]
+      description: The first element of the app's query keys for that resource.
+      type: string
+    Email:
+      description: Case and surrounding spaces are ignored.
+      type: string
+      maxLength: 254
+      pattern: '^\s*[^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+\s*$'
+      x-message: Enter an email address, like name@example.com.
+    DisplayName:
+      type: string
+      maxLength: 50
+      pattern: '\S'
+      x-message: Enter a name of up to 50 characters.
+    PhoneNumber:
+      description: As typed. Empty means none.
+      type: string
+      maxLength: 30
+      pattern: '^\s*$|^[\s(]*\+?([\s()./-]*\d){7,15}\s*$'
+      x-message: Enter a phone number with its area code.
+    User:
+      type: object
+      required:
+        - id
+        - email
+        - displayName
+        - phone
+        - avatarUrl
+        - homeLat
+        - homeLng
+        - homeRadiusM
+        - timeZone
+        - tier
+        - features
+        - paused
+        - createdAt
+      properties:
+        id: {type: string, format: uuid}
+        email: {type: string}
+        displayName: {type: string}
+        phone: {type: string}
+        avatarUrl: {type: string, nullable: true}
+        homeLat: {type: number, format: double, nullable: true}
+        homeLng: {type: number, format: double, nullable: true}
+        homeRadiusM: {type: integer}
+        timeZone: {type: string, description: IANA name.}
+        tier: {$ref: '#/components/schemas/Tier'}
+        features:
+          description: The gated features that the user's effective plan includes.
+          type: array
+          items: {$ref: '#/components/schemas/Feature'}
+        paused: {type: boolean}
+        createdAt: {type: string, format: date-time}
+    ProfileUpdate:
+      description: homeLat and homeLng go together.
+      type: object
+      properties:
+        displayName: {$ref: '#/components/schemas/DisplayName'}
+        phone: {$ref: '#/components/schemas/PhoneNumber'}
+        homeLat: {$ref: '#/components/schemas/Latitude'}
+        homeLng: {$ref: '#/components/schemas/Longitude'}
+        homeRadiusM:
+          type: integer
+          minimum: 25
+          maximum: 2000
+          x-message: Choose a Home radius of 25 to 2,000 meters.
+        timeZone: {type: string, minLength: 1, maxLength: 64}
+    Password:
+      description: At most 72 bytes in UTF-8, which is bcrypt's limit.
+      type: string
+      format: password
+      minLength: 8
+      maxLength: 72
+      x-message: Use a password of 8 to 72 characters.
+    DeviceName: {type: string, maxLength: 100}
+    SignUpRequest:
+      type: object
+      required: [email, password, displayName]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        password: {$ref: '#/components/schemas/Password'}
+        displayName: {$ref: '#/components/schemas/DisplayName'}
+        deviceName: {$ref: '#/components/schemas/DeviceName'}
+    LoginRequest:
+      type: object
+      required: [email, password]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        password: {type: string, format: password}
+        deviceName: {$ref: '#/components/schemas/DeviceName'}
+    SignInResult:
+      type: object
+      required: [token, user]
+      properties:
+        token: {type: string}
+        user: {$ref: '#/components/schemas/User'}
+    CircleName:
+      type: string
+      maxLength: 50
+      pattern: '\S'
+      x-message: Enter a circle name of up to 50 characters.
+    InviteCode:
+      description: Case and surrounding spaces are ignored.
+      type: string
+      pattern: '^\s*[A-Za-z0-9]{6}\s*$'
+      x-message: An invite code has 6 letters and numbers.
+    Circle:
+      type: object
+      required: [id, name, ownerId, planType, inviteCode, maxMembers, members]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        ownerId: {type: string, format: uuid}
+        planType: {$ref: '#/components/schemas/CirclePlan'}
+        inviteCode: {type: string}
+        maxMembers: {type: integer}
+        members:
+          description: In the order in which they joined.
+          type: array
+          items: {$ref: '#/components/schemas/CircleMember'}
+    CircleMember:
+      type: object
+      required: [userId, displayName, phone, avatarUrl, role, joinedAt]
+      properties:
+        userId: {type: string, format: uuid}
+        displayName: {type: string}
+        phone: {type: string}
+        avatarUrl: {type: string, nullable: true}
+        role: {type: string, enum: [owner, member]}
+        joinedAt: {type: string, format: date-time}
+    Tier: {type: string, enum: [free, core, plus]}
+    CirclePlan: {type: string, enum: [none, family_core, family_plus]}
+    Feature:
+      type: string
+      enum:
+        - location_sharing
+        - trackers
+        - member_scores
+        - spots
+        - live_cameras
+        - flights
+        - trips
+        - hikes
+        - car
+        - insights
+    ServerFrame:
+      oneOf:
+        - $ref: '#/components/schemas/HeartbeatFrame'
+        - $ref: '#/components/schemas/ResourceChangedFrame'
+        - $ref: '#/components/schemas/ResyncFrame'
+        - $ref: '#/components/schemas/ErrorFrame'
+    ClientFrame:
+      oneOf:
+        - $ref: '#/components/schemas/HeartbeatFrame'
+    HeartbeatFrame:
+      type: object
+      required: [type]
+      properties:
+        type: {type: string, enum: [heartbeat]}
+    ResyncFrame:
+      description: Frames may have been lost, so the client refetches what it shows.
+      type: object
+      required: [type]
+      properties:
+        type: {type: string, enum: [resync]}
+    ResourceChangedFrame:
+      description: The client refetches the resource, which applies authorization anew.
+      type: object
+      required: [type, data]
+      properties:
+        type: {type: string, enum: ['resource:changed']}
+        data:
+          type: object
+          required: [resource]
+          properties:
+            resource: {$ref: '#/components/schemas/ResourceName'}
+    ErrorFrame:
+      description: The server could not process a client frame.
+      type: object
+      required: [type, data]
+      properties:
+        type: {type: string, enum: [error]}
+        data: {$ref: '#/components/schemas/ErrorBody'}

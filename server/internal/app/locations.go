@@ -1,0 +1,10 @@
+package app
+
+import "context"
+
+// LocationServices covers pings and their authorization.
+type LocationServices struct{}
+
+func (a *App) wireLocations(context.Context) error {
+	return nil
+}

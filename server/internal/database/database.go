@@ -1,0 +1,95 @@
+// Package database connects to PostgreSQL and carries transactions in the context, so that one
+// transaction can span the stores of several domains.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+const (
+	// database/sql keeps two idle connections by default and reconnects for every other query.
+	poolSize       = 16
+	connectTimeout = 10 * time.Second
+)
+
+// DB is a connection pool.
+type DB struct {
+	orm  *gorm.DB
+	pool *sql.DB
+}
+
+// Open connects to databaseURL and verifies the connection.
+func Open(ctx context.Context, databaseURL string) (*DB, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	connectionConfig.ConnectTimeout = connectTimeout
+	pool := stdlib.OpenDB(*connectionConfig)
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	if err := pool.PingContext(ctx); err != nil {
+		return nil, errors.Join(&ConnectionError{cause: err}, pool.Close())
+	}
+
+	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		// GORM's logger prints statements with their values, coordinates included.
+		Logger:                 logger.Discard,
+		SkipDefaultTransaction: true,
+		TranslateError:         true,
+		DisableAutomaticPing:   true,
+	})
+	if err != nil {
+		return nil, errors.Join(err, pool.Close())
+	}
+	return &DB{orm: orm, pool: pool}, nil
+}
+
+// Ping verifies that PostgreSQL is reachable.
+func (db *DB) Ping(ctx context.Context) error {
+	return db.pool.PingContext(ctx)
+}
+
+// Close releases the pool.
+func (db *DB) Close() error {
+	return db.pool.Close()
+}
+
+// ConnectionError reports, in one line, that PostgreSQL is unreachable or refused the login.
+type ConnectionError struct{ cause error }
+
+func (e *ConnectionError) Error() string {
+	return "connect to PostgreSQL at DATABASE_URL: " + strings.Join(strings.Fields(e.cause.Error()), " ")
+}
+
+func (e *ConnectionError) Unwrap() error { return e.cause }
+
+// NewArray wraps values as one array parameter, for unnest and ANY. GORM expands a bare slice to
+// one parameter per element, and a statement takes 65,535 at most.
+func NewArray[T any](values []T) pgtype.Array[T] {
+	return pgtype.Array[T]{
+		Elements: values,
+		Dims:     []pgtype.ArrayDimension{{Length: int32(len(values)), LowerBound: 1}},
+		Valid:    true,
+	}
+}
+
+// IsUnstorableText reports whether PostgreSQL rejected a NUL character or invalid UTF-8.
+func IsUnstorableText(err error) bool {
+	const characterNotInRepertoire, untranslatableCharacter = "22021", "22P05"
+	pgError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && (pgError.Code == characterNotInRepertoire || pgError.Code == untranslatableCharacter)
+}

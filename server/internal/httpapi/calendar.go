@@ -1,0 +1,4 @@
+package httpapi
+
+// CalendarHandler serves the calendar operations.
+type CalendarHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// CameraHandler serves the camera operations.
+type CameraHandler struct{}

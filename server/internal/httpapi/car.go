@@ -1,0 +1,4 @@
+package httpapi
+
+// CarHandler serves the car operations.
+type CarHandler struct{}

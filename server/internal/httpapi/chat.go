@@ -1,0 +1,4 @@
+package httpapi
+
+// ChatHandler serves the chat operations.
+type ChatHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// CheckInHandler serves the check in operations.
+type CheckInHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// DoorbellHandler serves the doorbell operations.
+type DoorbellHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// DriveHandler serves the drive operations.
+type DriveHandler struct{}

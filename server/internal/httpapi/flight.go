@@ -1,0 +1,4 @@
+package httpapi
+
+// FlightHandler serves the flight operations.
+type FlightHandler struct{}

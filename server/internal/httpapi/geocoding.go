@@ -1,0 +1,4 @@
+package httpapi
+
+// GeocodingHandler serves the geocoding operations.
+type GeocodingHandler struct{}

@@ -1,0 +1,34 @@
+package httpapi
+
+// Handlers implements the generated api.StrictServerInterface, one embedded handler per domain.
+type Handlers struct {
+	HealthHandler
+	SocketHandler
+	AuthHandler
+	AccountHandler
+	CircleHandler
+	PlanHandler
+	SharingHandler
+	LocationHandler
+	ScoreHandler
+	GeocodingHandler
+	ThreatReportHandler
+	NotificationHandler
+	SOSHandler
+	CheckInHandler
+	RouteHandler
+	TripHandler
+	CameraHandler
+	StormHandler
+	SafetyCheckHandler
+	ChatHandler
+	CalendarHandler
+	TaskHandler
+	PlaceHandler
+	DoorbellHandler
+	FlightHandler
+	CarHandler
+	DriveHandler
+	HikeHandler
+	InsightHandler
+}

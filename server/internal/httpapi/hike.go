@@ -1,0 +1,4 @@
+package httpapi
+
+// HikeHandler serves the hike operations.
+type HikeHandler struct{}

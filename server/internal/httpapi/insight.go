@@ -1,0 +1,4 @@
+package httpapi
+
+// InsightHandler serves the insight operations.
+type InsightHandler struct{}

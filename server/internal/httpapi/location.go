@@ -1,0 +1,4 @@
+package httpapi
+
+// LocationHandler serves the location operations.
+type LocationHandler struct{}

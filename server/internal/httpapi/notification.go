@@ -1,0 +1,4 @@
+package httpapi
+
+// NotificationHandler serves the notification operations.
+type NotificationHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// PlaceHandler serves the place operations.
+type PlaceHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// PlanHandler serves the plan operations.
+type PlanHandler struct{}

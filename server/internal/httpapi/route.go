@@ -1,0 +1,4 @@
+package httpapi
+
+// RouteHandler serves the route operations.
+type RouteHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// SafetyCheckHandler serves the safety check operations.
+type SafetyCheckHandler struct{}

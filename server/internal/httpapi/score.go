@@ -1,0 +1,4 @@
+package httpapi
+
+// ScoreHandler serves the score operations.
+type ScoreHandler struct{}

@@ -1,0 +1,45 @@
+// Package httpapi serves the OpenAPI contract on Echo. Handlers only convert the request, call a
+// domain service and convert its result.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/netip"
+
+	"github.com/labstack/echo/v4"
+	"github.com/labstack/echo/v4/middleware"
+
+	"porchlight.app/server/api"
+	"porchlight.app/server/internal/auth"
+)
+
+// Options holds what the middleware needs.
+type Options struct {
+	Auth           *auth.Service
+	Logger         *slog.Logger
+	TrustedProxies []netip.Prefix
+}
+
+// NewServer returns the HTTP handler of the whole API.
+func NewServer(handlers *Handlers, options Options) (*echo.Echo, error) {
+	contract, err := api.LoadContract()
+	if err != nil {
+		return nil, fmt.Errorf("load OpenAPI contract: %w", err)
+	}
+	server := echo.New()
+	server.HTTPErrorHandler = newErrorHandler(options.Logger)
+	server.IPExtractor = newIPExtractor(options.TrustedProxies)
+	server.Use(
+		middleware.RecoverWithConfig(middleware.RecoverConfig{LogErrorFunc: attachStackTrace}),
+		middleware.Secure(),
+		limitBodySize,
+		newContractValidator(contract, options.Auth),
+	)
+	api.RegisterHandlers(server, api.NewStrictHandler(handlers, []api.StrictMiddlewareFunc{attachEchoContext}))
+	return server, nil
+}
+
+func attachStackTrace(_ echo.Context, err error, stack []byte) error {
+	return fmt.Errorf("panic: %w\n%s", err, stack)
+}

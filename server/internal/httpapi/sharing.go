@@ -1,0 +1,4 @@
+package httpapi
+
+// SharingHandler serves the sharing operations.
+type SharingHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// SOSHandler serves the sos operations.
+type SOSHandler struct{}

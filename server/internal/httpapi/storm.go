@@ -1,0 +1,4 @@
+package httpapi
+
+// StormHandler serves the storm operations.
+type StormHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// TaskHandler serves the task operations.
+type TaskHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// ThreatReportHandler serves the threat report operations.
+type ThreatReportHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// TripHandler serves the trip operations.
+type TripHandler struct{}

@@ -1,0 +1,53 @@
+package notification
+
+import (
+	"bytes"
+	"context"
+	"crypto/hmac"
+	"crypto/sha256"
+	"encoding/hex"
+	"encoding/json"
+	"fmt"
+	"net/http"
+	"time"
+)
+
+const webhookTimeout = 8 * time.Second
+
+// WebhookSender is the production PushSender. It posts to the operator's gateway.
+type WebhookSender struct {
+	url    string
+	secret []byte
+	client *http.Client
+}
+
+// NewWebhookSender returns a sender that signs each body with secret.
+func NewWebhookSender(url, secret string) *WebhookSender {
+	return &WebhookSender{url: url, secret: []byte(secret), client: &http.Client{Timeout: webhookTimeout}}
+}
+
+// Send fails unless the gateway answers 2xx.
+func (s *WebhookSender) Send(ctx context.Context, push Push) error {
+	body, err := json.Marshal(push)
+	if err != nil {
+		return err
+	}
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, s.url, bytes.NewReader(body))
+	if err != nil {
+		return err
+	}
+	signature := hmac.New(sha256.New, s.secret)
+	signature.Write(body)
+	request.Header.Set("Content-Type", "application/json")
+	request.Header.Set("X-Porchlight-Signature", "sha256="+hex.EncodeToString(signature.Sum(nil)))
+
+	response, err := s.client.Do(request)
+	if err != nil {
+		return err
+	}
+	defer response.Body.Close()
+	if response.StatusCode/100 != 2 {
+		return fmt.Errorf("PUSH_WEBHOOK_URL answered with status %d", response.StatusCode)
+	}
+	return nil
+}

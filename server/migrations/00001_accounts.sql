@@ -1,0 +1,28 @@
+-- +goose Up
+CREATE TABLE users (
+    id uuid PRIMARY KEY,
+    email text NOT NULL UNIQUE,
+    password_hash bytea NOT NULL,
+    display_name text NOT NULL,
+    phone text NOT NULL DEFAULT '',
+    avatar_id uuid,
+    home_lat double precision,
+    home_lng double precision,
+    home_radius_m integer NOT NULL,
+    time_zone text NOT NULL DEFAULT 'UTC',
+    tier text NOT NULL CHECK (tier IN ('free', 'core', 'plus')),
+    paused boolean NOT NULL DEFAULT false,
+    created_at timestamptz NOT NULL,
+    CHECK ((home_lat IS NULL) = (home_lng IS NULL))
+);
+
+CREATE TABLE sessions (
+    id uuid PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    device_name text NOT NULL,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX ON sessions (user_id);
+
+-- +goose Down
+DROP TABLE sessions, users;
