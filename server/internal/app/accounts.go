@@ -6,19 +6,25 @@ import (
 	"porchlight.app/server/internal/account"
 	"porchlight.app/server/internal/auth"
 	"porchlight.app/server/internal/circle"
+	"porchlight.app/server/internal/filestore"
 	"porchlight.app/server/internal/httpapi"
 	"porchlight.app/server/internal/plan"
+	"porchlight.app/server/internal/ratelimit"
 )
 
 // AccountServices covers users, sessions, circles and plans.
 type AccountServices struct {
-	Plans    *plan.Service
-	Circles  *circle.Service
-	Accounts *account.Service
-	Auth     *auth.Service
+	Files       *filestore.Store
+	RateLimiter *ratelimit.Limiter
+	Plans       *plan.Service
+	Circles     *circle.Service
+	Accounts    *account.Service
+	Auth        *auth.Service
 }
 
 func (a *App) wireAccounts(context.Context) error {
+	a.Files = filestore.New(a.config.UploadDirectory)
+	a.RateLimiter = ratelimit.NewLimiter(a.Redis, a.Logger)
 	a.Plans = plan.NewService(a.DB, a.Hub)
 	a.Circles = circle.NewService(a.DB, a.Hub, a.Clock)
 	a.Accounts = account.NewService(a.DB, a.Circles, a.Clock)
