@@ -1,5 +1,9 @@
 module.exports = {
   arrowParens: 'avoid',
+  bracketSameLine: true,
+  bracketSpacing: false,
   singleQuote: true,
   trailingComma: 'all',
+  plugins: ['prettier-plugin-tailwindcss'],
+  tailwindFunctions: ['mergeClasses'],
 };

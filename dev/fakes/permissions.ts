@@ -1,0 +1,32 @@
+import type {
+  PermissionName,
+  PermissionService,
+  PermissionStatus,
+} from '@/services/permissions';
+
+type StatusTable = Partial<Record<PermissionName, PermissionStatus>>;
+
+/** A permission without an entry is granted. */
+export class FakePermissions implements PermissionService {
+  statuses: StatusTable = {};
+  /** What the user answers to each system prompt. */
+  requestResults: StatusTable = {};
+  readonly requestedNames: PermissionName[] = [];
+  readonly openedSettings: PermissionName[] = [];
+
+  async check(name: PermissionName) {
+    return this.statuses[name] ?? 'granted';
+  }
+
+  async request(name: PermissionName) {
+    this.requestedNames.push(name);
+    if (this.statuses[name] === 'denied') {
+      this.statuses[name] = this.requestResults[name];
+    }
+    return this.check(name);
+  }
+
+  async openSettings(name: PermissionName) {
+    this.openedSettings.push(name);
+  }
+}

@@ -1,0 +1,6 @@
+import {createRequiredContext} from '@/utils/createRequiredContext';
+
+import type {Services} from './Services';
+
+export const [ServicesProvider, useServices] =
+  createRequiredContext<Services>('Services');

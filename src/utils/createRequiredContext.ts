@@ -1,0 +1,16 @@
+import {createContext, useContext} from 'react';
+
+/** Returns a provider and a hook that throws outside it. */
+export function createRequiredContext<Value>(name: string) {
+  const Context = createContext<Value | null>(null);
+
+  function useRequiredContext(): Value {
+    const value = useContext(Context);
+    if (value === null) {
+      throw new Error(`use${name} was called outside ${name}Provider`);
+    }
+    return value;
+  }
+
+  return [Context.Provider, useRequiredContext] as const;
+}
