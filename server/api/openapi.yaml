@@ -110,6 +110,18 @@ paths:
       responses:
         '204': {description: The user is no longer a member.}
         default: {$ref: '#/components/responses/Failure'}
+  /me/push-device:
+    put:
+      operationId: registerPushDevice
+      summary: Sets the push token of the caller's session. It is removed with the session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PushDevice'}
+      responses:
+        '204': {description: Later pushes list the device.}
+        default: {$ref: '#/components/responses/Failure'}
   /ws:
     get:
       operationId: openSocket
@@ -303,6 +315,38 @@ components:
         avatarUrl: {type: string, nullable: true}
         role: {type: string, enum: [owner, member]}
         joinedAt: {type: string, format: date-time}
+    PushDevice:
+      type: object
+      required: [platform, token]
+      properties:
+        platform: {type: string, enum: [ios, android]}
+        token: {type: string, format: password, pattern: '^[!-~]+$', maxLength: 1024}
+    ServerFrame:
+      oneOf:
+        - $ref: '#/components/schemas/NotificationFrame'
+        - $ref: '#/components/schemas/HeartbeatFrame'
+        - $ref: '#/components/schemas/ResourceChangedFrame'
+        - $ref: '#/components/schemas/ResyncFrame'
+        - $ref: '#/components/schemas/ErrorFrame'
+    NotificationFrame:
+      description: Accompanies each delivery attempt, so an ID can arrive more than once.
+      type: object
+      required: [type, data]
+      properties:
+        type: {type: string, enum: ['notification:new']}
+        data: {$ref: '#/components/schemas/UserNotification'}
+    UserNotification:
+      type: object
+      required: [id, title, body, data]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        body: {type: string}
+        data:
+          description: >-
+            Holds `type`, `priority` (normal, high or sos), the ID of the event, and `url`, the deep link that a tap opens.
+          type: object
+          additionalProperties: {type: string}
     Tier: {type: string, enum: [free, core, plus]}
     CirclePlan: {type: string, enum: [none, family_core, family_plus]}
     Feature:
@@ -318,12 +362,6 @@ components:
         - hikes
         - car
         - insights
-    ServerFrame:
-      oneOf:
-        - $ref: '#/components/schemas/HeartbeatFrame'
-        - $ref: '#/components/schemas/ResourceChangedFrame'
-        - $ref: '#/components/schemas/ResyncFrame'
-        - $ref: '#/components/schemas/ErrorFrame'
     ClientFrame:
       oneOf:
         - $ref: '#/components/schemas/HeartbeatFrame'

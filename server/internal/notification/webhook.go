@@ -8,11 +8,15 @@ import (
 	"encoding/hex"
 	"encoding/json"
 	"fmt"
+	"io"
 	"net/http"
-	"time"
 )
 
-const webhookTimeout = 8 * time.Second
+const (
+	// The default of 2 would open a connection for nearly every push of a batch.
+	maxIdleConnections    = 512
+	maxDiscardedBodyBytes = 64 << 10
+)
 
 // WebhookSender is the production PushSender. It posts to the operator's gateway.
 type WebhookSender struct {
@@ -23,7 +27,13 @@ type WebhookSender struct {
 
 // NewWebhookSender returns a sender that signs each body with secret.
 func NewWebhookSender(url, secret string) *WebhookSender {
-	return &WebhookSender{url: url, secret: []byte(secret), client: &http.Client{Timeout: webhookTimeout}}
+	transport := http.DefaultTransport.(*http.Transport).Clone()
+	transport.MaxIdleConns, transport.MaxIdleConnsPerHost = maxIdleConnections, maxIdleConnections
+	return &WebhookSender{url: url, secret: []byte(secret), client: &http.Client{
+		Transport: transport,
+		// Following a 301 or 302 would turn the POST into a GET, whose 200 delivers nothing.
+		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+	}}
 }
 
 // Send fails unless the gateway answers 2xx.
@@ -46,6 +56,8 @@ func (s *WebhookSender) Send(ctx context.Context, push Push) error {
 		return err
 	}
 	defer response.Body.Close()
+	// Only a connection whose response was read to the end is reused.
+	_, _ = io.CopyN(io.Discard, response.Body, maxDiscardedBodyBytes)
 	if response.StatusCode/100 != 2 {
 		return fmt.Errorf("PUSH_WEBHOOK_URL answered with status %d", response.StatusCode)
 	}

@@ -1,0 +1,93 @@
+package notification
+
+import (
+	"context"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"porchlight.app/server/internal/mail"
+	"porchlight.app/server/internal/realtime"
+)
+
+const (
+	batchSize   = 16
+	sendTimeout = 8 * time.Second
+	// A killed replica's attempts are repeated when their lease ends. It exceeds sendTimeout, so
+	// that an attempt in progress is not repeated.
+	leaseDuration = 12 * time.Second
+)
+
+var retryDelays = []time.Duration{2 * time.Second, 10 * time.Second, 30 * time.Second}
+
+// deliverBatch leases the oldest due notifications of priority and sends them concurrently.
+func (s *Service) deliverBatch(ctx context.Context, priority Priority) error {
+	now := s.dependencies.Clock.Now()
+	records, err := s.store.leaseDueRecords(ctx, priority, now, now.Add(leaseDuration))
+	if err != nil || len(records) == 0 {
+		return err
+	}
+	if len(records) == batchSize {
+		s.signalDispatcher(priority)
+	}
+	devicesByUser, err := s.store.listDevices(ctx, lo.Map(records, func(item record, _ int) uuid.UUID { return item.UserID }))
+	if err != nil {
+		return err
+	}
+
+	outcomes := make([]outcome, len(records))
+	var attempts sync.WaitGroup
+	for index, item := range records {
+		attempts.Go(func() { outcomes[index] = s.attemptDelivery(ctx, item, devicesByUser[item.UserID]) })
+	}
+	attempts.Wait()
+	// Outcomes are saved during shutdown too, or the delivered ones would be sent again.
+	return s.store.saveOutcomes(context.WithoutCancel(ctx), outcomes)
+}
+
+func (s *Service) attemptDelivery(ctx context.Context, item record, devices []Device) outcome {
+	finalState, err := s.send(ctx, item, devices)
+	result := outcome{ID: item.ID, AttemptCount: item.AttemptCount, State: statePending, NextAttemptAt: s.dependencies.Clock.Now()}
+	switch {
+	case err == nil:
+		result.State = finalState
+	case ctx.Err() != nil:
+		// The replica is stopping, so the notification is due again at once.
+	case item.AttemptCount <= len(retryDelays):
+		result.NextAttemptAt = result.NextAttemptAt.Add(retryDelays[item.AttemptCount-1])
+	default:
+		result.State = stateFailed
+		s.dependencies.Logger.ErrorContext(ctx, "notification failed",
+			"notificationId", item.ID, "priority", item.Priority, "attemptCount", item.AttemptCount, "error", err)
+	}
+	return result
+}
+
+func (s *Service) send(ctx context.Context, item record, devices []Device) (state, error) {
+	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	defer cancel()
+	if item.EmailAddress != nil {
+		return stateDelivered, s.dependencies.MailSender.Send(ctx, mail.Message{To: *item.EmailAddress, Subject: item.Title, Body: item.Body})
+	}
+
+	for _, subjectID := range lo.Without(item.LocationSubjectIDs, item.UserID) {
+		if isAllowed, err := s.canViewLocation(ctx, item.UserID, subjectID); err != nil || !isAllowed {
+			return stateDropped, err
+		}
+	}
+	data := lo.Assign(item.Data, map[string]string{"priority": string(item.Priority)})
+	s.dependencies.Hub.Publish(ctx, realtime.Frame{
+		Type: "notification:new",
+		Data: map[string]any{"id": item.ID, "title": item.Title, "body": item.Body, "data": data},
+	}, item.UserID)
+	return stateDelivered, s.dependencies.PushSender.Send(ctx, Push{
+		NotificationID: item.ID,
+		UserID:         item.UserID,
+		Title:          item.Title,
+		Body:           item.Body,
+		Data:           data,
+		Devices:        append([]Device{}, devices...),
+	})
+}
