@@ -12,6 +12,7 @@ import {FakeNetwork} from './network';
 import {FakeNotifications} from './notifications';
 import {FakePermissions} from './permissions';
 import {FakeAccelerometer, FakeBluetooth} from './sensors';
+import {FakeShareTargets} from './shareTargets';
 
 /** The fakes that Jest and the preview share. Each adds its own transport, storage and views. */
 export function createDeviceFakes() {
@@ -29,6 +30,7 @@ export function createDeviceFakes() {
     notifications: new FakeNotifications(),
     permissions: new FakePermissions(),
     share: new FakeShare(),
+    shareTargets: new FakeShareTargets(),
     speech: new FakeSpeech(),
     splashScreen: new FakeSplashScreen(),
   };

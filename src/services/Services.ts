@@ -17,6 +17,7 @@ import type {NotificationService} from './notifications';
 import type {PermissionService} from './permissions';
 import type {PhotoService} from './photos';
 import type {AccelerometerService, BluetoothService} from './sensors';
+import type {ShareTargetService} from './shareTargets';
 import type {StorageService, TokenStore} from './storage';
 
 /** Everything that the app needs from the phone. The entry point supplies it. */
@@ -39,6 +40,7 @@ export interface Services {
   permissions: PermissionService;
   photos: PhotoService;
   share: ShareService;
+  shareTargets: ShareTargetService;
   socket: SocketService;
   speech: SpeechService;
   splashScreen: SplashScreenService;
