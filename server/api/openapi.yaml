@@ -110,6 +110,45 @@ paths:
       responses:
         '204': {description: The user is no longer a member.}
         default: {$ref: '#/components/responses/Failure'}
+  /pings:
+    post:
+      operationId: uploadPings
+      summary: Stores the caller's pings, in any order, and responds after the commit.
+      description: A repeated ping is stored once. An invalid ping does not affect the others.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [pings]
+              properties:
+                pings:
+                  type: array
+                  maxItems: 1000
+                  x-message: Send at most 1,000 locations at a time.
+                  items:
+                    description: A Ping. Any other value is listed in `rejected`.
+                    nullable: true
+                    x-go-type: json.RawMessage
+      responses:
+        '200':
+          description: Every valid ping is committed.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PingUploadResult'}
+        default: {$ref: '#/components/responses/Failure'}
+  /circle/map:
+    get:
+      operationId: getCircleMap
+      summary: Returns the caller and each member who shares with the caller.
+      responses:
+        '200':
+          description: Members who do not share with the caller are absent.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CircleMap'}
+        default: {$ref: '#/components/responses/Failure'}
   /me/push-device:
     put:
       operationId: registerPushDevice
@@ -130,6 +169,55 @@ paths:
         The client sends a heartbeat frame every 25 s and the server echoes it. The server closes with code 4401 when the session is revoked.
       responses:
         '101': {description: Switching protocols.}
+        default: {$ref: '#/components/responses/Failure'}
+  /grants:
+    get:
+      operationId: listGrants
+      summary: Lists the other members of the caller's circle, and whether each sees the caller.
+      responses:
+        '200':
+          description: The caller's grants, in the order in which the members joined.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ShareGrantList'}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: setGrant
+      summary: Turns the caller's grant to one member on or off. It takes effect with a Family plan.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ShareGrantUpdate'}
+      responses:
+        '204': {description: The grant is stored.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/pause:
+    put:
+      operationId: setPause
+      summary: Pauses or resumes the caller's sharing for every viewer.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [paused]
+              properties:
+                paused: {type: boolean}
+      responses:
+        '204': {description: The state is stored.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/access-log:
+    get:
+      operationId: getAccessLog
+      summary: Lists who received the caller's location in the last 30 days.
+      responses:
+        '200':
+          description: One entry per viewer and day, newest day first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AccessLog'}
         default: {$ref: '#/components/responses/Failure'}
 components:
   securitySchemes:
@@ -185,7 +273,7 @@ components:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
     ResourceName:
-      enum: [currentUser, circle]
+      enum: [currentUser, circle, circleMap, grants, accessLog]
       description: The first element of the app's query keys for that resource.
       type: string
     Email:
@@ -315,19 +403,91 @@ components:
         avatarUrl: {type: string, nullable: true}
         role: {type: string, enum: [owner, member]}
         joinedAt: {type: string, format: date-time}
+    ServerFrame:
+      oneOf:
+        - $ref: '#/components/schemas/PingUpdateFrame'
+        - $ref: '#/components/schemas/NotificationFrame'
+        - $ref: '#/components/schemas/HeartbeatFrame'
+        - $ref: '#/components/schemas/ResourceChangedFrame'
+        - $ref: '#/components/schemas/ResyncFrame'
+        - $ref: '#/components/schemas/ErrorFrame'
+    PingUpdateFrame:
+      type: object
+      required: [type, data]
+      properties:
+        type: {type: string, enum: ['ping:update']}
+        data: {$ref: '#/components/schemas/MapMember'}
+    Ping:
+      type: object
+      required: [lat, lng, accuracyM, speedMps, battery, at]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        accuracyM: {type: number, format: double, minimum: 0, maximum: 100000}
+        speedMps: {type: number, format: double, description: -1 if unknown.}
+        heading:
+          description: Degrees clockwise from north.
+          type: number
+          format: double
+        battery: {type: integer, description: 'Percent, or -1 if unknown.'}
+        at:
+          description: From 30 days ago to 2 minutes ahead.
+          type: string
+          format: date-time
+    PingRejection:
+      type: object
+      required: [index, code]
+      properties:
+        index: {type: integer}
+        code:
+          type: string
+          enum: [malformed, invalid_position, invalid_accuracy, in_future, expired]
+    PingUploadResult:
+      type: object
+      required: [rejected]
+      properties:
+        rejected:
+          type: array
+          items: {$ref: '#/components/schemas/PingRejection'}
+    MemberStatus:
+      description: >-
+        `away` is a fresh position that is neither home nor driving. `stale` is over 15 minutes old. `unknown` means that the member shares but has sent no position.
+      type: string
+      enum: [home, driving, away, stale, paused, unknown]
+    MapMember:
+      description: With the status `paused` or `unknown`, every optional property is absent.
+      type: object
+      required: [userId, status]
+      properties:
+        userId: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/MemberStatus'}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        at: {type: string, format: date-time}
+        accuracyM: {type: number, format: double}
+        speedMps: {type: number, format: double}
+        heading: {type: number, format: double}
+        battery: {type: integer}
+        streetName:
+          description: Absent outside the imported regions.
+          type: string
+        score:
+          description: >-
+            Absent for a stale position, without crime data, and for another member without the `member_scores` feature.
+          type: integer
+    CircleMap:
+      type: object
+      required: [members]
+      properties:
+        members:
+          type: array
+          items: {$ref: '#/components/schemas/MapMember'}
     PushDevice:
       type: object
       required: [platform, token]
       properties:
         platform: {type: string, enum: [ios, android]}
         token: {type: string, format: password, pattern: '^[!-~]+$', maxLength: 1024}
-    ServerFrame:
-      oneOf:
-        - $ref: '#/components/schemas/NotificationFrame'
-        - $ref: '#/components/schemas/HeartbeatFrame'
-        - $ref: '#/components/schemas/ResourceChangedFrame'
-        - $ref: '#/components/schemas/ResyncFrame'
-        - $ref: '#/components/schemas/ErrorFrame'
     NotificationFrame:
       description: Accompanies each delivery attempt, so an ID can arrive more than once.
       type: object
@@ -394,3 +554,45 @@ components:
       properties:
         type: {type: string, enum: [error]}
         data: {$ref: '#/components/schemas/ErrorBody'}
+    ShareGrantUpdate:
+      type: object
+      required: [toUserId, enabled]
+      properties:
+        toUserId: {type: string, format: uuid}
+        enabled: {type: boolean}
+    ShareGrant:
+      type: object
+      required: [toUserId, enabled, canViewNow, hasSosOverride]
+      properties:
+        toUserId: {type: string, format: uuid}
+        enabled: {type: boolean}
+        canViewNow:
+          description: The result of the grant, the pause, the plan and an SOS together.
+          type: boolean
+        hasSosOverride:
+          description: The member is a contact of the caller's open SOS.
+          type: boolean
+    ShareGrantList:
+      type: object
+      required: [grants]
+      properties:
+        grants:
+          type: array
+          items: {$ref: '#/components/schemas/ShareGrant'}
+    AccessLogEntry:
+      type: object
+      required: [viewerId, displayName, date]
+      properties:
+        viewerId: {type: string, format: uuid}
+        displayName: {type: string}
+        date:
+          description: In the caller's time zone.
+          type: string
+          format: date
+    AccessLog:
+      type: object
+      required: [entries]
+      properties:
+        entries:
+          type: array
+          items: {$ref: '#/components/schemas/AccessLogEntry'}

@@ -1,4 +1,76 @@
 package httpapi
 
-// LocationHandler serves the location operations.
-type LocationHandler struct{}
+import (
+	"context"
+	"encoding/json"
+	"math"
+
+	"github.com/samber/lo"
+
+	"porchlight.app/server/api"
+	"porchlight.app/server/internal/geo"
+	"porchlight.app/server/internal/location"
+	"porchlight.app/server/internal/realtime"
+	"porchlight.app/server/internal/sharing"
+)
+
+const unknownMeasurement = -1
+
+// LocationHandler serves pings and the circle's map, over HTTP and as frames.
+type LocationHandler struct {
+	Locations *location.Service
+	Hub       *realtime.Hub
+}
+
+func (h *LocationHandler) UploadPings(ctx context.Context, request api.UploadPingsRequestObject) (api.UploadPingsResponseObject, error) {
+	rejections, err := h.Locations.RecordPings(ctx, getUserID(ctx), convertSlice(request.Body.Pings, decodePing))
+	return api.UploadPings200JSONResponse{Rejected: convertSlice(rejections, toPingRejection)}, err
+}
+
+func (h *LocationHandler) GetCircleMap(ctx context.Context, _ api.GetCircleMapRequestObject) (api.GetCircleMapResponseObject, error) {
+	members, err := h.Locations.ListVisibleMembers(ctx, getUserID(ctx))
+	members = lo.Reject(members, func(member location.Member, _ int) bool { return member.Visibility == sharing.Hidden })
+	return api.GetCircleMap200JSONResponse{Members: convertSlice(members, h.toMapMember)}, err
+}
+
+// PublishPingUpdates is the location.Listener that sends ping:update frames.
+func (h *LocationHandler) PublishPingUpdates(ctx context.Context, updates []location.Update) error {
+	audiences, err := h.Locations.ListAudiences(ctx, updates)
+	for member, viewerIDs := range audiences {
+		frame := realtime.Frame{Type: string(api.PingUpdateFrameTypePingUpdate), Data: h.toMapMember(member)}
+		h.Hub.Publish(ctx, frame, viewerIDs...)
+	}
+	return err
+}
+
+func (h *LocationHandler) toMapMember(member location.Member) api.MapMember {
+	result := api.MapMember{UserID: member.UserID, Status: api.MemberStatus(member.Status)}
+	fix := member.Fix
+	if fix == nil {
+		return result
+	}
+	result.Lat, result.Lng, result.At, result.AccuracyM = &fix.Lat, &fix.Lng, &fix.At, &fix.AccuracyM
+	result.SpeedMps, result.Heading, result.Battery = fix.SpeedMps, fix.HeadingDeg, fix.Battery
+	return result
+}
+
+// decodePing returns the zero Ping, which is rejected as malformed, if encoded is not a Ping.
+func decodePing(encoded *json.RawMessage) location.Ping {
+	// A missing or null property keeps its initial value, which must not pass for a measured 0.
+	ping := api.Ping{Lat: math.NaN(), Lng: math.NaN(), AccuracyM: math.NaN(), SpeedMps: unknownMeasurement, Battery: unknownMeasurement}
+	if json.Unmarshal(lo.FromPtr(encoded), &ping) != nil {
+		return location.Ping{}
+	}
+	return location.Ping{
+		Point:      geo.Point{Lat: ping.Lat, Lng: ping.Lng},
+		At:         ping.At,
+		AccuracyM:  ping.AccuracyM,
+		SpeedMps:   ping.SpeedMps,
+		HeadingDeg: lo.FromPtrOr(ping.Heading, unknownMeasurement),
+		Battery:    ping.Battery,
+	}
+}
+
+func toPingRejection(rejection location.Rejection) api.PingRejection {
+	return api.PingRejection{Index: rejection.Index, Code: api.PingRejectionCode(rejection.Code)}
+}
