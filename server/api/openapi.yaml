@@ -403,6 +403,24 @@ components:
         avatarUrl: {type: string, nullable: true}
         role: {type: string, enum: [owner, member]}
         joinedAt: {type: string, format: date-time}
+    FeedState:
+      description: >-
+        `not_connected`: no URL is configured. `unavailable`: no read has succeeded. `stale`: the data is over three refresh intervals old. Only `current` supports "nothing is reported".
+      type: string
+      enum: [not_connected, unavailable, stale, current]
+    FeedStatus:
+      type: object
+      required: [state, updatedAt, isIncomplete]
+      properties:
+        state: {$ref: '#/components/schemas/FeedState'}
+        updatedAt:
+          description: The last successful read.
+          type: string
+          format: date-time
+          nullable: true
+        isIncomplete:
+          description: That read had to leave out some records.
+          type: boolean
     ServerFrame:
       oneOf:
         - $ref: '#/components/schemas/PingUpdateFrame'

@@ -1,0 +1,66 @@
+package feed
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jonboulle/clockwork"
+
+	"porchlight.app/server/internal/database"
+	"porchlight.app/server/internal/jobs"
+)
+
+// SyncInterval bounds how long a replica serves data that another replica has replaced.
+const SyncInterval = 2 * time.Second
+
+// Registry keeps this replica's copy of every connected feed up to date.
+type Registry struct {
+	Client *Client
+
+	store   store
+	jobs    *jobs.Runner
+	clock   clockwork.Clock
+	logger  *slog.Logger
+	loaders map[string]func(ctx context.Context) error
+}
+
+// NewRegistry returns a Registry without feeds.
+func NewRegistry(db *database.DB, runner *jobs.Runner, client *Client, clock clockwork.Clock, logger *slog.Logger) *Registry {
+	return &Registry{
+		Client:  client,
+		store:   store{db: db},
+		jobs:    runner,
+		clock:   clock,
+		logger:  logger,
+		loaders: map[string]func(context.Context) error{},
+	}
+}
+
+// Run loads what other replicas store until ctx is canceled.
+func (r *Registry) Run(ctx context.Context) error {
+	ticker := r.clock.NewTicker(SyncInterval)
+	defer ticker.Stop()
+	for {
+		select {
+		case <-ctx.Done():
+			return nil
+		case <-ticker.Chan():
+		}
+		if err := r.loadSnapshots(ctx); err != nil && ctx.Err() == nil {
+			r.logger.ErrorContext(ctx, "load feed snapshots", "error", err)
+		}
+	}
+}
+
+func (r *Registry) loadSnapshots(ctx context.Context) error {
+	var failures []error
+	for name, load := range r.loaders {
+		if err := load(ctx); err != nil {
+			failures = append(failures, fmt.Errorf("feed %q: %w", name, err))
+		}
+	}
+	return errors.Join(failures...)
+}
