@@ -1,10 +1,27 @@
 package app
 
-import "context"
+import (
+	"context"
+
+	"porchlight.app/server/internal/geocoding"
+	"porchlight.app/server/internal/region"
+	"porchlight.app/server/internal/risk"
+)
 
 // RegionServices covers imported regions, place search and scores.
-type RegionServices struct{}
+type RegionServices struct {
+	RegionStore *region.Store
+	Regions     *region.Registry
+	Geocoding   *geocoding.Service
+	Risk        *risk.Service
+}
 
-func (a *App) wireRegions(context.Context) error {
-	return nil
+func (a *App) wireRegions(ctx context.Context) error {
+	a.RegionStore = region.NewStore(a.DB)
+	a.Regions = region.NewRegistry(a.RegionStore, a.Clock, a.Logger)
+	a.Geocoding = geocoding.NewService(a.Regions.ListPlaceIndexes)
+	a.Risk = risk.NewService(a.Regions.ListRegions)
+
+	a.workers = append(a.workers, a.Regions.Run)
+	return a.Regions.Refresh(ctx)
 }
