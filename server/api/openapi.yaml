@@ -34,6 +34,72 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/CurrentUser'}
         default: {$ref: '#/components/responses/Failure'}
+  /me/home:
+    delete:
+      operationId: deleteHome
+      summary: Clears the caller's Home.
+      responses:
+        '204': {description: The caller has no Home.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Changes the password and revokes every other session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordChange'}
+      responses:
+        '204': {description: The password is changed.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      summary: Deletes the caller's account with all its rows and files.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AccountDeletion'}
+      responses:
+        '204': {description: The account is deleted.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/avatar:
+    put:
+      operationId: uploadAvatar
+      summary: Replaces the avatar with a photo of up to 15 MB and 50 megapixels.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [photo]
+              properties:
+                photo: {type: string, format: binary}
+      responses:
+        '204': {description: The profile has a new avatarUrl.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteAvatar
+      summary: Deletes the caller's avatar.
+      responses:
+        '204': {description: The caller has no avatar.}
+        default: {$ref: '#/components/responses/Failure'}
+  /avatars/{id}:
+    get:
+      operationId: getAvatar
+      summary: Returns the avatar of the caller or of a member of their circle.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: A square image. The content of an ID never changes.
+          content:
+            image/jpeg:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Failure'}
   /auth/signup:
     post:
       operationId: signUp
@@ -60,6 +126,50 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/SignedIn'}
         default: {$ref: '#/components/responses/Failure'}
+  /auth/code/request:
+    post:
+      operationId: requestOneTimeCode
+      summary: Mails a one-time code if the email has an account.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OneTimeCodeRequest'}
+      responses:
+        '204': {description: The response is the same for an unknown email.}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/code/verify:
+    post:
+      operationId: verifyOneTimeCode
+      summary: Creates a session from a one-time code.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OneTimeCodeVerification'}
+      responses:
+        '200': {$ref: '#/components/responses/SignedIn'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/refresh:
+    post:
+      operationId: refreshToken
+      summary: Issues a token for the caller's session, valid for 90 days from now.
+      responses:
+        '200':
+          description: The previous token stays valid until it expires.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RefreshedToken'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/logout:
+    post:
+      operationId: logOut
+      summary: Revokes the caller's session.
+      responses:
+        '204': {description: The session is revoked.}
+        default: {$ref: '#/components/responses/Failure'}
   /circle:
     get:
       operationId: getCircle
@@ -79,6 +189,28 @@ paths:
               required: [name]
               properties:
                 name: {$ref: '#/components/schemas/CircleName'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCircle'}
+        default: {$ref: '#/components/responses/Failure'}
+    patch:
+      operationId: renameCircle
+      summary: Renames the circle that the caller owns.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                name: {$ref: '#/components/schemas/CircleName'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCircle'}
+        default: {$ref: '#/components/responses/Failure'}
+  /circle/invite-code:
+    post:
+      operationId: replaceInviteCode
+      summary: Replaces the invite code of the circle that the caller owns.
       responses:
         '200': {$ref: '#/components/responses/CurrentCircle'}
         default: {$ref: '#/components/responses/Failure'}
@@ -161,6 +293,31 @@ paths:
       responses:
         '204': {description: Later pushes list the device.}
         default: {$ref: '#/components/responses/Failure'}
+  /plans:
+    get:
+      operationId: listPlans
+      summary: Lists the plans with their features and prices.
+      responses:
+        '200':
+          description: The individual plans, then the Family plans, each by ascending tier.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PlanCatalog'}
+        default: {$ref: '#/components/responses/Failure'}
+  /plans/purchase:
+    post:
+      operationId: purchasePlan
+      summary: Replaces the caller's plan through the billing provider.
+      description: >-
+        `free` cancels. Only a circle's owner may buy a Family plan. Without a provider the response is 409 with the code `billing_not_connected`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PlanPurchase'}
+      responses:
+        '204': {description: The plan is in effect.}
+        default: {$ref: '#/components/responses/Failure'}
   /ws:
     get:
       operationId: openSocket
@@ -169,6 +326,26 @@ paths:
         The client sends a heartbeat frame every 25 s and the server echoes it. The server closes with code 4401 when the session is revoked.
       responses:
         '101': {description: Switching protocols.}
+        default: {$ref: '#/components/responses/Failure'}
+  /sessions:
+    get:
+      operationId: listSessions
+      summary: Lists the caller's signed-in devices, the most recently renewed first.
+      responses:
+        '200':
+          description: The caller's sessions.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DeviceSessionList'}
+        default: {$ref: '#/components/responses/Failure'}
+  /sessions/{id}:
+    delete:
+      operationId: revokeSession
+      summary: Revokes one of the caller's sessions and closes its sockets.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204': {description: The caller has no session with this ID any more.}
         default: {$ref: '#/components/responses/Failure'}
   /grants:
     get:
@@ -273,7 +450,7 @@ components:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
     ResourceName:
-      enum: [currentUser, circle, circleMap, grants, accessLog]
+      enum: [currentUser, circle, circleMap, plans, sessions, grants, accessLog]
       description: The first element of the app's query keys for that resource.
       type: string
     Email:
@@ -340,6 +517,17 @@ components:
           maximum: 2000
           x-message: Choose a Home radius of 25 to 2,000 meters.
         timeZone: {type: string, minLength: 1, maxLength: 64}
+    PasswordChange:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: {$ref: '#/components/schemas/CurrentPassword'}
+        newPassword: {$ref: '#/components/schemas/Password'}
+    AccountDeletion:
+      type: object
+      required: [currentPassword]
+      properties:
+        currentPassword: {$ref: '#/components/schemas/CurrentPassword'}
     Password:
       description: At most 72 bytes in UTF-8, which is bcrypt's limit.
       type: string
@@ -347,6 +535,19 @@ components:
       minLength: 8
       maxLength: 72
       x-message: Use a password of 8 to 72 characters.
+    CurrentPassword:
+      type: string
+      format: password
+      minLength: 1
+      maxLength: 1000
+      x-message: Enter your password.
+    OneTimeCode:
+      description: Spaces are ignored.
+      type: string
+      format: password
+      maxLength: 20
+      pattern: '^\s*(\d\s*){6}$'
+      x-message: Enter the 6-digit code from the email.
     DeviceName: {type: string, maxLength: 100}
     SignUpRequest:
       type: object
@@ -361,7 +562,7 @@ components:
       required: [email, password]
       properties:
         email: {$ref: '#/components/schemas/Email'}
-        password: {type: string, format: password}
+        password: {$ref: '#/components/schemas/CurrentPassword'}
         deviceName: {$ref: '#/components/schemas/DeviceName'}
     SignInResult:
       type: object
@@ -369,6 +570,25 @@ components:
       properties:
         token: {type: string}
         user: {$ref: '#/components/schemas/User'}
+    OneTimeCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+    OneTimeCodeVerification:
+      description: newPassword resets the password and revokes every other session.
+      type: object
+      required: [email, code]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        code: {$ref: '#/components/schemas/OneTimeCode'}
+        newPassword: {$ref: '#/components/schemas/Password'}
+        deviceName: {$ref: '#/components/schemas/DeviceName'}
+    RefreshedToken:
+      type: object
+      required: [token]
+      properties:
+        token: {type: string}
     CircleName:
       type: string
       maxLength: 50
@@ -377,6 +597,7 @@ components:
     InviteCode:
       description: Case and surrounding spaces are ignored.
       type: string
+      maxLength: 20
       pattern: '^\s*[A-Za-z0-9]{6}\s*$'
       x-message: An invite code has 6 letters and numbers.
     Circle:
@@ -525,6 +746,7 @@ components:
             Holds `type`, `priority` (normal, high or sos), the ID of the event, and `url`, the deep link that a tap opens.
           type: object
           additionalProperties: {type: string}
+    PlanId: {type: string, enum: [free, core, plus, family_core, family_plus]}
     Tier: {type: string, enum: [free, core, plus]}
     CirclePlan: {type: string, enum: [none, family_core, family_plus]}
     Feature:
@@ -540,6 +762,31 @@ components:
         - hikes
         - car
         - insights
+    PlanCatalog:
+      type: object
+      required: [isBillingConnected, plans]
+      properties:
+        isBillingConnected: {type: boolean}
+        plans:
+          type: array
+          items: {$ref: '#/components/schemas/PlanOffer'}
+    PlanOffer:
+      type: object
+      required: [id, isFamily, features]
+      properties:
+        id: {$ref: '#/components/schemas/PlanId'}
+        isFamily: {type: boolean}
+        features:
+          type: array
+          items: {$ref: '#/components/schemas/Feature'}
+        monthlyPrice:
+          description: As formatted by the billing provider. Absent without one.
+          type: string
+    PlanPurchase:
+      type: object
+      required: [planId]
+      properties:
+        planId: {$ref: '#/components/schemas/PlanId'}
     ClientFrame:
       oneOf:
         - $ref: '#/components/schemas/HeartbeatFrame'
@@ -572,6 +819,22 @@ components:
       properties:
         type: {type: string, enum: [error]}
         data: {$ref: '#/components/schemas/ErrorBody'}
+    DeviceSessionList:
+      type: object
+      required: [sessions]
+      properties:
+        sessions:
+          type: array
+          items: {$ref: '#/components/schemas/DeviceSession'}
+    DeviceSession:
+      type: object
+      required: [id, deviceName, isCurrent, createdAt, renewedAt]
+      properties:
+        id: {type: string, format: uuid}
+        deviceName: {type: string}
+        isCurrent: {type: boolean}
+        createdAt: {type: string, format: date-time}
+        renewedAt: {type: string, format: date-time}
     ShareGrantUpdate:
       type: object
       required: [toUserId, enabled]

@@ -20,9 +20,19 @@ CREATE TABLE sessions (
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     device_name text NOT NULL,
-    created_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL,
+    renewed_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (renewed_at);
+
+CREATE TABLE one_time_codes (
+    user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    code_hash bytea NOT NULL,
+    attempt_count integer NOT NULL DEFAULT 0,
+    request_count integer NOT NULL DEFAULT 1,
+    expires_at timestamptz NOT NULL
+);
 
 -- +goose Down
-DROP TABLE sessions, users;
+DROP TABLE one_time_codes, sessions, users;

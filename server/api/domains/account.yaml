@@ -17,6 +17,72 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/CurrentUser'}
         default: {$ref: '#/components/responses/Failure'}
+  /me/home:
+    delete:
+      operationId: deleteHome
+      summary: Clears the caller's Home.
+      responses:
+        '204': {description: The caller has no Home.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Changes the password and revokes every other session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordChange'}
+      responses:
+        '204': {description: The password is changed.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      summary: Deletes the caller's account with all its rows and files.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AccountDeletion'}
+      responses:
+        '204': {description: The account is deleted.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/avatar:
+    put:
+      operationId: uploadAvatar
+      summary: Replaces the avatar with a photo of up to 15 MB and 50 megapixels.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [photo]
+              properties:
+                photo: {type: string, format: binary}
+      responses:
+        '204': {description: The profile has a new avatarUrl.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteAvatar
+      summary: Deletes the caller's avatar.
+      responses:
+        '204': {description: The caller has no avatar.}
+        default: {$ref: '#/components/responses/Failure'}
+  /avatars/{id}:
+    get:
+      operationId: getAvatar
+      summary: Returns the avatar of the caller or of a member of their circle.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: A square image. The content of an ID never changes.
+          content:
+            image/jpeg:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Failure'}
 components:
   responses:
     CurrentUser:
@@ -91,3 +157,14 @@ components:
           maximum: 2000
           x-message: Choose a Home radius of 25 to 2,000 meters.
         timeZone: {type: string, minLength: 1, maxLength: 64}
+    PasswordChange:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: {$ref: '#/components/schemas/CurrentPassword'}
+        newPassword: {$ref: '#/components/schemas/Password'}
+    AccountDeletion:
+      type: object
+      required: [currentPassword]
+      properties:
+        currentPassword: {$ref: '#/components/schemas/CurrentPassword'}

@@ -25,6 +25,50 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/SignedIn'}
         default: {$ref: '#/components/responses/Failure'}
+  /auth/code/request:
+    post:
+      operationId: requestOneTimeCode
+      summary: Mails a one-time code if the email has an account.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OneTimeCodeRequest'}
+      responses:
+        '204': {description: The response is the same for an unknown email.}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/code/verify:
+    post:
+      operationId: verifyOneTimeCode
+      summary: Creates a session from a one-time code.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OneTimeCodeVerification'}
+      responses:
+        '200': {$ref: '#/components/responses/SignedIn'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/refresh:
+    post:
+      operationId: refreshToken
+      summary: Issues a token for the caller's session, valid for 90 days from now.
+      responses:
+        '200':
+          description: The previous token stays valid until it expires.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RefreshedToken'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/logout:
+    post:
+      operationId: logOut
+      summary: Revokes the caller's session.
+      responses:
+        '204': {description: The session is revoked.}
+        default: {$ref: '#/components/responses/Failure'}
 components:
   responses:
     SignedIn:
@@ -40,6 +84,19 @@ components:
       minLength: 8
       maxLength: 72
       x-message: Use a password of 8 to 72 characters.
+    CurrentPassword:
+      type: string
+      format: password
+      minLength: 1
+      maxLength: 1000
+      x-message: Enter your password.
+    OneTimeCode:
+      description: Spaces are ignored.
+      type: string
+      format: password
+      maxLength: 20
+      pattern: '^\s*(\d\s*){6}$'
+      x-message: Enter the 6-digit code from the email.
     DeviceName: {type: string, maxLength: 100}
     SignUpRequest:
       type: object
@@ -54,7 +111,7 @@ components:
       required: [email, password]
       properties:
         email: {$ref: '#/components/schemas/Email'}
-        password: {type: string, format: password}
+        password: {$ref: '#/components/schemas/CurrentPassword'}
         deviceName: {$ref: '#/components/schemas/DeviceName'}
     SignInResult:
       type: object
@@ -62,3 +119,22 @@ components:
       properties:
         token: {type: string}
         user: {$ref: '#/components/schemas/User'}
+    OneTimeCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+    OneTimeCodeVerification:
+      description: newPassword resets the password and revokes every other session.
+      type: object
+      required: [email, code]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        code: {$ref: '#/components/schemas/OneTimeCode'}
+        newPassword: {$ref: '#/components/schemas/Password'}
+        deviceName: {$ref: '#/components/schemas/DeviceName'}
+    RefreshedToken:
+      type: object
+      required: [token]
+      properties:
+        token: {type: string}

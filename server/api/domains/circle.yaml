@@ -21,6 +21,28 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/CurrentCircle'}
         default: {$ref: '#/components/responses/Failure'}
+    patch:
+      operationId: renameCircle
+      summary: Renames the circle that the caller owns.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                name: {$ref: '#/components/schemas/CircleName'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCircle'}
+        default: {$ref: '#/components/responses/Failure'}
+  /circle/invite-code:
+    post:
+      operationId: replaceInviteCode
+      summary: Replaces the invite code of the circle that the caller owns.
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCircle'}
+        default: {$ref: '#/components/responses/Failure'}
   /circle/join:
     post:
       operationId: joinCircle
@@ -67,6 +89,7 @@ components:
     InviteCode:
       description: Case and surrounding spaces are ignored.
       type: string
+      maxLength: 20
       pattern: '^\s*[A-Za-z0-9]{6}\s*$'
       x-message: An invite code has 6 letters and numbers.
     Circle:

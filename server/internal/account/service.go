@@ -2,14 +2,17 @@ package account
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 
 	"porchlight.app/server/internal/apperror"
+	"porchlight.app/server/internal/billing"
 	"porchlight.app/server/internal/circle"
 	"porchlight.app/server/internal/database"
+	"porchlight.app/server/internal/filestore"
 	"porchlight.app/server/internal/plan"
 	"porchlight.app/server/internal/textutil"
 	"porchlight.app/server/internal/timezone"
@@ -22,16 +25,19 @@ var (
 	ErrIncompleteHome = apperror.New(apperror.Invalid, "incomplete_home", "Choose Home on the map.")
 )
 
-// Service creates, reads and updates users.
+// Service creates, reads, updates and deletes users.
 type Service struct {
-	store   store
+	db      *database.DB
+	store   Store
+	files   *filestore.Store
 	circles *circle.Service
+	billing *billing.Service
 	clock   clockwork.Clock
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, circles *circle.Service, clock clockwork.Clock) *Service {
-	return &Service{store: store{db: db}, circles: circles, clock: clock}
+func NewService(db *database.DB, circles *circle.Service, billingService *billing.Service, files *filestore.Store, clock clockwork.Clock) *Service {
+	return &Service{db: db, store: NewStore(db), files: files, circles: circles, billing: billingService, clock: clock}
 }
 
 // CreateUser adds a user on the free tier.
@@ -56,7 +62,7 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (User, error) {
 
 // GetUserByEmail returns the user or ErrUserNotFound.
 func (s *Service) GetUserByEmail(ctx context.Context, email string) (User, error) {
-	return s.store.getUserByEmail(ctx, NormalizeEmail(email))
+	return s.store.GetUserByEmail(ctx, email)
 }
 
 // UpdateProfile applies update and returns the result.
@@ -77,6 +83,36 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, update Pr
 		return User{}, err
 	}
 	return s.GetUser(ctx, userID)
+}
+
+// DeleteHome clears userID's Home.
+func (s *Service) DeleteHome(ctx context.Context, userID uuid.UUID) error {
+	if err := s.store.updateColumns(ctx, userID, map[string]any{"home_lat": nil, "home_lng": nil}); err != nil {
+		return err
+	}
+	return s.circles.PublishResync(ctx, userID)
+}
+
+// SetPasswordHash replaces userID's password.
+func (s *Service) SetPasswordHash(ctx context.Context, userID uuid.UUID, passwordHash []byte) error {
+	return s.store.updateColumns(ctx, userID, map[string]any{"password_hash": passwordHash})
+}
+
+// DeleteUser leaves userID's circle and deletes their row, from which every other row cascades.
+// The subscription and the files are removed before the commit, so the user can retry a failure.
+func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := s.circles.RemoveMember(ctx, userID, userID); err != nil && !errors.Is(err, circle.ErrNoCircle) {
+			return err
+		}
+		if err := s.store.deleteUser(ctx, userID); err != nil {
+			return err
+		}
+		if err := s.billing.CancelSubscription(ctx, userID); err != nil {
+			return err
+		}
+		return s.files.DeleteOwnerFiles(userID)
+	})
 }
 
 func validateProfileUpdate(update ProfileUpdate) error {

@@ -9,16 +9,14 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"porchlight.app/server/internal/account"
-	"porchlight.app/server/internal/apperror"
 	"porchlight.app/server/internal/batch"
 	"porchlight.app/server/internal/database"
+	"porchlight.app/server/internal/mail"
+	"porchlight.app/server/internal/realtime"
 )
 
-// The refusals of Service.
-var (
-	ErrInvalidCredentials = apperror.New(apperror.Unauthenticated, "invalid_credentials", "That email and password don't match.")
-	ErrInvalidSession     = apperror.New(apperror.Unauthenticated, "invalid_session", "Please sign in again.")
-)
+// ExpiryJobName is the scheduled job that runs DeleteExpiredCredentials.
+const ExpiryJobName = "auth:expire"
 
 // Identity is the caller of an authenticated request.
 type Identity struct {
@@ -32,80 +30,48 @@ type SignInResult struct {
 	User  account.User
 }
 
-// Service creates and verifies sessions.
+// Dependencies are what Service needs.
+type Dependencies struct {
+	DB        *database.DB
+	Accounts  *account.Service
+	Hub       *realtime.Hub
+	MailQueue *mail.Queue
+	Hasher    Hasher
+	JWTSecret string
+	Clock     clockwork.Clock
+}
+
+// Service verifies passwords and one-time codes, and manages sessions.
 type Service struct {
+	db             *database.DB
 	store          store
 	accounts       *account.Service
+	hub            *realtime.Hub
+	mailQueue      *mail.Queue
 	hasher         Hasher
 	tokens         tokenCodec
 	clock          clockwork.Clock
 	sessionLookups *batch.Batcher[uuid.UUID, bool]
 }
 
-// NewService returns a Service that signs tokens with jwtSecret.
-func NewService(db *database.DB, accounts *account.Service, hasher Hasher, jwtSecret string, clock clockwork.Clock) *Service {
-	sessionStore := store{db: db}
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	authStore := store{db: dependencies.DB}
 	return &Service{
-		store:          sessionStore,
-		accounts:       accounts,
-		hasher:         hasher,
-		tokens:         newTokenCodec(jwtSecret, clock),
-		clock:          clock,
-		sessionLookups: batch.New(sessionStore.checkSessionsExist),
+		db:             dependencies.DB,
+		store:          authStore,
+		accounts:       dependencies.Accounts,
+		hub:            dependencies.Hub,
+		mailQueue:      dependencies.MailQueue,
+		hasher:         dependencies.Hasher,
+		tokens:         newTokenCodec(dependencies.JWTSecret, dependencies.Clock),
+		clock:          dependencies.Clock,
+		sessionLookups: batch.New(authStore.checkSessionsExist),
 	}
 }
 
-// SignUp creates a user and their first session.
-func (s *Service) SignUp(ctx context.Context, email, password, displayName, deviceName string) (SignInResult, error) {
-	passwordHash, err := s.hasher.hashSecret(password)
-	if err != nil {
-		return SignInResult{}, err
-	}
-	user, err := s.accounts.CreateUser(ctx, email, displayName, passwordHash)
-	if err != nil {
-		return SignInResult{}, err
-	}
-	return s.createSession(ctx, user, deviceName)
-}
-
-// LogIn creates a session. An unknown email and a wrong password are indistinguishable.
-func (s *Service) LogIn(ctx context.Context, email, password, deviceName string) (SignInResult, error) {
-	user, err := s.accounts.GetUserByEmail(ctx, email)
-	if err != nil && !errors.Is(err, account.ErrUserNotFound) {
-		return SignInResult{}, err
-	}
-	if !s.hasher.verifySecret(user.PasswordHash, password) {
-		return SignInResult{}, ErrInvalidCredentials.WithDetail("email and password match no account")
-	}
-	return s.createSession(ctx, user, deviceName)
-}
-
-// Authenticate verifies token against PostgreSQL, so a revocation applies to the next request.
-func (s *Service) Authenticate(ctx context.Context, token string) (Identity, error) {
-	identity, err := s.tokens.parse(token)
-	if err != nil {
-		return Identity{}, ErrInvalidSession.WithDetail("Authorization header: %v", err)
-	}
-	return identity, s.CheckSession(ctx, identity.SessionID)
-}
-
-// CheckSession returns ErrInvalidSession if sessionID has been revoked.
-func (s *Service) CheckSession(ctx context.Context, sessionID uuid.UUID) error {
-	exists, err := s.sessionLookups.Submit(ctx, sessionID)
-	if err != nil {
-		return err
-	}
-	if !exists {
-		return ErrInvalidSession.WithDetail("session %s was revoked", sessionID)
-	}
-	return nil
-}
-
-func (s *Service) createSession(ctx context.Context, user account.User, deviceName string) (SignInResult, error) {
-	session := Session{ID: uuid.New(), UserID: user.ID, DeviceName: deviceName, CreatedAt: s.clock.Now()}
-	if err := s.store.insertSession(ctx, session); err != nil {
-		return SignInResult{}, err
-	}
-	token, err := s.tokens.sign(Identity{UserID: user.ID, SessionID: session.ID})
-	return SignInResult{Token: token, User: user}, err
+// DeleteExpiredCredentials deletes expired one-time codes, and sessions whose last token expired.
+func (s *Service) DeleteExpiredCredentials(ctx context.Context) error {
+	now := s.clock.Now()
+	return errors.Join(s.store.deleteExpiredCodes(ctx, now), s.store.deleteSessionsRenewedBefore(ctx, now.Add(-tokenLifetime)))
 }

@@ -105,6 +105,20 @@ func (s *Service) JoinCircle(ctx context.Context, userID uuid.UUID, inviteCode s
 	return s.GetCircle(ctx, userID)
 }
 
+// RenameCircle renames the circle that ownerID owns.
+func (s *Service) RenameCircle(ctx context.Context, ownerID uuid.UUID, name string) (Circle, error) {
+	return s.updateOwnedCircle(ctx, ownerID, func(circle *Circle) { circle.Name = textutil.CollapseSpaces(name) })
+}
+
+// ReplaceInviteCode invalidates the invite code of the circle that ownerID owns.
+func (s *Service) ReplaceInviteCode(ctx context.Context, ownerID uuid.UUID) (Circle, error) {
+	inviteCode, err := s.generateUnusedInviteCode(ctx)
+	if err != nil {
+		return Circle{}, err
+	}
+	return s.updateOwnedCircle(ctx, ownerID, func(circle *Circle) { circle.InviteCode = inviteCode })
+}
+
 // RemoveMember ends memberID's membership. Anyone may remove themselves; only the owner may
 // remove another member, which also replaces the invite code that the member knows.
 func (s *Service) RemoveMember(ctx context.Context, callerID, memberID uuid.UUID) error {
@@ -126,6 +140,21 @@ func (s *Service) RemoveMember(ctx context.Context, callerID, memberID uuid.UUID
 		}
 		return s.deleteMember(ctx, circle, memberID)
 	})
+}
+
+func (s *Service) updateOwnedCircle(ctx context.Context, ownerID uuid.UUID, update func(*Circle)) (circle Circle, err error) {
+	err = s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if circle, err = s.store.lockCircleOfUser(ctx, ownerID); err != nil {
+			return err
+		}
+		if ownerID != circle.OwnerID {
+			return ErrNotOwner.WithDetail("changing circle %s requires the owner role", circle.ID)
+		}
+		update(&circle)
+		s.hub.PublishResync(ctx, circle.MemberIDs()...)
+		return s.store.updateCircle(ctx, circle)
+	})
+	return circle, err
 }
 
 func (s *Service) addMember(ctx context.Context, circleID, userID uuid.UUID) error {

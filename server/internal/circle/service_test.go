@@ -104,3 +104,43 @@ func TestRemovedMemberIsToldToResync(t *testing.T) {
 
 	require.Len(t, socket.DrainFrames("resync"), 1)
 }
+
+func TestOwnerRenamesTheCircle(t *testing.T) {
+	t.Parallel()
+	parent, teen := testserver.Start(t).CreateFamily()
+
+	parent.Patch("/circle", testserver.JSON{"name": "  The   Riveras "}).RequireSuccess()
+
+	require.Equal(t, "The Riveras", testserver.Decode[api.Circle](teen.Get("/circle")).Name)
+}
+
+func TestOnlyTheOwnerChangesTheCircle(t *testing.T) {
+	t.Parallel()
+	_, teen := testserver.Start(t).CreateFamily()
+
+	teen.Patch("/circle", testserver.JSON{"name": "Mine"}).RequireError(http.StatusForbidden, "not_circle_owner")
+	teen.Post("/circle/invite-code", nil).RequireError(http.StatusForbidden, "not_circle_owner")
+}
+
+func TestOnlyTheNewestInviteCodeAdmitsAUser(t *testing.T) {
+	t.Parallel()
+	users := createUsers(testserver.Start(t), 2)
+	original := testserver.CreateCircle(users[0])
+
+	updated := testserver.Decode[api.Circle](users[0].Post("/circle/invite-code", nil))
+
+	joinCircle(users[1], original.InviteCode).RequireError(http.StatusNotFound, "unknown_invite_code")
+	joinCircle(users[1], updated.InviteCode).RequireSuccess()
+}
+
+func TestTenUnknownInviteCodesBlockTheNextJoin(t *testing.T) {
+	t.Parallel()
+	users := createUsers(testserver.Start(t), 2)
+	circle := testserver.CreateCircle(users[0])
+
+	for range 10 {
+		joinCircle(users[1], "000000").RequireError(http.StatusNotFound, "unknown_invite_code")
+	}
+
+	joinCircle(users[1], circle.InviteCode).RequireError(http.StatusTooManyRequests, "rate_limited")
+}

@@ -5,11 +5,13 @@ import (
 
 	"porchlight.app/server/api"
 	"porchlight.app/server/internal/circle"
+	"porchlight.app/server/internal/ratelimit"
 )
 
 // CircleHandler serves /circle.
 type CircleHandler struct {
 	Circles *circle.Service
+	Limiter *ratelimit.Limiter
 }
 
 func (h *CircleHandler) GetCircle(ctx context.Context, _ api.GetCircleRequestObject) (api.GetCircleResponseObject, error) {
@@ -28,8 +30,23 @@ func (h *CircleHandler) CreateCircle(ctx context.Context, request api.CreateCirc
 	return api.CreateCircle200JSONResponse{CurrentCircleJSONResponse: toCircleResponse(created)}, nil
 }
 
+func (h *CircleHandler) RenameCircle(ctx context.Context, request api.RenameCircleRequestObject) (api.RenameCircleResponseObject, error) {
+	renamed, err := h.Circles.RenameCircle(ctx, getUserID(ctx), request.Body.Name)
+	return api.RenameCircle200JSONResponse{CurrentCircleJSONResponse: toCircleResponse(renamed)}, err
+}
+
+func (h *CircleHandler) ReplaceInviteCode(ctx context.Context, _ api.ReplaceInviteCodeRequestObject) (api.ReplaceInviteCodeResponseObject, error) {
+	updated, err := h.Circles.ReplaceInviteCode(ctx, getUserID(ctx))
+	return api.ReplaceInviteCode200JSONResponse{CurrentCircleJSONResponse: toCircleResponse(updated)}, err
+}
+
 func (h *CircleHandler) JoinCircle(ctx context.Context, request api.JoinCircleRequestObject) (api.JoinCircleResponseObject, error) {
-	joined, err := h.Circles.JoinCircle(ctx, getUserID(ctx), request.Body.InviteCode)
+	var joined circle.Circle
+	counters := joinFailureLimits.getCounters(ctx, getUserID(ctx).String())
+	err := h.Limiter.LimitFailures(ctx, counters, circle.ErrUnknownInviteCode, func() (err error) {
+		joined, err = h.Circles.JoinCircle(ctx, getUserID(ctx), request.Body.InviteCode)
+		return err
+	})
 	if err != nil {
 		return nil, err
 	}

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"porchlight.app/server/internal/apperror"
 	"porchlight.app/server/internal/database"
@@ -18,18 +19,18 @@ var (
 
 // Service reads and changes plans.
 type Service struct {
-	store store
+	store Store
 	hub   *realtime.Hub
 }
 
 // NewService returns a Service.
 func NewService(db *database.DB, hub *realtime.Hub) *Service {
-	return &Service{store: store{db: db}, hub: hub}
+	return &Service{store: NewStore(db), hub: hub}
 }
 
 // GetEntitlement returns userID's current entitlement.
 func (s *Service) GetEntitlement(ctx context.Context, userID uuid.UUID) (Entitlement, error) {
-	return s.store.getEntitlement(ctx, userID)
+	return s.store.GetEntitlement(ctx, userID)
 }
 
 // RequireFeature returns ErrPlanRequired unless userID has feature.
@@ -59,9 +60,19 @@ func (s *Service) SetCirclePlan(ctx context.Context, userID uuid.UUID, circlePla
 	if err != nil {
 		return err
 	}
-	if len(memberIDs) == 0 {
-		return ErrNeedsCircle.WithDetail("plan %q needs a circle, and user %s has none", circlePlan, userID)
-	}
 	s.hub.PublishResync(ctx, memberIDs...)
 	return nil
+}
+
+// ReplacePlan ends what userID holds, their tier and their own circle's plan, and assigns next.
+func (s *Service) ReplacePlan(ctx context.Context, userID uuid.UUID, next Plan) error {
+	return s.store.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		previousUserIDs, err := s.store.AssignPlan(ctx, userID, freePlan)
+		if err != nil {
+			return err
+		}
+		nextUserIDs, err := s.store.AssignPlan(ctx, userID, next)
+		s.hub.PublishResync(ctx, lo.Union(previousUserIDs, nextUserIDs)...)
+		return err
+	})
 }

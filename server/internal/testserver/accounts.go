@@ -66,3 +66,9 @@ func (s *Server) SetCirclePlan(user *User, circlePlan plan.CirclePlan) {
 	s.t.Helper()
 	require.NoError(s.t, s.App.Plans.SetCirclePlan(s.t.Context(), user.ID, circlePlan))
 }
+
+// DeleteAccount deletes the user with all their data.
+func (u *User) DeleteAccount() {
+	u.t.Helper()
+	u.Post("/me/deletion", JSON{"currentPassword": Password}).RequireSuccess()
+}

@@ -1,0 +1,55 @@
+package main
+
+import (
+	"io"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"porchlight.app/server/internal/account"
+	"porchlight.app/server/internal/plan"
+	"porchlight.app/server/internal/testserver"
+)
+
+func runPlanSet(t *testing.T, server *testserver.Server, email, planID string) (string, error) {
+	t.Setenv("DATABASE_URL", server.Config.DatabaseURL)
+	var output strings.Builder
+	command := newRootCommand()
+	command.SetOut(&output)
+	command.SetErr(io.Discard)
+	command.SetArgs([]string{"plan", "set", email, planID})
+	err := command.ExecuteContext(t.Context())
+	return output.String(), err
+}
+
+func TestPlanSetAssignsEachKindOfPlan(t *testing.T) {
+	server := testserver.Start(t)
+	testserver.CreateCircle(server.CreateUser("Dana"))
+
+	for _, step := range []struct{ planID, expectedOutput string }{
+		{"Plus", "dana@example.com: tier plus, circle plan none, effective tier plus\n"},
+		{"family_core", "dana@example.com: tier plus, circle plan family_core, effective tier plus\n"},
+		{"free", "dana@example.com: tier free, circle plan none, effective tier free\n"},
+	} {
+		actualOutput, err := runPlanSet(t, server, " Dana@Example.com", step.planID)
+
+		require.NoError(t, err)
+		require.Equal(t, step.expectedOutput, actualOutput)
+	}
+}
+
+func TestPlanSetNamesTheCauseOfARefusal(t *testing.T) {
+	server := testserver.Start(t)
+	server.CreateUser("Dana")
+
+	for arguments, expectedError := range map[[2]string]error{
+		{"dana@example.com", "gold"}:        plan.ErrUnknownPlan,
+		{"dana@example.com", "family_core"}: plan.ErrNeedsCircle,
+		{"unknown@example.com", "core"}:     account.ErrUserNotFound,
+	} {
+		_, err := runPlanSet(t, server, arguments[0], arguments[1])
+
+		require.ErrorIs(t, err, expectedError)
+	}
+}

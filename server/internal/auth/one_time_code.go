@@ -1,0 +1,112 @@
+package auth
+
+import (
+	"context"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"math/big"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"porchlight.app/server/internal/account"
+	"porchlight.app/server/internal/apperror"
+	"porchlight.app/server/internal/mail"
+)
+
+const (
+	codeLifetime        = 10 * time.Minute
+	maxCodeAttemptCount = 5
+	// Requests allowed until a code is used or expires. PostgreSQL counts them, so guessing stays
+	// bounded while Redis, and with it the rate limiter, is down.
+	maxCodeRequestCount = 5
+)
+
+const codeEmailTemplate = `Your Porchlight code is %s
+
+Enter it in the app to sign in or to choose a new password. It works once, for %.0f minutes.
+
+Don't share it with anyone: it gives access to your account and your family's locations. If you didn't ask for it, you can ignore this email.
+`
+
+// ErrInvalidCode covers a wrong, used, expired or exhausted code, and an unknown email.
+var ErrInvalidCode = apperror.New(apperror.Unauthenticated, "invalid_code", "That code is wrong or has expired. Check it, or ask for a new one.").WithField("code")
+
+// CodeVerification is a request to sign in with a one-time code.
+type CodeVerification struct {
+	Email       string
+	Code        string
+	NewPassword string // If set, replaces the password and revokes every other session.
+	DeviceName  string
+}
+
+// RequestCode replaces the code of email's account and mails it. For an unknown email it succeeds
+// too, after the same bcrypt work.
+func (s *Service) RequestCode(ctx context.Context, email string) error {
+	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
+	if err != nil {
+		return err
+	}
+	code := fmt.Sprintf("%06d", number)
+	codeHash, err := s.hasher.hashSecret(code)
+	if err != nil {
+		return err
+	}
+	user, err := s.accounts.GetUserByEmail(ctx, email)
+	if errors.Is(err, account.ErrUserNotFound) {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	isStored, err := s.store.upsertCode(ctx, user.ID, codeHash, s.clock.Now().Add(codeLifetime))
+	if isStored {
+		s.mailQueue.Enqueue(mail.Message{
+			To:      user.Email,
+			Subject: "Your Porchlight code",
+			Body:    fmt.Sprintf(codeEmailTemplate, code, codeLifetime.Minutes()),
+		})
+	}
+	return err
+}
+
+// VerifyCode consumes a one-time code and creates a session.
+func (s *Service) VerifyCode(ctx context.Context, request CodeVerification) (result SignInResult, err error) {
+	var passwordHash []byte
+	if request.NewPassword != "" {
+		if passwordHash, err = s.hashNewPassword(request.NewPassword); err != nil {
+			return SignInResult{}, err
+		}
+	}
+	// The attempt is committed before the comparison, so concurrent guesses cannot exceed the limit.
+	pending, err := s.store.claimCodeAttempt(ctx, account.NormalizeEmail(request.Email), s.clock.Now())
+	if err != nil {
+		return SignInResult{}, err
+	}
+	if !s.hasher.verifySecret(pending.CodeHash, strings.Join(strings.Fields(request.Code), "")) {
+		return SignInResult{}, ErrInvalidCode.WithDetail("email and code match no pending one-time code")
+	}
+	err = s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		result, err = s.redeemCode(ctx, pending, passwordHash, request.DeviceName)
+		return err
+	})
+	return result, err
+}
+
+func (s *Service) redeemCode(ctx context.Context, code oneTimeCode, passwordHash []byte, deviceName string) (SignInResult, error) {
+	if err := s.store.deleteCode(ctx, code); err != nil {
+		return SignInResult{}, err
+	}
+	if passwordHash != nil {
+		if err := s.replacePassword(ctx, code.UserID, passwordHash, uuid.Nil); err != nil {
+			return SignInResult{}, err
+		}
+	}
+	user, err := s.accounts.GetUser(ctx, code.UserID)
+	if err != nil {
+		return SignInResult{}, err
+	}
+	return s.createSession(ctx, user, deviceName)
+}

@@ -1,0 +1,92 @@
+package auth
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+
+	"porchlight.app/server/internal/account"
+	"porchlight.app/server/internal/apperror"
+)
+
+// The refusals of a password. ErrIncorrectPassword is not a 401, which would sign the app out.
+var (
+	ErrInvalidCredentials = apperror.New(apperror.Unauthenticated, "invalid_credentials", "That email and password don't match.")
+	ErrIncorrectPassword  = apperror.New(apperror.Forbidden, "incorrect_password", "That isn't your current password.").WithField("currentPassword")
+)
+
+// SignUp creates a user and their first session.
+func (s *Service) SignUp(ctx context.Context, email, password, displayName, deviceName string) (SignInResult, error) {
+	passwordHash, err := s.hasher.hashSecret(password)
+	if err != nil {
+		return SignInResult{}, err
+	}
+	user, err := s.accounts.CreateUser(ctx, email, displayName, passwordHash)
+	if err != nil {
+		return SignInResult{}, err
+	}
+	return s.createSession(ctx, user, deviceName)
+}
+
+// LogIn creates a session. An unknown email and a wrong password are indistinguishable.
+func (s *Service) LogIn(ctx context.Context, email, password, deviceName string) (SignInResult, error) {
+	user, err := s.accounts.GetUserByEmail(ctx, email)
+	if err != nil && !errors.Is(err, account.ErrUserNotFound) {
+		return SignInResult{}, err
+	}
+	if !s.hasher.verifySecret(user.PasswordHash, password) {
+		return SignInResult{}, ErrInvalidCredentials.WithDetail("email and password match no account")
+	}
+	return s.createSession(ctx, user, deviceName)
+}
+
+// ChangePassword replaces the caller's password and revokes their other sessions.
+func (s *Service) ChangePassword(ctx context.Context, caller Identity, currentPassword, newPassword string) error {
+	if err := s.confirmPassword(ctx, caller.UserID, currentPassword); err != nil {
+		return err
+	}
+	passwordHash, err := s.hashNewPassword(newPassword)
+	if err != nil {
+		return err
+	}
+	return s.replacePassword(ctx, caller.UserID, passwordHash, caller.SessionID)
+}
+
+// DeleteAccount deletes userID with all their data and closes their sockets.
+func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID, currentPassword string) error {
+	if err := s.confirmPassword(ctx, userID, currentPassword); err != nil {
+		return err
+	}
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := s.revokeSessionsExcept(ctx, userID, uuid.Nil); err != nil {
+			return err
+		}
+		return s.accounts.DeleteUser(ctx, userID)
+	})
+}
+
+func (s *Service) confirmPassword(ctx context.Context, userID uuid.UUID, currentPassword string) error {
+	user, err := s.accounts.GetUser(ctx, userID)
+	if err == nil && !s.hasher.verifySecret(user.PasswordHash, currentPassword) {
+		return ErrIncorrectPassword.WithDetail("currentPassword does not match the account")
+	}
+	return err
+}
+
+func (s *Service) hashNewPassword(newPassword string) ([]byte, error) {
+	passwordHash, err := s.hasher.hashSecret(newPassword)
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok {
+		return nil, refusal.WithField("newPassword")
+	}
+	return passwordHash, err
+}
+
+func (s *Service) replacePassword(ctx context.Context, userID uuid.UUID, passwordHash []byte, retainedSessionID uuid.UUID) error {
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := s.accounts.SetPasswordHash(ctx, userID, passwordHash); err != nil {
+			return err
+		}
+		return s.revokeSessionsExcept(ctx, userID, retainedSessionID)
+	})
+}
