@@ -2,10 +2,7 @@ import type {Unsubscribe} from '@/utils/Emitter';
 
 /** In descending order of urgency. */
 export type NotificationChannel =
-  | 'emergency'
-  | 'warnings'
-  | 'messages'
-  | 'updates';
+  'emergency' | 'warnings' | 'messages' | 'updates';
 
 /** iOS registers actions before use, so the set is fixed. */
 export const NOTIFICATION_ACTION_TITLES = {

@@ -1,0 +1,3 @@
+import type {BackgroundModule} from '@/runtime/Session';
+
+export const hikesModule: BackgroundModule = {};

@@ -1,0 +1,61 @@
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import {TextInput, type TextInputProps} from 'react-native';
+
+import {type TextSchemaName, validateText} from '@/api/formRules';
+import {useColors} from '@/hooks/useColors';
+import {mergeClasses} from '@/utils/mergeClasses';
+
+import FieldFrame from './FieldFrame';
+import {MAX_FONT_SCALE} from './Text';
+
+interface Props<Values extends FieldValues> extends TextInputProps {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+  /** The contract's schema for this value, which the server enforces too. */
+  schema?: TextSchemaName;
+}
+
+export default function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  schema,
+  className,
+  ...inputProps
+}: Props<Values>) {
+  const colors = useColors();
+  const {field, fieldState} = useController({
+    control,
+    name,
+    rules: schema && {validate: text => validateText(schema, text)},
+  });
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+      <TextInput
+        ref={field.ref}
+        aria-label={label}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className={mergeClasses(
+          'min-h-14 rounded-lg border bg-fill px-4 py-3 font-normal text-[16px] text-text',
+          fieldState.invalid
+            ? 'border-danger focus:border-danger'
+            : 'border-border focus:border-primary',
+          className,
+        )}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,21 @@
+/** "1 report", "1,420 reports". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** "Leo", "Leo and Maya", "Dana, Leo and Maya". */
+export function formatList(items: string[]): string {
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** The first code point, so that a name that starts with an emoji is not cut in half. */
+export function getInitial(name: string): string {
+  const [initial = '?'] = Array.from(name.trim());
+  return initial.toUpperCase();
+}

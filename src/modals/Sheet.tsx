@@ -1,0 +1,74 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import XIcon from 'lucide-react-native/icons/x';
+import {type PropsWithChildren, useEffect, useRef} from 'react';
+import {Keyboard, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import IconButton from '@/components/IconButton';
+import Text from '@/components/Text';
+import {useBackButton} from '@/hooks/useBackButton';
+import {useColors} from '@/hooks/useColors';
+
+interface Props {
+  title: string;
+  onClose(): void;
+}
+
+function renderBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+/** A bottom sheet that is open for as long as it is mounted. A form belongs on its own screen. */
+export default function Sheet({
+  title,
+  onClose,
+  children,
+}: PropsWithChildren<Props>) {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  useBackButton(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      stackBehavior="push"
+      // The default makes the sheet one element, which hides its controls from VoiceOver.
+      accessible={false}
+      topInset={insets.top}
+      backdropComponent={renderBackdrop}
+      backgroundStyle={{backgroundColor: colors.surface}}
+      handleIndicatorStyle={{backgroundColor: colors.border}}
+      // The closing animation outlasts the unmount, and must not close the caller's next sheet.
+      onDismiss={() => sheetRef.current && onClose()}>
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-3 px-5"
+          style={{paddingBottom: insets.bottom + 16}}>
+          <View className="-mr-2 flex-row items-center">
+            <Text variant="heading" className="flex-1 text-xl">
+              {title}
+            </Text>
+            <IconButton icon={XIcon} label="Close" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,7 @@
+import type {StackRoute} from '../types';
+
+export type CalendarParams = {
+  Event: {eventId: string};
+};
+
+export const CALENDAR_ROUTES: StackRoute[] = [];

@@ -1,0 +1,7 @@
+import type {StackRoute} from '../types';
+
+export type ProtectionParams = {
+  Protection: undefined;
+};
+
+export const PROTECTION_ROUTES: StackRoute[] = [];
