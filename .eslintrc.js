@@ -60,7 +60,8 @@ module.exports = {
   ignorePatterns: ['/src/api/generated', '/android', '/ios', '/build'],
   rules: {
     curly: 'error',
-    'no-void': ['error', {allowAsStatement: true}],
+    // `void` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
     'simple-import-sort/imports': 'error',
   },
   overrides: [
