@@ -3,13 +3,9 @@ package databasetest
 
 import (
 	"context"
-	"crypto/rand"
-	"net/url"
-	"strings"
 	"sync"
 	"testing"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"porchlight.app/server/dev/devdatabase"
@@ -26,21 +22,15 @@ func CreateSchema(t testing.TB) string {
 	databaseURL, err := prepareDatabase()
 	require.NoError(t, err)
 
-	schemaName := "test_" + strings.ToLower(rand.Text())
-	executeStatement(t, databaseURL, "CREATE SCHEMA "+schemaName)
-	t.Cleanup(func() { executeStatement(t, databaseURL, "DROP SCHEMA "+schemaName+" CASCADE") })
-
-	schemaURL, err := url.Parse(databaseURL)
+	schema, err := devdatabase.CreateSchema(t.Context(), databaseURL)
 	require.NoError(t, err)
-	query := schemaURL.Query()
-	query.Set("search_path", schemaName)
-	schemaURL.RawQuery = query.Encode()
+	t.Cleanup(func() { require.NoError(t, schema.Drop(t.Context())) })
 
-	db, err := database.Open(t.Context(), schemaURL.String())
+	db, err := database.Open(t.Context(), schema.URL)
 	require.NoError(t, err)
 	defer db.Close()
 	require.NoError(t, db.Migrate(t.Context()))
-	return schemaURL.String()
+	return schema.URL
 }
 
 // Open returns a pool on a new migrated schema.
@@ -50,14 +40,4 @@ func Open(t testing.TB) *database.DB {
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, db.Close()) })
 	return db
-}
-
-func executeStatement(t testing.TB, databaseURL, statement string) {
-	t.Helper()
-	ctx := context.Background() // t.Context is already canceled during cleanup.
-	connection, err := pgx.Connect(ctx, databaseURL)
-	require.NoError(t, err)
-	defer connection.Close(ctx)
-	_, err = connection.Exec(ctx, statement)
-	require.NoError(t, err)
 }

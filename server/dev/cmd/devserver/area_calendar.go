@@ -1,0 +1,5 @@
+package main
+
+func newCalendarArea(*devServer) area {
+	return area{}
+}

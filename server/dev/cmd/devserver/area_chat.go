@@ -1,0 +1,5 @@
+package main
+
+func newChatArea(*devServer) area {
+	return area{}
+}

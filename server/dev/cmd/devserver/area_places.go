@@ -1,0 +1,5 @@
+package main
+
+func newPlacesArea(*devServer) area {
+	return area{}
+}

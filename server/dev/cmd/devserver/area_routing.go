@@ -1,0 +1,5 @@
+package main
+
+func newRoutingArea(*devServer) area {
+	return area{}
+}

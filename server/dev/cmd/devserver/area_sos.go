@@ -1,0 +1,5 @@
+package main
+
+func newSOSArea(*devServer) area {
+	return area{}
+}

@@ -1,0 +1,5 @@
+package main
+
+func newStormsArea(*devServer) area {
+	return area{}
+}

@@ -1,0 +1,5 @@
+package main
+
+func newTravelArea(*devServer) area {
+	return area{}
+}
