@@ -170,6 +170,56 @@ paths:
       responses:
         '204': {description: The session is revoked.}
         default: {$ref: '#/components/responses/Failure'}
+  /check-ins:
+    get:
+      operationId: listCheckIns
+      summary: Lists the caller's pending check-ins.
+      responses:
+        '200':
+          description: Earliest deadline first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CheckInList'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createCheckIn
+      summary: Raises an SOS with the same ID at startedAt + timeoutS, unless it is confirmed first.
+      description: A repeated `id` changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CheckInRequest'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCheckIn'}
+        default: {$ref: '#/components/responses/Failure'}
+  /check-ins/{id}/extend:
+    post:
+      operationId: extendCheckIn
+      summary: Postpones the deadline to startedAt + timeoutS. A missed check-in gives 409.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [timeoutS]
+              properties:
+                timeoutS: {$ref: '#/components/schemas/CheckInTimeout'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCheckIn'}
+        default: {$ref: '#/components/responses/Failure'}
+  /check-ins/{id}/confirm:
+    post:
+      operationId: confirmCheckIn
+      summary: Reports that the caller is OK. After the deadline, it resolves the check-in's SOS.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200': {$ref: '#/components/responses/CurrentCheckIn'}
+        default: {$ref: '#/components/responses/Failure'}
   /circle:
     get:
       operationId: getCircle
@@ -396,6 +446,120 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/AccessLog'}
         default: {$ref: '#/components/responses/Failure'}
+  /sos:
+    get:
+      operationId: listSosEvents
+      summary: Lists the open events of the caller and of those who have the caller as a contact.
+      responses:
+        '200':
+          description: Newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SosEventList'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: raiseSos
+      summary: Alerts the caller's contacts. No plan, pause or rate limit applies.
+      description: >-
+        A repeated `id` changes nothing. A new `id` joins the caller's open event, if there is one, and addresses that event from then on.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SosRequest'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentSosEvent'}
+        default: {$ref: '#/components/responses/Failure'}
+  /sos/{id}:
+    get:
+      operationId: getSosEvent
+      summary: Returns an event, open or ended, to its sender or a contact.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200': {$ref: '#/components/responses/CurrentSosEvent'}
+        default: {$ref: '#/components/responses/Failure'}
+  /sos/{id}/ack:
+    post:
+      operationId: acknowledgeSos
+      summary: Records that a contact is responding.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200': {$ref: '#/components/responses/CurrentSosEvent'}
+        default: {$ref: '#/components/responses/Failure'}
+  /sos/{id}/stop:
+    post:
+      operationId: stopSos
+      summary: Ends the caller's event, as `resolved` if a contact responded, else as `cancelled`.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200': {$ref: '#/components/responses/CurrentSosEvent'}
+        default: {$ref: '#/components/responses/Failure'}
+  /live/{token}:
+    parameters:
+      - {name: token, in: path, required: true, schema: {type: string, format: password, maxLength: 200}}
+    get:
+      operationId: getSosLivePage
+      summary: The page that an external contact's email links to. The token is the credential.
+      security: []
+      responses:
+        '200': {description: An HTML page.}
+        '404': {description: An HTML page that says that the link has expired.}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: acknowledgeSosLivePage
+      summary: Records that the external contact is responding.
+      security: []
+      responses:
+        '303': {description: Redirects to the page.}
+        default: {$ref: '#/components/responses/Failure'}
+  /sos/contacts:
+    get:
+      operationId: getSosContacts
+      summary: Lists who is alerted by the caller's SOS.
+      responses:
+        '200': {$ref: '#/components/responses/CurrentSosContacts'}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: setSosContacts
+      summary: Replaces the contacts from the circle. An open SOS follows the change.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [contactIds]
+              properties:
+                contactIds:
+                  type: array
+                  maxItems: 20
+                  items: {type: string, format: uuid}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentSosContacts'}
+        default: {$ref: '#/components/responses/Failure'}
+  /sos/contacts/external/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: saveExternalSosContact
+      summary: Adds or changes one of up to five contacts outside the circle.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ExternalSosContactFields'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentSosContacts'}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteExternalSosContact
+      summary: Removes an external contact and invalidates their live links.
+      responses:
+        '200': {$ref: '#/components/responses/CurrentSosContacts'}
+        default: {$ref: '#/components/responses/Failure'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
@@ -417,11 +581,26 @@ components:
       content:
         application/json:
           schema: {$ref: '#/components/schemas/SignInResult'}
+    CurrentCheckIn:
+      description: The check-in.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/CheckIn'}
     CurrentCircle:
       description: The caller's circle.
       content:
         application/json:
           schema: {$ref: '#/components/schemas/Circle'}
+    CurrentSosEvent:
+      description: The event as the caller may see it.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/SosEvent'}
+    CurrentSosContacts:
+      description: The caller's contacts.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/SosContacts'}
   schemas:
     ErrorBody:
       type: object
@@ -450,7 +629,7 @@ components:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
     ResourceName:
-      enum: [currentUser, circle, circleMap, plans, sessions, grants, accessLog]
+      enum: [currentUser, checkIns, circle, circleMap, plans, sessions, grants, accessLog, sos, sosContacts]
       description: The first element of the app's query keys for that resource.
       type: string
     Email:
@@ -589,6 +768,46 @@ components:
       required: [token]
       properties:
         token: {type: string}
+    CheckInKind: {type: string, enum: [crash, timer, hike]}
+    CheckInTimeout:
+      type: integer
+      minimum: 1
+      maximum: 604800
+      x-message: Choose a time within the next 7 days.
+    CheckInNote:
+      description: Shown to the contacts if the check-in is missed.
+      type: string
+      maxLength: 120
+      x-message: Keep the note to 120 characters.
+    CheckInRequest:
+      type: object
+      required: [id, kind, timeoutS]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/CheckInKind'}
+        timeoutS: {$ref: '#/components/schemas/CheckInTimeout'}
+        note: {$ref: '#/components/schemas/CheckInNote'}
+        startedAt: {type: string, format: date-time}
+        sentAt: {$ref: '#/components/schemas/ClientSendTime'}
+        lat: {$ref: '#/components/schemas/UncheckedDegrees'}
+        lng: {$ref: '#/components/schemas/UncheckedDegrees'}
+    CheckInList:
+      type: object
+      required: [checkIns]
+      properties:
+        checkIns:
+          type: array
+          items: {$ref: '#/components/schemas/CheckIn'}
+    CheckIn:
+      type: object
+      required: [id, kind, note, state, startedAt, deadlineAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/CheckInKind'}
+        note: {type: string}
+        state: {type: string, enum: [pending, confirmed, missed]}
+        startedAt: {type: string, format: date-time}
+        deadlineAt: {type: string, format: date-time}
     CircleName:
       type: string
       maxLength: 50
@@ -650,6 +869,8 @@ components:
         - $ref: '#/components/schemas/ResourceChangedFrame'
         - $ref: '#/components/schemas/ResyncFrame'
         - $ref: '#/components/schemas/ErrorFrame'
+        - $ref: '#/components/schemas/SosUpdateFrame'
+        - $ref: '#/components/schemas/SosAckFrame'
     PingUpdateFrame:
       type: object
       required: [type, data]
@@ -790,6 +1011,7 @@ components:
     ClientFrame:
       oneOf:
         - $ref: '#/components/schemas/HeartbeatFrame'
+        - $ref: '#/components/schemas/SosAckRequestFrame'
     HeartbeatFrame:
       type: object
       required: [type]
@@ -877,3 +1099,161 @@ components:
         entries:
           type: array
           items: {$ref: '#/components/schemas/AccessLogEntry'}
+    SosType: {type: string, enum: [sos, crash]}
+    SosCause:
+      description: A press of the SOS button, or the kind of the check-in that was missed.
+      type: string
+      enum: [manual, crash, timer, hike]
+    UncheckedDegrees:
+      description: An invalid position is ignored, so that it cannot block an alert.
+      type: number
+      format: double
+      nullable: true
+    ClientSendTime:
+      description: The phone's clock at this attempt. Its offset from the server's corrects startedAt.
+      type: string
+      format: date-time
+    SosRequest:
+      type: object
+      required: [id, type]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/SosType'}
+        startedAt: {type: string, format: date-time}
+        sentAt: {$ref: '#/components/schemas/ClientSendTime'}
+        lat: {$ref: '#/components/schemas/UncheckedDegrees'}
+        lng: {$ref: '#/components/schemas/UncheckedDegrees'}
+    SosEventList:
+      type: object
+      required: [events]
+      properties:
+        events:
+          type: array
+          items: {$ref: '#/components/schemas/SosEvent'}
+    SosEvent:
+      description: A contact gets no position once the event has ended.
+      type: object
+      required:
+        - id
+        - userId
+        - displayName
+        - phone
+        - avatarUrl
+        - type
+        - cause
+        - note
+        - state
+        - lat
+        - lng
+        - position
+        - startedAt
+        - alertedAt
+        - endedAt
+        - recipients
+        - acks
+      properties:
+        id: {type: string, format: uuid}
+        userId: {type: string, format: uuid}
+        displayName: {type: string}
+        phone: {type: string}
+        avatarUrl: {type: string, nullable: true}
+        type: {$ref: '#/components/schemas/SosType'}
+        cause: {$ref: '#/components/schemas/SosCause'}
+        note: {type: string, description: The note of the missed check-in.}
+        state: {type: string, enum: [active, acknowledged, resolved, cancelled]}
+        lat: {type: number, format: double, nullable: true, description: Where it was raised.}
+        lng: {type: number, format: double, nullable: true}
+        position:
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/SosPosition'
+        startedAt: {type: string, format: date-time}
+        alertedAt:
+          description: Advances when another trigger joins the event and contacts are alerted anew.
+          type: string
+          format: date-time
+        endedAt: {type: string, format: date-time, nullable: true}
+        recipients:
+          type: array
+          items: {$ref: '#/components/schemas/SosRecipient'}
+        acks:
+          type: array
+          items: {$ref: '#/components/schemas/SosAck'}
+    SosPosition:
+      description: The newest known position.
+      type: object
+      required: [lat, lng, at, accuracyM, battery, address]
+      properties:
+        lat: {type: number, format: double}
+        lng: {type: number, format: double}
+        at: {type: string, format: date-time}
+        accuracyM: {type: number, format: double, nullable: true}
+        battery: {type: integer, nullable: true}
+        address: {type: string, description: Empty outside the imported regions.}
+    SosRecipient:
+      type: object
+      required: [contactId, name, avatarUrl, channel]
+      properties:
+        contactId: {type: string, format: uuid}
+        name: {type: string}
+        avatarUrl: {type: string, nullable: true}
+        channel:
+          description: '`none` is an external contact without an email address or over its daily limit.'
+          type: string
+          enum: [push, email, none]
+    SosAck:
+      type: object
+      required: [sosId, contactId, at]
+      properties:
+        sosId: {type: string, format: uuid}
+        contactId: {type: string, format: uuid}
+        at: {type: string, format: date-time}
+    SosUpdateFrame:
+      type: object
+      required: [type, data]
+      properties:
+        type: {type: string, enum: ['sos:update']}
+        data: {$ref: '#/components/schemas/SosEvent'}
+    SosAckFrame:
+      type: object
+      required: [type, data]
+      properties:
+        type: {type: string, enum: ['sos:ack']}
+        data: {$ref: '#/components/schemas/SosAck'}
+    SosAckRequestFrame:
+      type: object
+      required: [type, data]
+      properties:
+        type: {type: string, enum: ['sos:ack']}
+        data:
+          type: object
+          required: [sosId]
+          properties:
+            sosId: {type: string, format: uuid}
+    SosContacts:
+      type: object
+      required: [contactIds, externalContacts]
+      properties:
+        contactIds:
+          type: array
+          items: {type: string, format: uuid}
+        externalContacts:
+          type: array
+          maxItems: 5
+          items: {$ref: '#/components/schemas/ExternalSosContact'}
+    ExternalSosContactFields:
+      description: Needs a phone number, an email address or both.
+      type: object
+      required: [name]
+      properties:
+        name: {$ref: '#/components/schemas/DisplayName'}
+        phone: {$ref: '#/components/schemas/PhoneNumber'}
+        email: {$ref: '#/components/schemas/Email'}
+    ExternalSosContact:
+      type: object
+      required: [id, name, phone, email]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        phone: {type: string}
+        email: {type: string}

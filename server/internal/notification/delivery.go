@@ -18,6 +18,7 @@ const (
 	// A killed replica's attempts are repeated when their lease ends. It exceeds sendTimeout, so
 	// that an attempt in progress is not repeated.
 	leaseDuration = 12 * time.Second
+	redactedBody  = "Open Porchlight to see more."
 )
 
 var retryDelays = []time.Duration{2 * time.Second, 10 * time.Second, 30 * time.Second}
@@ -73,8 +74,12 @@ func (s *Service) send(ctx context.Context, item record, devices []Device) (stat
 	}
 
 	for _, subjectID := range lo.Without(item.LocationSubjectIDs, item.UserID) {
-		if isAllowed, err := s.canViewLocation(ctx, item.UserID, subjectID); err != nil || !isAllowed {
+		isAllowed, err := s.canViewLocation(ctx, item.UserID, subjectID)
+		if err != nil || (!isAllowed && item.Priority != PrioritySOS) {
 			return stateDropped, err
+		}
+		if !isAllowed {
+			item.Body = redactedBody
 		}
 	}
 	data := lo.Assign(item.Data, map[string]string{"priority": string(item.Priority)})

@@ -43,7 +43,8 @@ type Request struct {
 	DeduplicationKey string
 	Priority         Priority
 	// LocationSubjectIDs are the users whose location the text reveals. The push is dropped unless
-	// its recipient may view all of them at the time of delivery.
+	// its recipient may view all of them at the time of delivery. With PrioritySOS it loses only
+	// its Body.
 	LocationSubjectIDs []uuid.UUID
 }
 

@@ -1,0 +1,100 @@
+package sos
+
+import (
+	"context"
+	"crypto/rand"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+)
+
+const (
+	repeatInterval = time.Minute
+	maxRepeatCount = 10
+)
+
+func (e *Event) restartAlerts(now time.Time) {
+	e.State, e.AlertedAt, e.RepeatCount, e.NextRepeatAt = Active, now, 0, new(now.Add(repeatInterval))
+}
+
+// RepeatAlerts alerts the contacts of each unacknowledged event whose repeat is due.
+func (s *Service) RepeatAlerts(ctx context.Context) error {
+	eventIDs, err := s.store.listEventIDsDueForRepeat(ctx, s.Clock.Now())
+	for _, eventID := range eventIDs {
+		err = errors.Join(err, s.changeEvent(ctx, eventID, s.repeatAlert))
+	}
+	return err
+}
+
+func (s *Service) repeatAlert(ctx context.Context, event Event) error {
+	now := s.Clock.Now()
+	// Another replica or an acknowledgement can take the lock first.
+	if event.NextRepeatAt == nil || event.NextRepeatAt.After(now) {
+		return nil
+	}
+	event.RepeatCount++
+	event.NextRepeatAt = nil
+	if event.RepeatCount < maxRepeatCount {
+		event.NextRepeatAt = new(now.Add(repeatInterval))
+	}
+	if err := s.store.updateEvent(ctx, event); err != nil {
+		return err
+	}
+	return s.alertMembers(ctx, event, event.listMemberIDs())
+}
+
+// synchronizeRecipients alerts those of userID's contacts whom the open event, if there is one,
+// has not reached yet, and limits the sharing override to the current contacts.
+func (s *Service) synchronizeRecipients(ctx context.Context, userID uuid.UUID) error {
+	event, err := s.store.getOpenEvent(ctx, userID)
+	if errors.Is(err, ErrEventNotFound) {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	contacts, err := s.GetContacts(ctx, userID)
+	if err != nil {
+		return err
+	}
+	s.publishUpdate(ctx, event.ID)
+	if err := s.Sharing.OpenOverride(ctx, userID, contacts.MemberIDs); err != nil {
+		return err
+	}
+	for _, contact := range contacts.External {
+		if _, isRecipient := event.findRecipient(contact.ID); !isRecipient {
+			if err := s.alertExternalContact(ctx, event, contact); err != nil {
+				return err
+			}
+		}
+	}
+	newMemberIDs := lo.Without(contacts.MemberIDs, event.listMemberIDs()...)
+	if err := s.store.insertMemberRecipients(ctx, event, newMemberIDs); err != nil {
+		return err
+	}
+	return s.alertMembers(ctx, event, newMemberIDs)
+}
+
+func (s *Service) alertMembers(ctx context.Context, event Event, memberIDs []uuid.UUID) (err error) {
+	if event.Position, err = s.findPosition(ctx, event); err != nil {
+		return err
+	}
+	return s.Notifications.Notify(ctx, buildAlertPushes(event, memberIDs, s.Clock.Now())...)
+}
+
+func (s *Service) alertExternalContact(ctx context.Context, event Event, contact ExternalContact) error {
+	token, channel := rand.Text(), ChannelNone
+	if contact.Email != "" {
+		message := buildAlertEmail(event, contact, s.PublicURL+"/live/"+token)
+		isEnqueued, err := s.Notifications.EnqueueAlertEmail(ctx, event.UserID, message)
+		if err != nil {
+			return err
+		}
+		if isEnqueued {
+			channel = ChannelEmail
+		}
+	}
+	return s.store.insertExternalRecipient(ctx, event, contact.ID, channel, hashToken(token))
+}
