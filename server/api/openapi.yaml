@@ -292,6 +292,41 @@ paths:
       responses:
         '204': {description: The user is no longer a member.}
         default: {$ref: '#/components/responses/Failure'}
+  /places/search:
+    get:
+      operationId: searchPlaces
+      summary: Finds addresses, streets, intersections and named places in the imported regions.
+      parameters:
+        - name: q
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/PlaceQuery'}
+        - name: lat
+          in: query
+          description: With `lng`, puts the nearest of similar matches first.
+          schema: {$ref: '#/components/schemas/Latitude'}
+        - {name: lng, in: query, schema: {$ref: '#/components/schemas/Longitude'}}
+      responses:
+        '200':
+          description: Up to ten results, best first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PlaceSearchResults'}
+        default: {$ref: '#/components/responses/Failure'}
+  /places/reverse:
+    get:
+      operationId: reverseGeocode
+      summary: Names a point after the nearest address, intersection or street.
+      parameters:
+        - $ref: '#/components/parameters/PointLat'
+        - $ref: '#/components/parameters/PointLng'
+      responses:
+        '200':
+          description: The name, which is null if nothing lies within 1 km.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReverseGeocodeResult'}
+        default: {$ref: '#/components/responses/Failure'}
   /pings:
     post:
       operationId: uploadPings
@@ -376,6 +411,52 @@ paths:
         The client sends a heartbeat frame every 25 s and the server echoes it. The server closes with code 4401 when the session is revoked.
       responses:
         '101': {description: Switching protocols.}
+        default: {$ref: '#/components/responses/Failure'}
+  /score:
+    get:
+      operationId: getScore
+      summary: Returns the Worry Score of a point.
+      parameters:
+        - $ref: '#/components/parameters/PointLat'
+        - $ref: '#/components/parameters/PointLng'
+        - $ref: '#/components/parameters/ScoreTime'
+      responses:
+        '200':
+          description: The score, its components and advice.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ScoreResult'}
+        default: {$ref: '#/components/responses/Failure'}
+  /threat-report:
+    get:
+      operationId: getThreatReport
+      summary: Returns a safety briefing for a destination.
+      parameters:
+        - $ref: '#/components/parameters/PointLat'
+        - $ref: '#/components/parameters/PointLng'
+        - $ref: '#/components/parameters/ScoreTime'
+      responses:
+        '200':
+          description: The score with its incidents by type and by hour.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ThreatReport'}
+        default: {$ref: '#/components/responses/Failure'}
+  /crime/heat:
+    get:
+      operationId: getCrimeHeat
+      summary: Returns the incident density in a map viewport.
+      parameters:
+        - {name: south, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: west, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+        - {name: north, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: east, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+      responses:
+        '200':
+          description: The cells that have incidents.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CrimeHeat'}
         default: {$ref: '#/components/responses/Failure'}
   /sessions:
     get:
@@ -565,6 +646,13 @@ components:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
   parameters:
     PathId: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+    PointLat: {name: lat, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+    PointLng: {name: lng, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+    ScoreTime:
+      name: at
+      in: query
+      description: The default is now.
+      schema: {type: string, format: date-time}
   responses:
     Failure:
       description: The request was refused or failed.
@@ -861,6 +949,36 @@ components:
         isIncomplete:
           description: That read had to leave out some records.
           type: boolean
+    PlaceQuery:
+      type: string
+      maxLength: 200
+      x-message: Search with up to 200 characters.
+    PlaceSearchResults:
+      type: object
+      required: [results, hasMapData]
+      properties:
+        results:
+          type: array
+          items: {$ref: '#/components/schemas/PlaceSearchResult'}
+        hasMapData:
+          description: False until a region's roads are imported.
+          type: boolean
+    PlaceSearchResult:
+      type: object
+      required: [kind, name, detail, lat, lng]
+      properties:
+        kind: {type: string, enum: [place, area, address, street, intersection]}
+        name: {type: string}
+        detail:
+          description: Category, address or locality. May be empty.
+          type: string
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+    ReverseGeocodeResult:
+      type: object
+      required: [name]
+      properties:
+        name: {type: string, nullable: true}
     ServerFrame:
       oneOf:
         - $ref: '#/components/schemas/PingUpdateFrame'
@@ -1041,6 +1159,106 @@ components:
       properties:
         type: {type: string, enum: [error]}
         data: {$ref: '#/components/schemas/ErrorBody'}
+    ScoreResult:
+      type: object
+      required: [lat, lng, at, score, crimeComponent, hourComponent, alertComponent, incidentCount, newestIncidentAt, placeName, advice, adviceItems, alerts, alertFeed]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        at: {type: string, format: date-time}
+        score:
+          description: Null where no crime data covers the point. The count and the crime and hour components are then 0 and mean nothing.
+          type: integer
+          minimum: 1
+          maximum: 10
+          nullable: true
+        crimeComponent: {type: number, format: double}
+        hourComponent: {type: number, format: double}
+        alertComponent: {type: number, format: double}
+        incidentCount:
+          description: Within 805 m, in the 90 days that end at `newestIncidentAt`.
+          type: integer
+        newestIncidentAt:
+          description: The region's newest incident. Null when `score` is.
+          type: string
+          format: date-time
+          nullable: true
+        placeName:
+          description: The nearest address or intersection.
+          type: string
+          nullable: true
+        advice:
+          description: Each of `adviceItems` as one line.
+          type: array
+          items: {type: string}
+        adviceItems:
+          description: Most relevant first.
+          type: array
+          items: {$ref: '#/components/schemas/ScoreAdvice'}
+        alerts:
+          description: In force at the point and time, most urgent first.
+          type: array
+          items: {$ref: '#/components/schemas/ScoreAlert'}
+        alertFeed: {$ref: '#/components/schemas/FeedStatus'}
+    ScoreAdvice:
+      type: object
+      required: [kind, title, detail]
+      properties:
+        kind: {type: string, enum: [alert, time, crime, safety_timer]}
+        title: {type: string}
+        detail: {type: string}
+    ScoreAlert:
+      type: object
+      required: [id, name, isSevereWarning, endsAt]
+      properties:
+        id: {type: string}
+        name: {type: string}
+        isSevereWarning:
+          description: The first such alert replaces the score's headline.
+          type: boolean
+        endsAt: {type: string, format: date-time}
+    ThreatReport:
+      type: object
+      required: [score, incidentsByType, incidentsByHour, localHour]
+      properties:
+        score: {$ref: '#/components/schemas/ScoreResult'}
+        incidentsByType:
+          description: Commonest first.
+          type: array
+          items: {$ref: '#/components/schemas/IncidentTypeCount'}
+        incidentsByHour:
+          description: 24 counts, by hour in the region's time zone.
+          type: array
+          items: {type: integer, format: int32}
+        localHour:
+          description: The index of `score.at` in `incidentsByHour`. Null without coverage.
+          type: integer
+          nullable: true
+    IncidentTypeCount:
+      type: object
+      required: [type, count]
+      properties:
+        type: {type: string}
+        count: {type: integer}
+    CrimeHeat:
+      type: object
+      required: [coverage, cells]
+      properties:
+        coverage:
+          description: '`covered` means that crime data covers some of the viewport.'
+          type: string
+          enum: [covered, no_data, too_wide]
+        cells:
+          type: array
+          items: {$ref: '#/components/schemas/CrimeHeatCell'}
+    CrimeHeatCell:
+      type: object
+      required: [level, polyline]
+      properties:
+        level: {type: integer, minimum: 1, maximum: 4}
+        polyline:
+          description: The hexagon's vertices as an encoded polyline of precision 5.
+          type: string
     DeviceSessionList:
       type: object
       required: [sessions]

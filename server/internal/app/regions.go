@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"porchlight.app/server/internal/geocoding"
+	"porchlight.app/server/internal/httpapi"
 	"porchlight.app/server/internal/region"
 	"porchlight.app/server/internal/risk"
 )
@@ -20,8 +21,11 @@ func (a *App) wireRegions(ctx context.Context) error {
 	a.RegionStore = region.NewStore(a.DB)
 	a.Regions = region.NewRegistry(a.RegionStore, a.Clock, a.Logger)
 	a.Geocoding = geocoding.NewService(a.Regions.ListPlaceIndexes)
-	a.Risk = risk.NewService(a.Regions.ListRegions)
+	a.Risk = risk.NewService(a.Regions, a.Hazards)
 
+	a.handlers.GeocodingHandler = httpapi.GeocodingHandler{Geocoding: a.Geocoding}
+	a.handlers.ScoreHandler = httpapi.ScoreHandler{Risk: a.Risk, Geocoding: a.Geocoding, Clock: a.Clock}
+	a.handlers.ThreatReportHandler = httpapi.ThreatReportHandler{Scores: &a.handlers.ScoreHandler}
 	a.workers = append(a.workers, a.Regions.Run)
 	return a.Regions.Refresh(ctx)
 }

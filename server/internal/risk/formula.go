@@ -5,6 +5,7 @@ import (
 	"math"
 
 	"porchlight.app/server/internal/crime"
+	"porchlight.app/server/internal/hazard"
 )
 
 const (
@@ -16,6 +17,8 @@ const (
 	// Added to the peak hour's count, so that a few incidents cannot make an hour look dangerous.
 	hourPriorCount = 2
 )
+
+var componentBySeverity = map[hazard.Severity]float64{hazard.Minor: 0.25, hazard.Moderate: 0.5, hazard.Severe: 0.75, hazard.Extreme: 1}
 
 func computeCrimeComponent(incidentCount float64) float64 {
 	return incidentCount / (incidentCount + halfSaturationCount)
@@ -32,6 +35,13 @@ func computeHourComponents(counts crime.HourlyCounts) (components [crime.HoursPe
 		components[hour] /= maxSmoothedCount + hourPriorCount
 	}
 	return components
+}
+
+func computeAlertComponent(alerts []*hazard.Hazard) (component float64) {
+	for _, alert := range alerts {
+		component = max(component, componentBySeverity[alert.Severity])
+	}
+	return component
 }
 
 func combineComponents(crimeComponent, hourComponent, alertComponent float64) int {
