@@ -104,8 +104,8 @@ components:
         speedMps: {type: number, format: double}
         heading: {type: number, format: double}
         battery: {type: integer}
-        streetName:
-          description: Absent outside the imported regions.
+        address:
+          description: The nearest address or street. Absent outside the imported regions.
           type: string
         score:
           description: >-

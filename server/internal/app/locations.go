@@ -19,15 +19,21 @@ type LocationServices struct {
 }
 
 func (a *App) wireLocations(context.Context) error {
-	a.Sharing = sharing.NewService(a.DB, a.Circles, a.Hub, a.Clock)
+	a.Sharing = sharing.NewService(a.DB, a.Circles, a.Hub, a.Clock, a.Logger)
 	a.Locations = location.NewService(a.DB, a.Sharing, a.Clock, a.Logger)
 	a.Notifications.SetLocationAuthorizer(a.Sharing.CanViewLocation)
 
 	a.handlers.SharingHandler = httpapi.SharingHandler{Sharing: a.Sharing}
-	a.handlers.LocationHandler = httpapi.LocationHandler{Locations: a.Locations, Hub: a.Hub}
+	a.handlers.LocationHandler = httpapi.LocationHandler{
+		Locations: a.Locations,
+		Risk:      a.Risk,
+		Geocoding: a.Geocoding,
+		Hub:       a.Hub,
+		Clock:     a.Clock,
+	}
 
 	a.Locations.AddListener("ping-frames", pingFrameInterval, a.handlers.PublishPingUpdates)
-	a.workers = append(a.workers, a.Locations.RunListeners)
+	a.workers = append(a.workers, a.Locations.RunListeners, a.Sharing.RunFrameLog)
 	a.Jobs.Schedule("expire-pings", time.Hour, a.Locations.DeleteExpiredPings)
 	a.Jobs.Schedule("expire-access-log", 24*time.Hour, a.Sharing.DeleteExpiredLogEntries)
 	return nil

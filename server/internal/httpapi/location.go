@@ -5,12 +5,15 @@ import (
 	"encoding/json"
 	"math"
 
+	"github.com/jonboulle/clockwork"
 	"github.com/samber/lo"
 
 	"porchlight.app/server/api"
 	"porchlight.app/server/internal/geo"
+	"porchlight.app/server/internal/geocoding"
 	"porchlight.app/server/internal/location"
 	"porchlight.app/server/internal/realtime"
+	"porchlight.app/server/internal/risk"
 	"porchlight.app/server/internal/sharing"
 )
 
@@ -19,7 +22,10 @@ const unknownMeasurement = -1
 // LocationHandler serves pings and the circle's map, over HTTP and as frames.
 type LocationHandler struct {
 	Locations *location.Service
+	Risk      *risk.Service
+	Geocoding *geocoding.Service
 	Hub       *realtime.Hub
+	Clock     clockwork.Clock
 }
 
 func (h *LocationHandler) UploadPings(ctx context.Context, request api.UploadPingsRequestObject) (api.UploadPingsResponseObject, error) {
@@ -51,6 +57,11 @@ func (h *LocationHandler) toMapMember(member location.Member) api.MapMember {
 	}
 	result.Lat, result.Lng, result.At, result.AccuracyM = &fix.Lat, &fix.Lng, &fix.At, &fix.AccuracyM
 	result.SpeedMps, result.Heading, result.Battery = fix.SpeedMps, fix.HeadingDeg, fix.Battery
+	result.Address = lo.EmptyableToPtr(h.Geocoding.ReverseGeocode(fix.Point))
+	// A low score for a place that the member may have left would read as safe.
+	if member.CanViewScore && member.Status != location.StatusStale {
+		result.Score = h.Risk.ComputeScore(fix.Point, h.Clock.Now()).Score
+	}
 	return result
 }
 

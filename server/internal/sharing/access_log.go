@@ -26,6 +26,7 @@ type disclosure struct {
 
 // ListAccessLog returns who received subjectID's location, newest day first.
 func (s *Service) ListAccessLog(ctx context.Context, subjectID uuid.UUID) ([]LogEntry, error) {
+	s.frames.queue.Flush(context.WithoutCancel(ctx))
 	return s.store.listLogEntries(ctx, subjectID)
 }
 

@@ -2,11 +2,13 @@ package sharing
 
 import (
 	"context"
+	"log/slog"
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"github.com/samber/lo"
 
+	"porchlight.app/server/internal/batch"
 	"porchlight.app/server/internal/circle"
 	"porchlight.app/server/internal/database"
 	"porchlight.app/server/internal/realtime"
@@ -21,11 +23,14 @@ type Service struct {
 	circles *circle.Service
 	hub     *realtime.Hub
 	clock   clockwork.Clock
+	frames  frameLog
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, circles *circle.Service, hub *realtime.Hub, clock clockwork.Clock) *Service {
-	return &Service{db: db, store: store{db: db}, circles: circles, hub: hub, clock: clock}
+func NewService(db *database.DB, circles *circle.Service, hub *realtime.Hub, clock clockwork.Clock, logger *slog.Logger) *Service {
+	service := &Service{db: db, store: store{db: db}, circles: circles, hub: hub, clock: clock}
+	service.frames.queue = batch.NewQueue(frameLogInterval, logger.With("queue", "access-log"), service.logFrames)
+	return service
 }
 
 // CanViewLocation reports whether viewerID may receive subjectID's location now. The caller is

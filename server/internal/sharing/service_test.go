@@ -21,8 +21,8 @@ func startSharingFamily(t *testing.T) (server *testserver.Server, parent, teen *
 	t.Helper()
 	server = testserver.Start(t)
 	parent, teen = server.CreateFamily()
-	teen.ShareWith(parent)
 	server.SendPing(teen, school)
+	teen.ShareWith(parent)
 	return server, parent, teen
 }
 
