@@ -3,7 +3,6 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-camera-roll/*',
   '@react-native-community/*',
   '@sayem314/react-native-keep-awake',
-  'react-native-android-widget',
   'react-native-ble-plx',
   'react-native-blob-util',
   'react-native-bootsplash',
@@ -18,7 +17,6 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-permissions',
   'react-native-sensors',
   'react-native-share',
-  'react-native-watch-connectivity',
 ];
 
 const devImports = {
