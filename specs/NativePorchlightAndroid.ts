@@ -1,0 +1,13 @@
+import {type TurboModule, TurboModuleRegistry} from 'react-native';
+
+export type Shortcut = {threadId: string; title: string};
+
+export interface Spec extends TurboModule {
+  setShowWhenLocked(isEnabled: boolean): void;
+  /** Resolves once the system dialog has opened. */
+  requestUnrestrictedBattery(): Promise<void>;
+  replaceShareShortcuts(shortcuts: Shortcut[]): void;
+  reportShareShortcutUsed(threadId: string): void;
+}
+
+export default TurboModuleRegistry.get<Spec>('PorchlightAndroid');
