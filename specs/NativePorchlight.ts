@@ -15,8 +15,8 @@ export interface Spec extends TurboModule {
   startTracking(): Promise<void>;
   stopTracking(): Promise<void>;
 
-  /** Sends `json` to the widget and the watch. Without `isUrgent`, both may receive it later. */
-  publishSnapshot(json: string, isUrgent: boolean): void;
+  /** Sends `json` to the widget and the watch. iOS limits widget reloads, so it reloads only for `hasNewStatus`. */
+  publishSnapshot(json: string, hasNewStatus: boolean): void;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('Porchlight');

@@ -1,6 +1,6 @@
 import {type TurboModule, TurboModuleRegistry} from 'react-native';
 
-export type Shortcut = {threadId: string; title: string};
+export type Shortcut = {threadId: string; title: string; url: string};
 
 export interface Spec extends TurboModule {
   setShowWhenLocked(isEnabled: boolean): void;
