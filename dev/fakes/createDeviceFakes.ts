@@ -1,3 +1,4 @@
+import {FakeCompanion} from './companion';
 import {
   FakeAppState,
   FakeDevice,
@@ -21,6 +22,7 @@ export function createDeviceFakes() {
     appState: new FakeAppState(),
     backgroundTracking: new FakeBackgroundTracking(),
     bluetooth: new FakeBluetooth(),
+    companion: new FakeCompanion(),
     device: new FakeDevice(),
     geolocation: new FakeGeolocation(),
     haptics: new FakeHaptics(),

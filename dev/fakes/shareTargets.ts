@@ -33,6 +33,10 @@ export class FakeShareTargets implements ShareTargetService {
     this.pendingShares = this.pendingShares.filter(share => share.id !== id);
   }
 
+  async removeAllShares() {
+    this.pendingShares = [];
+  }
+
   receiveShare(content: SharedContent, threadId: string | null = null) {
     const share = {id: createUuid(), threadId, content};
     this.pendingShares = [...this.pendingShares, share];

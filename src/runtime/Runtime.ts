@@ -53,6 +53,7 @@ export class Runtime {
   async signOut(): Promise<void> {
     this.stopSession(storage => storage.clear());
     await this.deleteCredentials();
+    await this.services.shareTargets.removeAllShares();
     await this.services.photos.deleteAllCopies();
   }
 

@@ -1,5 +1,6 @@
 import type {AxiosRequestConfig} from 'axios';
 
+import type {CompanionService} from './companion';
 import type {DateTimePickerComponent} from './dateTimePicker';
 import type {
   AppStateService,
@@ -29,6 +30,7 @@ export interface Services {
   appState: AppStateService;
   backgroundTracking: BackgroundTrackingService;
   bluetooth: BluetoothService;
+  companion: CompanionService;
   device: DeviceService;
   geolocation: GeolocationService;
   haptics: HapticsService;

@@ -39,7 +39,11 @@ export interface ScanFilter {
 export interface BluetoothService {
   /** Reports the current state, then every change. On iOS the first call prompts for permission. */
   subscribeToState(listener: (state: BluetoothState) => void): Unsubscribe;
-  /** Supports one scan at a time. A scan without a filter yields nothing in the background. */
+  /**
+   * Supports one scan at a time. Scan in short windows: it runs at full power, iOS reports each device
+   * once per scan, and Android allows five starts in 30 s. A scan without a filter yields nothing in
+   * the background. iOS ignores `manufacturerData` filters.
+   */
   startScan(
     filter: ScanFilter | null,
     onAdvertisement: (advertisement: Advertisement) => void,

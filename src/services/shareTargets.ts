@@ -30,4 +30,5 @@ export interface ShareTargetService {
   subscribe(listener: (share: IncomingShare) => void): Unsubscribe;
   /** A share stays pending across restarts until this call. */
   removeShare(id: string): Promise<void>;
+  removeAllShares(): Promise<void>;
 }
