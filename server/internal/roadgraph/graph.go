@@ -1,0 +1,106 @@
+// Package roadgraph turns a region's OpenStreetMap roads into an immutable graph of the movements
+// that a car may legally make.
+package roadgraph
+
+import (
+	"github.com/tidwall/rtree"
+
+	"porchlight.app/server/internal/geo"
+)
+
+type (
+	// NodeID identifies a junction, a barrier or a dead end.
+	NodeID int32
+	// LinkID is an index into Graph.Links.
+	LinkID int32
+	// EdgeID is an index into Graph.Edges.
+	EdgeID int32
+	// ZoneID identifies a connected group of edges outside the through network, such as a parking
+	// lot or a gated community. A route uses a zone only to leave its origin or reach its destination.
+	ZoneID int32
+)
+
+const (
+	// NoEdge marks an absent EdgeID.
+	NoEdge EdgeID = -1
+	// ThroughZone holds the edges that any route may use.
+	ThroughZone ZoneID = 0
+)
+
+// Link is the part of a road between two consecutive nodes.
+type Link struct {
+	Road    *Road
+	Points  []geo.Point
+	LengthM float64
+	// Component is equal for links that can reach each other, and 0 for a disconnected fragment.
+	Component int32
+
+	edges [2]EdgeID // Along and against the order of Points; NoEdge where driving is forbidden.
+}
+
+// Edge is a link in one direction. An edge inside a turn restriction with a via way has a copy for
+// the cars that entered from the restricted road; the copy lacks the forbidden turn.
+type Edge struct {
+	Link       LinkID
+	From, To   NodeID
+	Zone       ZoneID
+	FreeFlowS  float32
+	Class      Class
+	IsReversed bool
+}
+
+// Turn is a permitted movement onto the edge To.
+type Turn struct {
+	To        EdgeID
+	DurationS float32
+}
+
+// Graph is safe for concurrent use.
+type Graph struct {
+	Links []Link
+	Edges []Edge
+	// ThroughNodeCount is the number of nodes of the through network, which have the lowest IDs.
+	ThroughNodeCount int
+
+	turns          []Turn
+	turnOffsets    []int32 // The turns of edge e are turns[turnOffsets[e]:turnOffsets[e+1]].
+	edgeCopies     map[LinkID][]EdgeID
+	zoneEntryNodes [][]NodeID
+	linkIndex      rtree.RTreeG[LinkID]
+}
+
+// ListTurns returns the permitted movements at the end of edge.
+func (g *Graph) ListTurns(edge EdgeID) []Turn {
+	return g.turns[g.turnOffsets[edge]:g.turnOffsets[edge+1]]
+}
+
+// ListEdges returns one edge for each direction in which link may be driven.
+func (g *Graph) ListEdges(link LinkID) []EdgeID {
+	edges := g.Links[link].edges[:]
+	switch NoEdge {
+	case edges[0]:
+		return edges[1:]
+	case edges[1]:
+		return edges[:1]
+	}
+	return edges
+}
+
+// ListEdgeCopies returns the copies that turn restrictions made of link's edges.
+func (g *Graph) ListEdgeCopies(link LinkID) []EdgeID {
+	return g.edgeCopies[link]
+}
+
+// ListEntryNodes returns nodes of the through network, one of which every route from that network
+// to edge passes.
+func (g *Graph) ListEntryNodes(edge EdgeID) []NodeID {
+	if zone := g.Edges[edge].Zone; zone != ThroughZone {
+		return g.zoneEntryNodes[zone]
+	}
+	return []NodeID{g.Edges[edge].From}
+}
+
+// GetRoad returns the road that edge belongs to.
+func (g *Graph) GetRoad(edge EdgeID) *Road {
+	return g.Links[g.Edges[edge].Link].Road
+}
