@@ -1,0 +1,96 @@
+package routing
+
+import (
+	"slices"
+
+	"github.com/twpayne/go-polyline"
+
+	"porchlight.app/server/internal/geo"
+	"porchlight.app/server/internal/roadgraph"
+)
+
+const polylineScale = 1e5
+
+// course is a path with its geometry.
+type course struct {
+	*query
+	legs   path
+	points []geo.Point
+	// For each leg, and once more for the arrival: where it starts in points and in meters.
+	pointIndexes []int
+	offsetsM     []float64
+}
+
+// describeRoutes turns the result of selectCandidates into routes, still without weather.
+func (q *query) describeRoutes(selected []*candidate, cameras cameraIndex, findAlerts alertFinder) []Route {
+	routes := make([]Route, len(selected))
+	for index, kind := range []Kind{Fastest, Safe, Safest} {
+		item := selected[index]
+		if firstIndex := slices.Index(selected, item); firstIndex < index {
+			routes[index] = routes[firstIndex]
+			routes[index].Kind, routes[index].SameAs = kind, routes[firstIndex].Kind
+			continue
+		}
+		traced := q.traceCourse(item.path)
+		routes[index] = Route{
+			Kind:                 kind,
+			Points:               traced.points,
+			Polyline: encodePolyline(traced.points),
+			DistanceM:            roundToInt(traced.offsetsM[len(item.path)]),
+			EtaS:                 item.etaS,
+			SafetyScore:          item.computeSafetyScore(),
+			CrimeCoveragePercent: roundToInt(100 * item.coverage),
+			LaneClosureCount:     traced.countLaneClosures(),
+			Steps:                traced.buildSteps(),
+			Segments:             traced.buildSegments(cameras, findAlerts),
+		}
+		if kind != Fastest {
+			routes[index].ExposureReductionPercent = roundToInt(100 * (1 - item.exposure/selected[0].exposure))
+		}
+	}
+	return routes
+}
+
+func (q *query) traceCourse(legs path) *course {
+	result := &course{
+		query:        q,
+		legs:         legs,
+		points:       append(make([]geo.Point, 0, 4*len(legs)), q.ends.origin.Point),
+		pointIndexes: make([]int, len(legs)+1),
+		offsetsM:     make([]float64, len(legs)+1),
+	}
+	for index, current := range legs {
+		edge, fraction := q.getEdge(current), 1.0
+		var start, end *roadgraph.Position
+		if index == len(legs)-1 {
+			end, fraction = &q.ends.destination, q.ends.destination.GetFraction(*edge)
+		}
+		if index == 0 {
+			start, fraction = &q.ends.origin, fraction-q.ends.origin.GetFraction(*edge)
+		}
+		result.points = q.graph.AppendPoints(result.points, current.edge, start, end)
+		result.pointIndexes[index+1] = len(result.points) - 1
+		result.offsetsM[index+1] = result.offsetsM[index] + fraction*q.graph.Links[edge.Link].LengthM
+	}
+	return result
+}
+
+func (c *course) getRoad(legIndex int) *roadgraph.Road {
+	return c.graph.GetRoad(c.legs[legIndex].edge)
+}
+
+func (c *course) getStartPoint(legIndex int) geo.Point {
+	return c.points[c.pointIndexes[legIndex]]
+}
+
+// encodePolyline returns points in Google's encoded polyline format, with five decimals.
+func encodePolyline(points []geo.Point) string {
+	encoded := make([]byte, 0, 4*len(points))
+	var previousLat, previousLng int
+	for _, point := range points {
+		lat, lng := roundToInt(point.Lat*polylineScale), roundToInt(point.Lng*polylineScale)
+		encoded = polyline.EncodeInt(polyline.EncodeInt(encoded, lat-previousLat), lng-previousLng)
+		previousLat, previousLng = lat, lng
+	}
+	return string(encoded)
+}

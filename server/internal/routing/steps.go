@@ -1,0 +1,198 @@
+package routing
+
+import (
+	"cmp"
+	"math"
+
+	"porchlight.app/server/internal/geo"
+	"porchlight.app/server/internal/roadgraph"
+)
+
+const (
+	// An endpoint this close to a junction is at that junction, so the turn there is not announced.
+	minEndLegM = 5
+	// A junction of divided roads has several nodes. Those within this distance form one maneuver.
+	junctionSizeM = 25
+	// A shorter ramp between two streets is a turning lane: one turn, not an exit and a merge.
+	maxSlipLaneM = 150
+)
+
+// buildSteps lists the maneuvers of the course, from the departure to the arrival.
+func (c *course) buildSteps() []Step {
+	totalM := c.offsetsM[len(c.legs)]
+	firstIndex := 0
+	for firstIndex < len(c.legs)-1 && c.offsetsM[firstIndex+1] < minEndLegM {
+		firstIndex++
+	}
+	steps := []Step{c.describeDeparture(firstIndex)}
+	for index := firstIndex + 1; index < len(c.legs) && totalM-c.offsetsM[index] >= minEndLegM; {
+		step, exitIndex := c.describeJunction(index, steps[len(steps)-1].StreetName)
+		if step.Maneuver != "" {
+			step.Point, step.StartM, step.StartS = c.getStartPoint(index), roundToInt(c.offsetsM[index]), roundToInt(c.legs[index].startS)
+			steps = append(steps, step)
+		}
+		index = exitIndex + 1
+	}
+	return append(steps, Step{
+		Maneuver:    Arrive,
+		Instruction: "Arrive at your destination",
+		StreetName:  steps[len(steps)-1].StreetName,
+		Point:       c.ends.destination.Point,
+		StartM:      roundToInt(totalM),
+		StartS:      roundToInt(c.legs.getDurationS()),
+	})
+}
+
+func (c *course) describeDeparture(legIndex int) Step {
+	bearingDeg := c.ends.origin.GetBearingDeg(*c.getEdge(c.legs[0]))
+	if pointIndex := c.pointIndexes[legIndex]; legIndex > 0 {
+		bearingDeg = geo.ComputeBearingDeg(c.points[pointIndex], c.points[pointIndex+1])
+	}
+	maneuver, phrase := Depart, "Head "
+	if c.ends.isAgainstHeading(*c.getEdge(c.legs[0])) {
+		maneuver, phrase = UTurn, "When it's safe, turn around and head "
+	}
+	name := c.getRoad(legIndex).Name
+	return Step{
+		Maneuver:    maneuver,
+		Instruction: appendName(phrase+formatBearing(bearingDeg), "on", name),
+		StreetName:  name,
+		Point:       c.ends.origin.Point,
+	}
+}
+
+// describeJunction describes the maneuver that begins with the leg at entryIndex and returns the
+// leg on which it ends. The step has no Maneuver where the driver needs no instruction.
+func (c *course) describeJunction(entryIndex int, currentName string) (step Step, exitIndex int) {
+	from, to := c.getRoad(entryIndex-1), c.getRoad(entryIndex)
+	if to.IsRoundabout {
+		return c.describeRoundabout(entryIndex)
+	}
+	maneuver, exitIndex := c.classifyJunction(entryIndex), entryIndex
+	if maneuver == "" && (to.Name == "" || to.Name == currentName) {
+		return Step{}, exitIndex
+	}
+	if maneuver != UTurn && from.Class != roadgraph.Motorway && to.Class != roadgraph.Motorway {
+		exitIndex = c.findJunctionExit(entryIndex)
+	}
+	if exitIndex > entryIndex {
+		to = c.getRoad(exitIndex)
+		angleDeg := c.graph.ComputeTurnAngleDeg(c.legs[entryIndex-1].edge, c.legs[exitIndex].edge)
+		if math.Abs(angleDeg) >= uTurnDeg {
+			maneuver = UTurn
+		} else if math.Abs(angleDeg) >= slightTurnDeg {
+			maneuver = classifyAngle(angleDeg)
+		}
+	}
+
+	step = Step{Maneuver: cmp.Or(maneuver, Straight), StreetName: to.Name}
+	phrase := phrasesByManeuver[step.Maneuver]
+	switch {
+	case to.Name == "" || to.IsRamp && to.Destination != "":
+		step.Instruction = appendName(phrase, "toward", cmp.Or(to.Destination, c.findNextName(exitIndex)))
+	case to.Name == currentName && maneuver != Merge:
+		step.Instruction = appendName(phrase, "to stay on", to.Name)
+	default:
+		step.Instruction = appendName(phrase, "onto", to.Name)
+	}
+	return step, exitIndex
+}
+
+// findJunctionExit skips a turning lane, and the short legs of a turn that continues the same way.
+func (c *course) findJunctionExit(entryIndex int) int {
+	exitIndex := entryIndex
+	for exitIndex < len(c.legs)-1 && c.getRoad(exitIndex).IsRamp {
+		exitIndex++
+	}
+	if exitIndex > entryIndex && c.offsetsM[exitIndex]-c.offsetsM[entryIndex] <= maxSlipLaneM && !c.getRoad(exitIndex).IsRoundabout {
+		return exitIndex
+	}
+	entryAngleDeg := c.computeAngleDeg(entryIndex)
+	for index := entryIndex + 1; index < len(c.legs) && c.offsetsM[index]-c.offsetsM[entryIndex] <= junctionSizeM; index++ {
+		if c.getRoad(index).IsRoundabout {
+			break
+		}
+		if angleDeg := c.computeAngleDeg(index); math.Abs(angleDeg) >= slightTurnDeg {
+			if angleDeg*entryAngleDeg > 0 || math.Abs(entryAngleDeg) < slightTurnDeg {
+				return index
+			}
+			break
+		}
+	}
+	return entryIndex
+}
+
+// classifyJunction returns "" where following the road is enough.
+func (c *course) classifyJunction(legIndex int) Maneuver {
+	if c.graph.IsUTurn(c.legs[legIndex-1].edge, c.legs[legIndex].edge) {
+		return UTurn
+	}
+	from, to, angleDeg := c.getRoad(legIndex-1), c.getRoad(legIndex), c.computeAngleDeg(legIndex)
+	rival, rivalAngleDeg := c.findStraightestAlternative(legIndex)
+	keepsName := from.Name == to.Name && from.IsRamp == to.IsRamp
+	isRivalMinor := rival != nil && (rival.IsRamp && !to.IsRamp || rival.Class > to.Class || keepsName && rival.Name != to.Name)
+	switch {
+	case from.IsRamp && !to.IsRamp && to.Class == roadgraph.Motorway:
+		return Merge
+	case rival == nil && (keepsName || math.Abs(angleDeg) < turnDeg):
+		return ""
+	case math.Abs(angleDeg) >= turnDeg:
+		return classifyAngle(angleDeg)
+	case from.Class == roadgraph.Motorway && !from.IsRamp && to.IsRamp:
+		return chooseSide(angleDeg-rivalAngleDeg, ExitLeft, ExitRight)
+	case math.Abs(angleDeg-rivalAngleDeg) < turnDeg && !isRivalMinor:
+		return chooseSide(angleDeg-rivalAngleDeg, KeepLeft, KeepRight)
+	case math.Abs(angleDeg) >= slightTurnDeg && (!keepsName || math.Abs(rivalAngleDeg) < math.Abs(angleDeg)):
+		return classifyAngle(angleDeg)
+	default:
+		return ""
+	}
+}
+
+// findStraightestAlternative returns the road that a driver could take by mistake instead of the
+// leg at legIndex, or nil. Nobody mistakes a driveway for a street.
+func (c *course) findStraightestAlternative(legIndex int) (alternative *roadgraph.Road, alternativeAngleDeg float64) {
+	from, taken := c.legs[legIndex-1].edge, c.legs[legIndex].edge
+	for _, turn := range c.graph.ListTurns(from) {
+		isDriveway := c.graph.Edges[turn.To].Class == roadgraph.Service && c.graph.Edges[taken].Class != roadgraph.Service
+		if turn.To == taken || isDriveway || c.graph.IsUTurn(from, turn.To) {
+			continue
+		}
+		if angleDeg := c.graph.ComputeTurnAngleDeg(from, turn.To); alternative == nil || math.Abs(angleDeg) < math.Abs(alternativeAngleDeg) {
+			alternative, alternativeAngleDeg = c.graph.GetRoad(turn.To), angleDeg
+		}
+	}
+	return alternative, alternativeAngleDeg
+}
+
+func (c *course) describeRoundabout(entryIndex int) (step Step, exitIndex int) {
+	exitNumber := 1
+	for exitIndex = entryIndex + 1; exitIndex < len(c.legs) && c.getRoad(exitIndex).IsRoundabout; exitIndex++ {
+		if passed, _ := c.findStraightestAlternative(exitIndex); passed != nil && !passed.IsRoundabout {
+			exitNumber++
+		}
+	}
+	if exitIndex == len(c.legs) {
+		return Step{Maneuver: Roundabout, Instruction: "Enter the roundabout", StreetName: c.getRoad(entryIndex).Name}, exitIndex
+	}
+	name := c.findNextName(exitIndex)
+	preposition := "onto"
+	if c.getRoad(exitIndex).Name == "" {
+		preposition = "toward"
+	}
+	instruction := appendName("At the roundabout, take "+formatExit(exitNumber), preposition, name)
+	return Step{Maneuver: Roundabout, Instruction: instruction, StreetName: c.getRoad(exitIndex).Name}, exitIndex
+}
+
+func (c *course) computeAngleDeg(legIndex int) float64 {
+	return c.graph.ComputeTurnAngleDeg(c.legs[legIndex-1].edge, c.legs[legIndex].edge)
+}
+
+func (c *course) findNextName(legIndex int) string {
+	for index := legIndex; index < len(c.legs); index++ {
+		if name := c.getRoad(index).Name; name != "" {
+			return name
+		}
+	}
+	return ""
+}
