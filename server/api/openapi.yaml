@@ -170,6 +170,41 @@ paths:
       responses:
         '204': {description: The session is revoked.}
         default: {$ref: '#/components/responses/Failure'}
+  /cameras:
+    get:
+      operationId: listCameras
+      summary: Lists up to 100 road cameras in a rectangle, nearest to its center first.
+      parameters:
+        - {name: south, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: west, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+        - {name: north, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: east, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+      responses:
+        '200':
+          description: The cameras.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RoadCameraList'}
+        default: {$ref: '#/components/responses/Failure'}
+  /cameras/{id}/views/{viewIndex}:
+    get:
+      operationId: getCameraImage
+      summary: Relays the current image of a camera's view, up to 60 times a minute per user.
+      x-feature: live_cameras
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - {name: viewIndex, in: path, required: true, schema: {type: integer, minimum: 0}}
+      responses:
+        '200':
+          description: The image.
+          headers:
+            Cache-Control:
+              required: true
+              schema: {type: string}
+          content:
+            image/*:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Failure'}
   /check-ins:
     get:
       operationId: listCheckIns
@@ -412,6 +447,24 @@ paths:
       responses:
         '101': {description: Switching protocols.}
         default: {$ref: '#/components/responses/Failure'}
+  /routes:
+    post:
+      operationId: planRoutes
+      summary: Plans the Fastest, Safe and Safest routes. Stores nothing.
+      description: >-
+        A request that cannot be routed gets 422 with the code `no_map_data`, `no_road_connection`, `roads_closed` or `same_start_and_end`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RouteRequest'}
+      responses:
+        '200':
+          description: The three routes.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RoutePlan'}
+        default: {$ref: '#/components/responses/Failure'}
   /score:
     get:
       operationId: getScore
@@ -641,6 +694,52 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/CurrentSosContacts'}
         default: {$ref: '#/components/responses/Failure'}
+  /trips:
+    post:
+      operationId: startTrip
+      summary: Starts a trip and ends the caller's other active one. Repeating an ID changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TripStart'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentTrip'}
+        default: {$ref: '#/components/responses/Failure'}
+  /trips/active:
+    get:
+      operationId: getActiveTrip
+      summary: Returns the trip that the caller is driving, if any.
+      responses:
+        '200':
+          description: '`trip` is absent without an active trip.'
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ActiveTrip'}
+        default: {$ref: '#/components/responses/Failure'}
+  /trips/{id}/route:
+    put:
+      operationId: replanTrip
+      summary: Plans the trip's routes again from the car's position and follows the one of `kind`.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TripReplan'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentTrip'}
+        default: {$ref: '#/components/responses/Failure'}
+  /trips/{id}/end:
+    post:
+      operationId: endTrip
+      summary: Ends the trip. Ending it again changes nothing.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204': {description: The caller has no active trip with this ID.}
+        default: {$ref: '#/components/responses/Failure'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
@@ -689,6 +788,11 @@ components:
       content:
         application/json:
           schema: {$ref: '#/components/schemas/SosContacts'}
+    CurrentTrip:
+      description: The trip.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/Trip'}
   schemas:
     ErrorBody:
       type: object
@@ -717,7 +821,7 @@ components:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
     ResourceName:
-      enum: [currentUser, checkIns, circle, circleMap, plans, sessions, grants, accessLog, sos, sosContacts]
+      enum: [currentUser, checkIns, circle, circleMap, plans, sessions, grants, accessLog, sos, sosContacts, activeTrip]
       description: The first element of the app's query keys for that resource.
       type: string
     Email:
@@ -856,6 +960,25 @@ components:
       required: [token]
       properties:
         token: {type: string}
+    RoadCamera:
+      type: object
+      required: [id, name, lat, lng, viewNames]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        viewNames:
+          type: array
+          items: {type: string}
+    RoadCameraList:
+      type: object
+      required: [cameras, source]
+      properties:
+        cameras:
+          type: array
+          items: {$ref: '#/components/schemas/RoadCamera'}
+        source: {$ref: '#/components/schemas/FeedStatus'}
     CheckInKind: {type: string, enum: [crash, timer, hike]}
     CheckInTimeout:
       type: integer
@@ -1159,6 +1282,138 @@ components:
       properties:
         type: {type: string, enum: [error]}
         data: {$ref: '#/components/schemas/ErrorBody'}
+    RouteRequest:
+      type: object
+      required: [originLat, originLng, destLat, destLng]
+      properties:
+        originLat: {$ref: '#/components/schemas/Latitude'}
+        originLng: {$ref: '#/components/schemas/Longitude'}
+        destLat: {$ref: '#/components/schemas/Latitude'}
+        destLng: {$ref: '#/components/schemas/Longitude'}
+        departAt: {type: string, format: date-time, description: Default now.}
+        heading: {$ref: '#/components/schemas/RouteHeading'}
+        ignoresCrime: {$ref: '#/components/schemas/RouteIgnoresCrime'}
+    RouteHeading:
+      description: The direction of a moving car, in degrees clockwise from north.
+      type: number
+      format: double
+      minimum: 0
+      maximum: 360
+    RouteIgnoresCrime:
+      description: Makes all three routes the fastest one, as an evacuation needs.
+      type: boolean
+    RoutePlan:
+      type: object
+      required: [routes, sources]
+      properties:
+        routes:
+          description: Fastest, Safe and Safest, in that order.
+          type: array
+          items: {$ref: '#/components/schemas/Route'}
+        sources: {$ref: '#/components/schemas/RouteSources'}
+    RouteSources:
+      description: The state of each source of the segments' conditions when they were planned.
+      type: object
+      required: [weather, alerts, closures, cameras]
+      properties:
+        weather: {$ref: '#/components/schemas/FeedStatus'}
+        alerts: {$ref: '#/components/schemas/FeedStatus'}
+        closures: {$ref: '#/components/schemas/FeedStatus'}
+        cameras: {$ref: '#/components/schemas/FeedStatus'}
+    RouteKind:
+      type: string
+      enum: [fastest, safe, safest]
+    Route:
+      type: object
+      required:
+        - kind
+        - polyline
+        - distanceM
+        - etaS
+        - safetyScore
+        - exposureReductionPercent
+        - crimeCoveragePercent
+        - laneClosureCount
+        - steps
+        - segments
+      properties:
+        id: {type: string, format: uuid, description: Only on a trip's routes.}
+        kind: {$ref: '#/components/schemas/RouteKind'}
+        sameAs: {$ref: '#/components/schemas/RouteKind'}
+        polyline:
+          description: Google's encoded polyline format, with five decimals.
+          type: string
+        distanceM: {type: integer}
+        etaS: {type: integer, description: In typical traffic.}
+        safetyScore:
+          description: 10 is safest. Null if crime data covers under half of the drive.
+          type: integer
+          minimum: 1
+          maximum: 10
+          nullable: true
+        exposureReductionPercent:
+          description: How much less exposure to crime the route has than Fastest.
+          type: integer
+        crimeCoveragePercent:
+          description: The share of the drive's time on roads with crime data.
+          type: integer
+        laneClosureCount: {type: integer}
+        steps:
+          type: array
+          items: {$ref: '#/components/schemas/RouteStep'}
+        segments:
+          type: array
+          items: {$ref: '#/components/schemas/RouteSegment'}
+    RouteManeuver:
+      type: string
+      enum:
+        - depart
+        - straight
+        - slight_left
+        - slight_right
+        - left
+        - right
+        - sharp_left
+        - sharp_right
+        - keep_left
+        - keep_right
+        - exit_left
+        - exit_right
+        - merge
+        - u_turn
+        - roundabout
+        - arrive
+    RouteStep:
+      description: A maneuver, startM meters and startS seconds into the route.
+      type: object
+      required: [maneuver, instruction, streetName, lat, lng, startM, startS]
+      properties:
+        maneuver: {$ref: '#/components/schemas/RouteManeuver'}
+        instruction: {type: string, example: Turn left onto Main Street}
+        streetName: {type: string, description: Empty for an unnamed road.}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        startM: {type: integer}
+        startS: {type: integer}
+    RouteSegment:
+      description: A part of the route, with the conditions expected when the car reaches it.
+      type: object
+      required: [startS, startM, streetName, weather, temperatureC, closures, alerts, cameras]
+      properties:
+        startS: {type: integer}
+        startM: {type: integer}
+        streetName: {type: string}
+        weather: {type: string, nullable: true, example: Light rain}
+        temperatureC: {type: number, format: double, nullable: true}
+        closures:
+          type: array
+          items: {type: string}
+        alerts:
+          type: array
+          items: {type: string, example: Flash Flood Warning}
+        cameras:
+          type: array
+          items: {$ref: '#/components/schemas/RoadCamera'}
     ScoreResult:
       type: object
       required: [lat, lng, at, score, crimeComponent, hourComponent, alertComponent, incidentCount, newestIncidentAt, placeName, advice, adviceItems, alerts, alertFeed]
@@ -1475,3 +1730,56 @@ components:
         name: {type: string}
         phone: {type: string}
         email: {type: string}
+    TripDestinationName:
+      type: string
+      maxLength: 200
+      x-message: Enter a destination name of up to 200 characters.
+    TripStart:
+      type: object
+      required: [id, kind, originLat, originLng, destLat, destLng, destName]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/RouteKind'}
+        originLat: {$ref: '#/components/schemas/Latitude'}
+        originLng: {$ref: '#/components/schemas/Longitude'}
+        heading: {$ref: '#/components/schemas/RouteHeading'}
+        destLat: {$ref: '#/components/schemas/Latitude'}
+        destLng: {$ref: '#/components/schemas/Longitude'}
+        destName: {$ref: '#/components/schemas/TripDestinationName'}
+        ignoresCrime: {$ref: '#/components/schemas/RouteIgnoresCrime'}
+    TripReplan:
+      type: object
+      required: [kind, originLat, originLng]
+      properties:
+        kind: {$ref: '#/components/schemas/RouteKind'}
+        originLat: {$ref: '#/components/schemas/Latitude'}
+        originLng: {$ref: '#/components/schemas/Longitude'}
+        heading: {$ref: '#/components/schemas/RouteHeading'}
+    TripState:
+      type: string
+      enum: [planned, active, ended]
+    Trip:
+      type: object
+      required: [id, state, destLat, destLng, destName, ignoresCrime, startedAt, plannedAt, activeRouteId, routes, sources]
+      properties:
+        id: {type: string, format: uuid}
+        state: {$ref: '#/components/schemas/TripState'}
+        destLat: {$ref: '#/components/schemas/Latitude'}
+        destLng: {$ref: '#/components/schemas/Longitude'}
+        destName: {type: string}
+        ignoresCrime: {$ref: '#/components/schemas/RouteIgnoresCrime'}
+        startedAt: {type: string, format: date-time}
+        plannedAt:
+          description: When the routes were last planned.
+          type: string
+          format: date-time
+        activeRouteId: {type: string, format: uuid}
+        routes:
+          description: Fastest, Safe and Safest, in that order.
+          type: array
+          items: {$ref: '#/components/schemas/Route'}
+        sources: {$ref: '#/components/schemas/RouteSources'}
+    ActiveTrip:
+      type: object
+      properties:
+        trip: {$ref: '#/components/schemas/Trip'}

@@ -4,10 +4,30 @@ paths:
       operationId: listCameras
       summary: Lists up to 100 road cameras in a rectangle, nearest to its center first.
       parameters:
-        - {name: south, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
-        - {name: west, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
-        - {name: north, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
-        - {name: east, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+        - {
+            name: south,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Latitude'},
+          }
+        - {
+            name: west,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Longitude'},
+          }
+        - {
+            name: north,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Latitude'},
+          }
+        - {
+            name: east,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Longitude'},
+          }
       responses:
         '200':
           description: The cameras.
@@ -22,7 +42,12 @@ paths:
       x-feature: live_cameras
       parameters:
         - $ref: '#/components/parameters/PathId'
-        - {name: viewIndex, in: path, required: true, schema: {type: integer, minimum: 0}}
+        - {
+            name: viewIndex,
+            in: path,
+            required: true,
+            schema: {type: integer, minimum: 0},
+          }
       responses:
         '200':
           description: The image.

@@ -137,7 +137,16 @@ components:
       description: A part of the route, with the conditions expected when the car reaches it.
       type: object
       required:
-        [startS, startM, streetName, weather, temperatureC, closures, alerts, cameras]
+        [
+          startS,
+          startM,
+          streetName,
+          weather,
+          temperatureC,
+          closures,
+          alerts,
+          cameras,
+        ]
       properties:
         startS: {type: integer}
         startM: {type: integer}

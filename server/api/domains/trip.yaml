@@ -86,7 +86,19 @@ components:
     Trip:
       type: object
       required:
-        [id, state, destLat, destLng, destName, ignoresCrime, startedAt, plannedAt, activeRouteId, routes, sources]
+        [
+          id,
+          state,
+          destLat,
+          destLng,
+          destName,
+          ignoresCrime,
+          startedAt,
+          plannedAt,
+          activeRouteId,
+          routes,
+          sources,
+        ]
       properties:
         id: {type: string, format: uuid}
         state: {$ref: '#/components/schemas/TripState'}

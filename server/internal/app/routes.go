@@ -36,7 +36,7 @@ func (a *App) wireRoutes(ctx context.Context) error {
 	})
 	a.Trips = trip.NewService(a.DB, a.Routes, a.Hub, a.Clock)
 	a.workers = append(a.workers, a.Routes.Run)
-	a.Jobs.Schedule(trip.ExpiryJobName, time.Hour, a.Trips.ExpireTrips)
+	a.Jobs.Schedule(trip.ExpiryJob, time.Hour, a.Trips.ExpireTrips)
 
 	a.handlers.RouteHandler = httpapi.RouteHandler{Routes: a.Routes}
 	a.handlers.TripHandler = httpapi.TripHandler{Trips: a.Trips}

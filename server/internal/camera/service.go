@@ -24,8 +24,8 @@ import (
 	"porchlight.app/server/internal/ratelimit"
 )
 
-// JobName names the scheduled job that reads the feed.
-const JobName = "cameras"
+// RefreshJob names the scheduled job that reads the feed.
+const RefreshJob = "feed:cameras"
 
 const (
 	refreshInterval = 15 * time.Minute
@@ -95,7 +95,7 @@ func NewService(ctx context.Context, registry *feed.Registry, feedURL string, li
 		return nil, fmt.Errorf("parse CAMERAS_URL: %w", errors.Unwrap(err))
 	}
 	source, err := feed.Register(ctx, registry, feed.Definition[[]Camera, *Snapshot]{
-		Name:     JobName,
+		Name:     RefreshJob,
 		URL:      feedURL,
 		Interval: refreshInterval,
 		Read: func(ctx context.Context, _ *Snapshot) ([]Camera, error) {

@@ -11,8 +11,8 @@ import (
 	"porchlight.app/server/internal/geo"
 )
 
-// JobName names the scheduled job that reads the feed.
-const JobName = "closures"
+// RefreshJob names the scheduled job that reads the feed.
+const RefreshJob = "feed:closures"
 
 const (
 	refreshInterval = 5 * time.Minute
@@ -58,7 +58,7 @@ type Source = feed.Source[[]Closure, *Snapshot]
 // RegisterFeed polls feedURL, which is empty if no feed is connected.
 func RegisterFeed(ctx context.Context, registry *feed.Registry, feedURL string, clock clockwork.Clock) (*Source, error) {
 	return feed.Register(ctx, registry, feed.Definition[[]Closure, *Snapshot]{
-		Name:     JobName,
+		Name:     RefreshJob,
 		URL:      feedURL,
 		Interval: refreshInterval,
 		Read: func(ctx context.Context, _ *Snapshot) ([]Closure, error) {

@@ -3,9 +3,12 @@ package roadgraph
 import (
 	"iter"
 	"math"
+	"slices"
 
 	"porchlight.app/server/internal/geo"
 )
+
+const junctionRadiusM = 3
 
 // Position is the point of a link that is nearest to a queried point.
 type Position struct {
@@ -67,6 +70,28 @@ func (g *Graph) FindPositions(point geo.Point, radiusM float64) iter.Seq[Positio
 			return squaredDistance <= radiusM*radiusM && yield(g.projectOntoLink(localPlane, link))
 		})
 	}
+}
+
+// ListJunctionPositions returns a position on every link of the junction that position lies in, or
+// position alone if it lies between junctions.
+func (g *Graph) ListJunctionPositions(position Position) []Position {
+	positions := []Position{position}
+	for _, junction := range g.Links[position.Link].getEndPoints() {
+		if geo.ComputeDistanceM(position.Point, junction) > junctionRadiusM {
+			continue
+		}
+		for other := range g.FindPositions(junction, junctionRadiusM) {
+			if other.Link != position.Link && slices.Contains(g.Links[other.Link].getEndPoints(), junction) {
+				positions = append(positions, other)
+			}
+		}
+		break
+	}
+	return positions
+}
+
+func (l *Link) getEndPoints() []geo.Point {
+	return []geo.Point{l.Points[0], l.Points[len(l.Points)-1]}
 }
 
 func (g *Graph) projectOntoLink(localPlane plane, linkID LinkID) Position {

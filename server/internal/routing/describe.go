@@ -14,8 +14,9 @@ const polylineScale = 1e5
 // course is a path with its geometry.
 type course struct {
 	*query
-	legs   path
-	points []geo.Point
+	legs                path
+	origin, destination *roadgraph.Position
+	points              []geo.Point
 	// For each leg, and once more for the arrival: where it starts in points and in meters.
 	pointIndexes []int
 	offsetsM     []float64
@@ -35,7 +36,7 @@ func (q *query) describeRoutes(selected []*candidate, cameras cameraIndex, findA
 		routes[index] = Route{
 			Kind:                 kind,
 			Points:               traced.points,
-			Polyline: encodePolyline(traced.points),
+			Polyline:             encodePolyline(traced.points),
 			DistanceM:            roundToInt(traced.offsetsM[len(item.path)]),
 			EtaS:                 item.etaS,
 			SafetyScore:          item.computeSafetyScore(),
@@ -52,10 +53,14 @@ func (q *query) describeRoutes(selected []*candidate, cameras cameraIndex, findA
 }
 
 func (q *query) traceCourse(legs path) *course {
+	origin := q.ends.origin.findPosition(q.getEdge(legs[0]).Link)
+	destination := q.ends.destination.findPosition(q.getEdge(legs[len(legs)-1]).Link)
 	result := &course{
 		query:        q,
 		legs:         legs,
-		points:       append(make([]geo.Point, 0, 4*len(legs)), q.ends.origin.Point),
+		origin:       origin,
+		destination:  destination,
+		points:       append(make([]geo.Point, 0, 4*len(legs)), origin.Point),
 		pointIndexes: make([]int, len(legs)+1),
 		offsetsM:     make([]float64, len(legs)+1),
 	}
@@ -63,10 +68,10 @@ func (q *query) traceCourse(legs path) *course {
 		edge, fraction := q.getEdge(current), 1.0
 		var start, end *roadgraph.Position
 		if index == len(legs)-1 {
-			end, fraction = &q.ends.destination, q.ends.destination.GetFraction(*edge)
+			end, fraction = destination, destination.GetFraction(*edge)
 		}
 		if index == 0 {
-			start, fraction = &q.ends.origin, fraction-q.ends.origin.GetFraction(*edge)
+			start, fraction = origin, fraction-origin.GetFraction(*edge)
 		}
 		result.points = q.graph.AppendPoints(result.points, current.edge, start, end)
 		result.pointIndexes[index+1] = len(result.points) - 1

@@ -56,9 +56,9 @@ type Sources struct {
 // Route is one way to drive from the origin to the destination. Identical routes share their slices.
 type Route struct {
 	Kind      Kind
-	SameAs    Kind // The first earlier route of the plan that is identical, or empty.
+	SameAs    Kind        // The first earlier route of the plan that is identical, or empty.
 	Points    []geo.Point `gorm:"-"`
-	Polyline string // Points in the encoded polyline format.
+	Polyline  string      // Points in the encoded polyline format.
 	DistanceM int
 	EtaS      int
 	// SafetyScore runs from 1 to 10, the safest. It is nil if crime data covers under half of the drive.
@@ -67,7 +67,7 @@ type Route struct {
 	ExposureReductionPercent int
 	CrimeCoveragePercent     int
 	LaneClosureCount         int
-	Steps                    []Step `gorm:"serializer:json"`
+	Steps                    []Step    `gorm:"serializer:json"`
 	Segments                 []Segment `gorm:"serializer:json"`
 }
 

@@ -8,19 +8,31 @@ import (
 
 const (
 	// A moving car needs this long to find a spot to turn around.
-	turnAroundS = 60
+	turnAroundS           = 60
 	minTurnAroundAngleDeg = 120
 )
 
+// endpoint has one position, or at a junction one on each of its links, the nearest first.
+type endpoint []roadgraph.Position
+
+func (e endpoint) findPosition(link roadgraph.LinkID) *roadgraph.Position {
+	for index := range e {
+		if e[index].Link == link {
+			return &e[index]
+		}
+	}
+	return nil
+}
+
 // endpoints are a request's origin and destination on the graph.
 type endpoints struct {
-	origin      roadgraph.Position
-	destination roadgraph.Position
+	origin      endpoint
+	destination endpoint
 	headingDeg  *float64
 }
 
 func (e *endpoints) isAgainstHeading(firstEdge roadgraph.Edge) bool {
-	return e.headingDeg != nil && !isAligned(e.origin, &firstEdge, *e.headingDeg, minTurnAroundAngleDeg)
+	return e.headingDeg != nil && !isAligned(*e.origin.findPosition(firstEdge.Link), &firstEdge, *e.headingDeg, minTurnAroundAngleDeg)
 }
 
 // leg is an edge of a path. The first and the last are driven only in part.
@@ -79,19 +91,22 @@ func (s *search) findPath() path {
 
 	var targetZones []roadgraph.ZoneID
 	var targetNodes []roadgraph.NodeID
-	destinationLink := s.ends.destination.Link
-	for _, edge := range slices.Concat(s.graph.ListEdges(destinationLink), s.graph.ListEdgeCopies(destinationLink)) {
-		targetZones = append(targetZones, s.graph.Edges[edge].Zone)
-		targetNodes = append(targetNodes, s.graph.ListEntryNodes(edge)...)
+	for _, position := range s.ends.destination {
+		for _, edge := range slices.Concat(s.graph.ListEdges(position.Link), s.graph.ListEdgeCopies(position.Link)) {
+			targetZones = append(targetZones, s.graph.Edges[edge].Zone)
+			targetNodes = append(targetNodes, s.graph.ListEntryNodes(edge)...)
+		}
 	}
 	s.target = s.landmarks.mergeTargets(targetNodes)
 
-	for _, edgeID := range s.graph.ListEdges(s.ends.origin.Link) {
-		departure, edge := roadgraph.Turn{To: edgeID}, s.graph.Edges[edgeID]
-		if s.ends.isAgainstHeading(edge) {
-			departure.DurationS = turnAroundS
+	for _, position := range s.ends.origin {
+		for _, edgeID := range s.graph.ListEdges(position.Link) {
+			departure, edge := roadgraph.Turn{To: edgeID}, s.graph.Edges[edgeID]
+			if s.ends.isAgainstHeading(edge) {
+				departure.DurationS = turnAroundS
+			}
+			s.relaxTurn(roadgraph.NoEdge, &label{}, departure, float32(position.GetFraction(edge)))
 		}
-		s.relaxTurn(roadgraph.NoEdge, &label{}, departure, float32(s.ends.origin.GetFraction(edge)))
 	}
 	for len(s.queue) > 0 {
 		current, lowerBound := s.queue.pop()
@@ -116,8 +131,8 @@ func (s *search) findPath() path {
 // that lies on the way.
 func (s *search) relaxTurn(previous roadgraph.EdgeID, previousLabel *label, turn roadgraph.Turn, startFraction float32) {
 	edge := &s.graph.Edges[turn.To]
-	if edge.Link == s.ends.destination.Link {
-		fraction := float32(s.ends.destination.GetFraction(*edge)) - startFraction
+	if destination := s.ends.destination.findPosition(edge.Link); destination != nil {
+		fraction := float32(destination.GetFraction(*edge)) - startFraction
 		if arrival := s.extendLabel(previous, previousLabel, turn, fraction); fraction >= 0 && arrival.cost < s.arrival.cost {
 			s.arrival, s.arrivalEdge = arrival, turn.To
 		}

@@ -172,8 +172,10 @@ func (s *Service) locateRequest(request Request, closures *closure.Snapshot) (*q
 		origin, hasOrigin := snapEndpoint(graph, drive, request.Origin, request.HeadingDeg, 0)
 		destination, hasDestination := snapEndpoint(graph, drive, request.Destination, nil, destinationClosureHorizonS)
 		hasOriginRoad, hasDestinationRoad = hasOriginRoad || hasOrigin, hasDestinationRoad || hasDestination
-		isConnected := hasOrigin && hasDestination && graph.Links[origin.Link].Component == graph.Links[destination.Link].Component
-		if distanceM := origin.DistanceM + destination.DistanceM; isConnected && distanceM < bestDistanceM {
+		if !hasOrigin || !hasDestination || graph.Links[origin[0].Link].Component != graph.Links[destination[0].Link].Component {
+			continue
+		}
+		if distanceM := origin[0].DistanceM + destination[0].DistanceM; distanceM < bestDistanceM {
 			ends := &endpoints{origin: origin, destination: destination, headingDeg: request.HeadingDeg}
 			best, bestDistanceM = &query{router: current, ends: ends, drive: drive}, distanceM
 		}
@@ -185,7 +187,7 @@ func (s *Service) locateRequest(request Request, closures *closure.Snapshot) (*q
 		return nil, s.describeMissingRoad(request.Destination, "dest")
 	case best == nil:
 		return nil, ErrNotConnected.WithDetail("the origin and the destination are in different regions or on separate road networks")
-	case geo.ComputeDistanceM(best.ends.origin.Point, best.ends.destination.Point) < minTripDistanceM,
+	case geo.ComputeDistanceM(best.ends.origin[0].Point, best.ends.destination[0].Point) < minTripDistanceM,
 		geo.ComputeDistanceM(request.Origin, request.Destination) < minTripDistanceM:
 		return nil, ErrSameStartAndEnd.WithDetail("the origin and the destination are less than %d m apart", minTripDistanceM)
 	}

@@ -40,14 +40,20 @@ func findBestPosition(
 }
 
 // snapEndpoint finds the road for point that stays open for openForS after the departure.
-func snapEndpoint(graph *roadgraph.Graph, drive *conditions, point geo.Point, headingDeg *float64, openForS float32) (roadgraph.Position, bool) {
+func snapEndpoint(graph *roadgraph.Graph, drive *conditions, point geo.Point, headingDeg *float64, openForS float32) (endpoint, bool) {
 	position, edge := findBestPosition(graph, point, maxSnapDistanceM, func(position roadgraph.Position, edge *roadgraph.Edge) float64 {
 		if drive.hasClosure(edge, closure.AllLanes, 0, openForS) {
 			return math.Inf(1)
 		}
 		return computeSnapPenaltyM(position, edge, headingDeg, maxHeadingDifferenceDeg)
 	})
-	return position, edge != nil
+	if edge == nil {
+		return nil, false
+	}
+	if headingDeg != nil {
+		return endpoint{position}, true // A moving car remains subject to its road's turn restrictions.
+	}
+	return graph.ListJunctionPositions(position), true
 }
 
 func computeSnapPenaltyM(position roadgraph.Position, edge *roadgraph.Edge, bearingDeg *float64, toleranceDeg float64) (penaltyM float64) {

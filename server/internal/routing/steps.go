@@ -37,14 +37,14 @@ func (c *course) buildSteps() []Step {
 		Maneuver:    Arrive,
 		Instruction: "Arrive at your destination",
 		StreetName:  steps[len(steps)-1].StreetName,
-		Point:       c.ends.destination.Point,
+		Point:       c.destination.Point,
 		StartM:      roundToInt(totalM),
 		StartS:      roundToInt(c.legs.getDurationS()),
 	})
 }
 
 func (c *course) describeDeparture(legIndex int) Step {
-	bearingDeg := c.ends.origin.GetBearingDeg(*c.getEdge(c.legs[0]))
+	bearingDeg := c.origin.GetBearingDeg(*c.getEdge(c.legs[0]))
 	if pointIndex := c.pointIndexes[legIndex]; legIndex > 0 {
 		bearingDeg = geo.ComputeBearingDeg(c.points[pointIndex], c.points[pointIndex+1])
 	}
@@ -57,7 +57,7 @@ func (c *course) describeDeparture(legIndex int) Step {
 		Maneuver:    maneuver,
 		Instruction: appendName(phrase+formatBearing(bearingDeg), "on", name),
 		StreetName:  name,
-		Point:       c.ends.origin.Point,
+		Point:       c.origin.Point,
 	}
 }
 

@@ -15,8 +15,8 @@ import (
 	"porchlight.app/server/internal/textutil"
 )
 
-// ExpiryJobName names the scheduled job that runs ExpireTrips.
-const ExpiryJobName = "expire-trips"
+// ExpiryJob names the scheduled job that runs ExpireTrips.
+const ExpiryJob = "trips:expire"
 
 const (
 	resourceName = "activeTrip"
