@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/require"
 
 	"porchlight.app/server/api"
@@ -16,6 +17,23 @@ const day = 24 * time.Hour
 
 func listSessions(client *testserver.Client) []api.DeviceSession {
 	return testserver.Decode[api.DeviceSessionList](client.Get("/sessions")).Sessions
+}
+
+// Advancing the server's clock instead would fire its tickers millions of times.
+func signUpInThePast(t *testing.T, server *testserver.Server, age time.Duration) *testserver.User {
+	service := auth.NewService(auth.Dependencies{
+		DB:        server.App.DB,
+		Accounts:  server.App.Accounts,
+		Hub:       server.App.Hub,
+		Hasher:    server.App.Hasher,
+		JWTSecret: server.Config.JWTSecret,
+		Clock:     clockwork.NewFakeClockAt(testserver.StartTime.Add(-age)),
+	})
+	result, err := service.SignUp(t.Context(), email, testserver.Password, "Dana", "")
+	require.NoError(t, err)
+	user := &testserver.User{Client: *server.NewClient(), Email: email}
+	user.Token = result.Token
+	return user
 }
 
 func TestSessionListNamesDevicesAndMarksTheCaller(t *testing.T) {
@@ -63,11 +81,10 @@ func TestTokenCannotBeRenewedAfterSignOut(t *testing.T) {
 func TestRenewedTokenOutlivesTheOriginal(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	user, renewed := server.CreateUser("Dana"), server.NewClient()
-	server.AdvanceTime(89 * day)
+	user, renewed := signUpInThePast(t, server, 90*day-time.Minute), server.NewClient()
 
 	renewed.Token = testserver.Decode[api.RefreshedToken](user.Post("/auth/refresh", nil)).Token
-	server.AdvanceTime(2 * day)
+	server.AdvanceTime(2 * time.Minute)
 	server.RunJob(auth.ExpiryJobName)
 
 	user.Get("/me").RequireError(http.StatusUnauthorized, "invalid_session")
@@ -86,8 +103,7 @@ func TestTokenStaysValidWhenTheRenewalResponseIsLost(t *testing.T) {
 func TestExpiryJobDeletesASessionUnusedFor90Days(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	user := server.CreateUser("Dana")
-	server.AdvanceTime(91 * day)
+	user := signUpInThePast(t, server, 90*day+time.Minute)
 
 	server.RunJob(auth.ExpiryJobName)
 
