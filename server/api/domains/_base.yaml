@@ -5,6 +5,7 @@ info:
   description: >-
     Times are RFC 3339. `x-message` on a schema is the text that a user sees when a value
     violates that schema, both in the app's forms and in the server's 400 response.
+    An operation with `x-feature` answers 403 `plan_required` unless the caller's plan has that Feature.
 security:
   - bearerAuth: []
 paths:

@@ -23,6 +23,7 @@ func (a *App) wireHTTP(context.Context) (err error) {
 	a.handlers.SocketHandler.Auth = a.Auth
 	a.Handler, err = httpapi.NewServer(&a.handlers, httpapi.Options{
 		Auth:           a.Auth,
+		Plans:          a.Plans,
 		Logger:         a.Logger,
 		TrustedProxies: a.config.TrustedProxies,
 	})

@@ -12,11 +12,13 @@ import (
 
 	"porchlight.app/server/api"
 	"porchlight.app/server/internal/auth"
+	"porchlight.app/server/internal/plan"
 )
 
 // Options holds what the middleware needs.
 type Options struct {
 	Auth           *auth.Service
+	Plans          *plan.Service
 	Logger         *slog.Logger
 	TrustedProxies []netip.Prefix
 }
@@ -34,7 +36,7 @@ func NewServer(handlers *Handlers, options Options) (*echo.Echo, error) {
 		middleware.RecoverWithConfig(middleware.RecoverConfig{LogErrorFunc: attachStackTrace}),
 		middleware.Secure(),
 		limitBodySize,
-		newContractValidator(contract, options.Auth),
+		newContractValidator(contract, options.Auth, options.Plans),
 	)
 	api.RegisterHandlers(server, api.NewStrictHandler(handlers, []api.StrictMiddlewareFunc{attachEchoContext}))
 	return server, nil

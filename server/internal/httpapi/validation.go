@@ -15,6 +15,7 @@ import (
 
 	"porchlight.app/server/internal/apperror"
 	"porchlight.app/server/internal/auth"
+	"porchlight.app/server/internal/plan"
 )
 
 const (
@@ -40,19 +41,24 @@ func limitBodySize(next echo.HandlerFunc) echo.HandlerFunc {
 	}
 }
 
-// newContractValidator authenticates and validates each request as the contract prescribes.
-func newContractValidator(contract *openapi3.T, authService *auth.Service) echo.MiddlewareFunc {
-	authenticate := func(ctx context.Context, _ *openapi3filter.AuthenticationInput) error {
+// newContractValidator authenticates each request, applies its operation's x-feature gate and
+// validates it, in that order.
+func newContractValidator(contract *openapi3.T, authService *auth.Service, plans *plan.Service) echo.MiddlewareFunc {
+	authenticate := func(ctx context.Context, input *openapi3filter.AuthenticationInput) error {
 		c := echomiddleware.GetEchoContext(ctx)
 		scheme, token, _ := strings.Cut(c.Request().Header.Get(echo.HeaderAuthorization), " ")
 		if !strings.EqualFold(scheme, "Bearer") {
 			return auth.ErrInvalidSession.WithDetail("the Authorization header holds no Bearer token")
 		}
 		identity, err := authService.Authenticate(c.Request().Context(), token)
-		if err == nil {
-			c.Set(identityKey, identity)
+		if err != nil {
+			return err
 		}
-		return err
+		c.Set(identityKey, identity)
+		if feature, isGated := input.RequestValidationInput.Route.Operation.Extensions["x-feature"].(string); isGated {
+			return plans.RequireFeature(c.Request().Context(), identity.UserID, plan.Feature(feature))
+		}
+		return nil
 	}
 	return echomiddleware.OapiRequestValidatorWithOptions(contract, &echomiddleware.Options{
 		Options:      openapi3filter.Options{AuthenticationFunc: authenticate, SkipSettingDefaults: true},
