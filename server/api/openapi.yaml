@@ -4,7 +4,7 @@ info:
   title: Porchlight
   version: 1.0.0
   description: >-
-    Times are RFC 3339. `x-message` on a schema is the text that a user sees when a value violates that schema, both in the app's forms and in the server's 400 response.
+    Times are RFC 3339. `x-message` on a schema is the text that a user sees when a value violates that schema, both in the app's forms and in the server's 400 response. An operation with `x-feature` answers 403 `plan_required` unless the caller's plan has that Feature.
 security:
   - bearerAuth: []
 paths:

@@ -44,8 +44,9 @@ export class UserStorage {
       .map(key => key.slice(this.prefix.length));
   }
 
+  /** Works after `close` too. */
   clear(): void {
-    this.listKeys().forEach(key => this.removeItem(key));
+    this.listKeys().forEach(key => this.store.remove(this.prefix + key));
   }
 
   /** Ignores later writes, so that a request in flight cannot undo a sign-out. */

@@ -1,0 +1,6 @@
+import {createPersistedAtom} from './createPersistedAtom';
+
+export const isOnboardingPendingAtom = createPersistedAtom(
+  'isOnboardingPending',
+  false,
+);

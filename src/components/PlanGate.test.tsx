@@ -1,0 +1,98 @@
+import {MAYA_ID} from '@dev/testing/fixtures';
+import {PLAN_CATALOG} from '@dev/testing/planCatalog';
+import {renderScreen} from '@dev/testing/renderScreen';
+import {TestPhone} from '@dev/testing/TestPhone';
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import type {Feature} from '@/api/generated';
+
+import PlanGate from './PlanGate';
+import Text from './Text';
+
+function createFreePhone() {
+  return new TestPhone({user: {features: []}, circle: null});
+}
+
+function renderGate(
+  phone: TestPhone,
+  feature: Feature,
+  catalog = PLAN_CATALOG,
+) {
+  phone.api.respond('GET /plans', catalog);
+  return renderScreen(phone, () => (
+    <PlanGate feature={feature}>
+      <Text>Gated content</Text>
+    </PlanGate>
+  ));
+}
+
+it('shows the paywall instead of a feature that the plan lacks', async () => {
+  await renderGate(createFreePhone(), 'trackers');
+
+  expect(await screen.findByText('Get Core · $3.99 a month')).toBeVisible();
+  expect(screen.queryByText('Gated content')).toBeNull();
+});
+
+it('shows the feature after a purchase', async () => {
+  const phone = createFreePhone();
+  phone.api.respond('POST /plans/purchase', () =>
+    phone.api.respond('GET /me', {...phone.user, features: ['trackers']}),
+  );
+  await renderGate(phone, 'trackers');
+
+  fireEvent.press(await screen.findByText('Get Core · $3.99 a month'));
+
+  expect(await screen.findByText('Gated content')).toBeVisible();
+});
+
+it('shows a declined payment inline', async () => {
+  const phone = createFreePhone();
+  phone.api.refuse('POST /plans/purchase', 422, {message: 'Payment declined.'});
+  await renderGate(phone, 'trackers');
+
+  fireEvent.press(await screen.findByText('Get Core · $3.99 a month'));
+
+  expect(await screen.findByText('Payment declined.')).toBeVisible();
+});
+
+it('offers a Family Core owner only the plan that keeps the family map', async () => {
+  const phone = new TestPhone({
+    user: {features: []},
+    circle: {planType: 'family_core'},
+  });
+
+  await renderGate(phone, 'flights');
+
+  expect(await screen.findByRole('radio')).toHaveTextContent(/^Family Plus/);
+});
+
+it('offers no purchase without a billing provider', async () => {
+  await renderGate(createFreePhone(), 'trackers', {
+    ...PLAN_CATALOG,
+    isBillingConnected: false,
+  });
+
+  expect(await screen.findByText(/can't be bought in the app/)).toBeVisible();
+  expect(screen.queryByText(/^Get Core/)).toBeNull();
+});
+
+it('refers a member to the owner for a Family plan', async () => {
+  const phone = new TestPhone({
+    user: {id: MAYA_ID, features: []},
+    circle: {planType: 'none'},
+  });
+
+  await renderGate(phone, 'location_sharing');
+
+  expect(await screen.findByText(/^Dana owns your circle/)).toBeVisible();
+});
+
+it('opens the tracker guidance even when the plans cannot load', async () => {
+  const phone = createFreePhone();
+  await phone.setOnline(false);
+  const {navigations} = await renderGate(phone, 'trackers');
+
+  fireEvent.press(screen.getByText('What to do'));
+
+  expect(navigations).toMatchObject([{name: 'TrackerGuidance'}]);
+});

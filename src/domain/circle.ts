@@ -1,0 +1,22 @@
+import type {Circle} from '@/api/generated';
+
+/** What happens to `circle` when `userId` leaves it. */
+export function describeDeparture(circle: Circle, userId: string): string {
+  const successor = circle.members.find(member => member.userId !== userId);
+  if (!successor) {
+    return `You're the only one in ${circle.name}, so it will be deleted.`;
+  }
+  return circle.ownerId === userId
+    ? `${successor.displayName} will become the owner of ${circle.name}.`
+    : `You'll need an invite code to join ${circle.name} again.`;
+}
+
+export function formatInvitation({name, inviteCode}: Circle): string {
+  return `Join ${name} on Porchlight. Enter the invite code ${inviteCode} in the app, or open porchlight://join/${inviteCode}`;
+}
+
+/** Extracts the code from a pasted invitation or link, and tidies a typed one. */
+export function parseInviteCode(text: string): string {
+  const code = text.match(/porchlight:\/\/join\/(\w+)/i)?.[1] ?? text;
+  return code.replace(/[\s-]/g, '');
+}

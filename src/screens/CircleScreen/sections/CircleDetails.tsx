@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
+import SirenIcon from 'lucide-react-native/icons/siren';
+import {View} from 'react-native';
+
+import type {Circle} from '@/api/generated';
+import Badge from '@/components/Badge';
+import Button from '@/components/Button';
+import ListRow from '@/components/ListRow';
+import Section from '@/components/Section';
+import {PLAN_NAMES} from '@/constants/plans';
+import {describeDeparture} from '@/domain/circle';
+import {useDestructiveAction} from '@/hooks/useDestructiveAction';
+import {useSession} from '@/runtime/SessionProvider';
+
+import InviteCard from '../components/InviteCard';
+import MemberRow from '../components/MemberRow';
+import {removeMember} from '../removeMember';
+
+export default function CircleDetails({circle}: {circle: Circle}) {
+  const session = useSession();
+  const navigation = useNavigation();
+  const {members, maxMembers, planType} = circle;
+  const isOwner = circle.ownerId === session.userId;
+  const departure = useDestructiveAction({
+    title: `Leave ${circle.name}?`,
+    message: `Location sharing and SOS alerts between you and the circle end, and you lose its chat, calendar and plan. ${describeDeparture(circle, session.userId)}`,
+    confirmLabel: 'Leave',
+    action: () => removeMember(session, session.userId),
+  });
+
+  return (
+    <>
+      {members.length < maxMembers && (
+        <InviteCard circle={circle} canReplaceCode={isOwner} />
+      )}
+      <Section
+        title="Members"
+        description={`${members.length} of ${maxMembers}`}>
+        {members.map(member => (
+          <MemberRow
+            key={member.userId}
+            member={member}
+            canRemove={isOwner && member.role !== 'owner'}
+          />
+        ))}
+      </Section>
+      <View>
+        <ListRow
+          icon={SirenIcon}
+          tone="danger"
+          title="SOS contacts"
+          onPress={() => navigation.navigate('SosContacts')}
+        />
+        <ListRow
+          icon={BadgeCheckIcon}
+          title="Plan"
+          trailing={
+            planType === 'none' ? (
+              <Badge label="No Family plan" tone="muted" />
+            ) : (
+              <Badge label={PLAN_NAMES[planType]} />
+            )
+          }
+          onPress={() => navigation.navigate('Plan')}
+        />
+      </View>
+      <Button
+        label="Leave circle"
+        variant="destructive"
+        isLoading={departure.isPending}
+        onPress={departure.start}
+      />
+    </>
+  );
+}
