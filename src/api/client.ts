@@ -26,7 +26,7 @@ export interface Credentials {
 
 /** Usage: `api.post('/sos/{id}/ack', {path: {id}})`. Every failure is an ApiError. */
 export function createApiClient(
-  services: Services,
+  services: Pick<Services, 'apiUrl' | 'httpAdapter'>,
   credentials?: Credentials,
 ): ApiClient {
   const http = axios.create({

@@ -1,0 +1,3 @@
+export function ChatControls() {
+  return null;
+}

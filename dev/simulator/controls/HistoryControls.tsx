@@ -1,0 +1,3 @@
+export function HistoryControls() {
+  return null;
+}

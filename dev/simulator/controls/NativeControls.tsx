@@ -1,0 +1,3 @@
+export function NativeControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlacesControls() {
+  return null;
+}

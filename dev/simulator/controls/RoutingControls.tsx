@@ -1,0 +1,3 @@
+export function RoutingControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StormsControls() {
+  return null;
+}
