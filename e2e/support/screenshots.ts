@@ -1,0 +1,44 @@
+import path from 'node:path';
+
+import type {Page} from '@playwright/test';
+
+export const DEFAULT_VIEWPORT = {width: 390, height: 844};
+
+const VIEWPORTS = [
+  {width: 320, height: 640},
+  DEFAULT_VIEWPORT,
+  {width: 430, height: 932},
+];
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LAYOUT_DELAY_MS = 400;
+
+/** Writes `name`.png, which shows the screen in light and dark at three widths, side by side. */
+export async function captureScreenshots(
+  page: Page,
+  outputDirectory: string,
+  name: string,
+): Promise<string> {
+  const imageTags = [];
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({colorScheme});
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      const image = await page.screenshot();
+      imageTags.push(
+        `<img src="data:image/png;base64,${image.toString('base64')}">`,
+      );
+    }
+  }
+  await page.setViewportSize(DEFAULT_VIEWPORT);
+  await page.emulateMedia({colorScheme: 'light'});
+
+  const outputPath = path.resolve(outputDirectory, `${name}.png`);
+  const montage = await page.context().browser()!.newPage();
+  await montage.setContent(
+    `<body style="display: flex; align-items: start; gap: 12px; width: max-content; margin: 0; padding: 12px; background: #8891a3">${imageTags.join('')}`,
+  );
+  await montage.screenshot({path: outputPath, fullPage: true});
+  await montage.close();
+  return outputPath;
+}
