@@ -14,6 +14,7 @@ const (
 	maxCellRadiusM = 5_000
 	// The viewport's longer side in cell radii. It keeps a phone's map to some 300 polygons.
 	maxViewportRadiusCount = 40
+	maxMapLatDeg           = 85 // Where a Mercator map ends.
 )
 
 // HeatCoverage says whether the absence of cells means anything.
@@ -71,7 +72,7 @@ type hexagonGrid struct {
 
 func newHexagonGrid(viewport geo.Bounds) hexagonGrid {
 	// Rounding the latitude and the radius gives neighboring viewports one grid.
-	lngScale := math.Cos(math.Round(viewport.ComputeCenter().Lat) * math.Pi / 180)
+	lngScale := math.Cos(min(math.Abs(math.Round(viewport.ComputeCenter().Lat)), maxMapLatDeg) * math.Pi / 180)
 	longerSideM := max(viewport.North-viewport.South, (viewport.East-viewport.West)*lngScale) * geo.MetersPerDegree
 	radiusM := float64(minCellRadiusM)
 	for radiusM*maxViewportRadiusCount < longerSideM {
