@@ -16,6 +16,12 @@ export const QUERY_CACHE_KEY = 'queryCache';
 const UNUSED_QUERY_LIFETIME_MS = 24 * 60 * 60_000;
 const PERSIST_INTERVAL_MS = 3000;
 
+/** For a query with many possible keys, such as a search. */
+export const TRANSIENT_QUERY_OPTIONS = {
+  gcTime: 5 * 60_000,
+  meta: {isPersisted: false},
+};
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

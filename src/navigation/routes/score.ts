@@ -1,5 +1,7 @@
 import type {Coordinate} from '@/api/generated';
+import type {PlacePickerOptions} from '@/atoms/placePicker';
 import type {NamedPlace} from '@/domain/geo';
+import PlacePickerScreen from '@/screens/PlacePickerScreen';
 
 import type {StackRoute} from '../types';
 
@@ -7,6 +9,10 @@ export type ScoreParams = {
   /** Without a point it scores the user's position. */
   WorryScore: {point: Coordinate; name?: string} | undefined;
   ThreatReport: {place: NamedPlace} | undefined;
+  /** Opened through `usePlacePicker`. */
+  PlacePicker: PlacePickerOptions;
 };
 
-export const SCORE_ROUTES: StackRoute[] = [];
+export const SCORE_ROUTES: StackRoute[] = [
+  {name: 'PlacePicker', component: PlacePickerScreen},
+];
