@@ -51,4 +51,12 @@ components:
       required: [type, data]
       properties:
         type: {type: string, enum: [error]}
-        data: {$ref: '#/components/schemas/ErrorBody'}
+        data: {$ref: '#/components/schemas/FrameError'}
+    FrameError:
+      allOf:
+        - $ref: '#/components/schemas/ErrorBody'
+        - type: object
+          required: [status]
+          properties:
+            status: {type: integer, description: The equivalent HTTP status.}
+            id: {type: string, description: The `data.id` of the client frame.}

@@ -31,11 +31,21 @@ type Service struct {
 	store store
 	hub   *realtime.Hub
 	clock clockwork.Clock
+
+	joinListeners []JoinListener
 }
+
+// JoinListener runs in the transaction that adds userID to a circle.
+type JoinListener func(ctx context.Context, userID uuid.UUID) error
 
 // NewService returns a Service.
 func NewService(db *database.DB, hub *realtime.Hub, clock clockwork.Clock) *Service {
 	return &Service{db: db, store: store{db: db}, hub: hub, clock: clock}
+}
+
+// AddJoinListener must be called before the first request.
+func (s *Service) AddJoinListener(listener JoinListener) {
+	s.joinListeners = append(s.joinListeners, listener)
 }
 
 // GetCircle returns userID's circle or ErrNoCircle.
@@ -160,6 +170,11 @@ func (s *Service) updateOwnedCircle(ctx context.Context, ownerID uuid.UUID, upda
 func (s *Service) addMember(ctx context.Context, circleID, userID uuid.UUID) error {
 	if err := s.store.insertMembership(ctx, membership{UserID: userID, CircleID: circleID, JoinedAt: s.clock.Now()}); err != nil {
 		return err
+	}
+	for _, listener := range s.joinListeners {
+		if err := listener(ctx, userID); err != nil {
+			return err
+		}
 	}
 	return s.PublishResync(ctx, userID)
 }

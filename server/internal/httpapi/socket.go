@@ -2,13 +2,12 @@ package httpapi
 
 import (
 	"context"
-	"encoding/json"
 	"log/slog"
 	"net/http"
 	"sync"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gorilla/websocket"
+	"github.com/samber/lo"
 
 	"porchlight.app/server/api"
 	"porchlight.app/server/internal/auth"
@@ -50,18 +49,18 @@ func (h *SocketHandler) OpenSocket(ctx context.Context, _ api.OpenSocketRequestO
 		return nil, errInvalidRequest.WithDetail("%v", err)
 	}
 	connection.Serve(socket, func(payload []byte) {
-		if err := h.handleFrame(ctx, connection, payload); err != nil {
-			h.reportFrameError(ctx, connection, err)
+		frame, err := decodeClientFrame(payload)
+		if err == nil {
+			err = h.handleFrame(ctx, connection, frame.getType(), payload)
+		}
+		if err != nil {
+			h.reportFrameError(ctx, connection, frame, err)
 		}
 	})
 	return nil, nil
 }
 
-func (h *SocketHandler) handleFrame(ctx context.Context, connection *realtime.Connection, payload []byte) error {
-	frameType, err := validateClientFrame(payload)
-	if err != nil {
-		return err
-	}
+func (h *SocketHandler) handleFrame(ctx context.Context, connection *realtime.Connection, frameType string, payload []byte) error {
 	// The relay can lose a revocation from another replica, so each frame checks the session.
 	if err := h.Auth.CheckSession(ctx, connection.SessionID); err != nil {
 		return err
@@ -72,7 +71,7 @@ func (h *SocketHandler) handleFrame(ctx context.Context, connection *realtime.Co
 	return h.FrameHandlers[frameType](ctx, connection, payload)
 }
 
-func (h *SocketHandler) reportFrameError(ctx context.Context, connection *realtime.Connection, err error) {
+func (h *SocketHandler) reportFrameError(ctx context.Context, connection *realtime.Connection, frame clientFrame, err error) {
 	status, body := toErrorResponse(err)
 	switch status {
 	case http.StatusUnauthorized:
@@ -80,20 +79,6 @@ func (h *SocketHandler) reportFrameError(ctx context.Context, connection *realti
 	case http.StatusInternalServerError:
 		h.Logger.ErrorContext(ctx, "frame failed", "error", err)
 	}
-	_ = connection.Send(realtime.Frame{Type: string(api.ErrorFrameTypeError), Data: body}) // ErrorBody always encodes.
-}
-
-func validateClientFrame(payload []byte) (frameType string, err error) {
-	contract, err := api.LoadContract()
-	if err != nil {
-		return "", err
-	}
-	var frame map[string]any
-	if err := json.Unmarshal(payload, &frame); err != nil {
-		return "", errInvalidRequest.WithDetail("the frame is not a JSON object: %v", err)
-	}
-	if err := contract.Components.Schemas["ClientFrame"].Value.VisitJSON(frame, openapi3.VisitAsRequest()); err != nil {
-		return "", errInvalidRequest.WithDetail("the frame of type %v matches no ClientFrame schema", frame["type"])
-	}
-	return frame["type"].(string), nil
+	refusal := api.FrameError{Code: body.Code, Message: body.Message, Detail: body.Detail, Status: status, ID: lo.EmptyableToPtr(frame.getDataID())}
+	_ = connection.Send(realtime.Frame{Type: string(api.ErrorFrameTypeError), Data: refusal}) // FrameError always encodes.
 }
