@@ -22,6 +22,7 @@ func (a *App) wireLocations(context.Context) error {
 	a.Sharing = sharing.NewService(a.DB, a.Circles, a.Hub, a.Clock, a.Logger)
 	a.Locations = location.NewService(a.DB, a.Sharing, a.Clock, a.Logger)
 	a.Notifications.SetLocationAuthorizer(a.Sharing.CanViewLocation)
+	a.Hub.SetLocationObserver(a.Sharing.RecordFrame)
 
 	a.handlers.SharingHandler = httpapi.SharingHandler{Sharing: a.Sharing}
 	a.handlers.LocationHandler = httpapi.LocationHandler{

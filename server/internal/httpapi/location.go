@@ -44,7 +44,7 @@ func (h *LocationHandler) PublishPingUpdates(ctx context.Context, updates []loca
 	audiences, err := h.Locations.ListAudiences(ctx, updates)
 	for member, viewerIDs := range audiences {
 		frame := realtime.Frame{Type: string(api.PingUpdateFrameTypePingUpdate), Data: h.toMapMember(member)}
-		h.Hub.Publish(ctx, frame, viewerIDs...)
+		h.Hub.PublishLocation(ctx, frame, member.UserID, viewerIDs...)
 	}
 	return err
 }

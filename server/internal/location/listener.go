@@ -76,7 +76,6 @@ func (s *Service) ListAudiences(ctx context.Context, updates []Update) (map[Memb
 		if access.CanViewLocation() {
 			member := snapshots[access.SubjectID].restrictTo(access, now)
 			audiences[member] = append(audiences[member], access.ViewerID)
-			s.sharing.RecordFrame(access.SubjectID, access.ViewerID)
 		}
 	}
 	return audiences, nil

@@ -32,6 +32,7 @@ type delivery struct {
 	UserIDs           []uuid.UUID     `json:"userIds"`
 	Payload           json.RawMessage `json:"payload,omitempty"`
 	RevokedSessionIDs []uuid.UUID     `json:"revokedSessionIds,omitempty"`
+	LocationSubjectID uuid.UUID       `json:"locationSubjectId,omitzero"`
 }
 
 var resyncPayload = []byte(`{"type":"resync"}`)
@@ -39,8 +40,9 @@ var resyncPayload = []byte(`{"type":"resync"}`)
 // Hub tracks this replica's connections. Its publishing methods never block and, inside a
 // transaction, wait for the commit.
 type Hub struct {
-	relay  *relay
-	logger *slog.Logger
+	relay           *relay
+	logger          *slog.Logger
+	observeLocation func(subjectID, viewerID uuid.UUID)
 
 	mutex       sync.RWMutex
 	connections map[uuid.UUID][]*Connection
@@ -62,12 +64,28 @@ func (h *Hub) Run(ctx context.Context) error {
 
 // Publish sends frame to every connection of userIDs.
 func (h *Hub) Publish(ctx context.Context, frame Frame, userIDs ...uuid.UUID) {
+	h.publish(ctx, frame, delivery{UserIDs: userIDs})
+}
+
+// PublishLocation is Publish for a frame that reveals subjectID's location. The replica that holds
+// a viewer's connection reports the delivery to the location observer.
+func (h *Hub) PublishLocation(ctx context.Context, frame Frame, subjectID uuid.UUID, viewerIDs ...uuid.UUID) {
+	h.publish(ctx, frame, delivery{UserIDs: viewerIDs, LocationSubjectID: subjectID})
+}
+
+// SetLocationObserver must be called before Run. observe must not block.
+func (h *Hub) SetLocationObserver(observe func(subjectID, viewerID uuid.UUID)) {
+	h.observeLocation = observe
+}
+
+func (h *Hub) publish(ctx context.Context, frame Frame, item delivery) {
 	payload, err := json.Marshal(frame)
 	if err != nil {
 		h.logger.ErrorContext(ctx, "encode frame", "type", frame.Type, "error", err)
 		return
 	}
-	h.dispatch(ctx, delivery{UserIDs: userIDs, Payload: payload})
+	item.Payload = payload
+	h.dispatch(ctx, item)
 }
 
 // PublishChange tells userIDs to refetch resource, a value of the contract's ResourceName.
@@ -104,6 +122,9 @@ func (h *Hub) deliverLocally(item delivery) {
 				connection.close(CloseSessionRevoked)
 			} else if item.Payload != nil {
 				connection.enqueue(item.Payload)
+			}
+			if item.LocationSubjectID != uuid.Nil {
+				h.observeLocation(item.LocationSubjectID, userID)
 			}
 		}
 	}

@@ -51,6 +51,16 @@ func TestAccessLogOmitsOwnAndPausedViews(t *testing.T) {
 	require.Empty(t, listLogLines(teen))
 }
 
+func TestAccessLogOmitsViewerWhoWasNotConnected(t *testing.T) {
+	t.Parallel()
+	server, _, teen := startSharingFamily(t)
+
+	server.AdvanceTime(time.Minute)
+	server.SendPing(teen, school)
+
+	require.Empty(t, listLogLines(teen))
+}
+
 func TestAccessLogRecordsFramesOnEachDay(t *testing.T) {
 	t.Parallel()
 	server, parent, teen := startSharingFamily(t)
