@@ -1,3 +1,6 @@
+import PrivacyScreen from '@/screens/PrivacyScreen';
+import SharingScreen from '@/screens/SharingScreen';
+
 import type {StackRoute} from '../types';
 
 export type LocationParams = {
@@ -5,4 +8,7 @@ export type LocationParams = {
   Privacy: undefined;
 };
 
-export const LOCATION_ROUTES: StackRoute[] = [];
+export const LOCATION_ROUTES: StackRoute[] = [
+  {name: 'Sharing', component: SharingScreen, path: 'sharing'},
+  {name: 'Privacy', component: PrivacyScreen, path: 'privacy'},
+];
