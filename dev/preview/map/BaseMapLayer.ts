@@ -4,7 +4,7 @@ import L from 'leaflet';
 import {devApi} from '../../simulator/devApi';
 
 const PALETTES = {
-  light: {land: '#ECEEF1', park: '#D3EBD3', water: '#BFDDF5', road: '#FFFFFF'},
+  light: {land: '#E9EBEF', park: '#D3EBD3', water: '#BFDDF5', road: '#FFFFFF'},
   dark: {land: '#171C27', park: '#172E26', water: '#0E2440', road: '#2D3546'},
 };
 

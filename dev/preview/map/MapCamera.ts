@@ -16,6 +16,7 @@ export class MapCamera implements MapHandle {
   private map: L.Map | null = null;
   private padding = NO_PADDING;
   private pendingMovements: Movement[] = [];
+  private lastMovement: Movement | null = null;
 
   constructor(initialCenter: Coordinate, initialZoom: number) {
     this.moveTo(initialCenter, initialZoom);
@@ -26,6 +27,13 @@ export class MapCamera implements MapHandle {
     this.map = map;
     this.pendingMovements.splice(0).forEach(this.applyMovement);
   }
+
+  /** After a change of the window's size, shows what a phone of that size would. */
+  repeatLastMovement = () => {
+    if (this.lastMovement) {
+      this.pendingMovements.push(this.lastMovement);
+    }
+  };
 
   setPadding(padding = NO_PADDING) {
     this.padding = padding;
@@ -79,6 +87,7 @@ export class MapCamera implements MapHandle {
   }
 
   private applyMovement = (movement: Movement) => {
+    this.lastMovement = movement;
     if (this.map) {
       movement(this.map);
     } else {

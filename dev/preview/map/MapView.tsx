@@ -63,7 +63,10 @@ export function MapView(props: MapViewProps) {
       camera.setMap(hasSize ? map.invalidateSize() : null);
     });
     resizeObserver.observe(container);
+    // The window's event precedes the observer's callback.
+    window.addEventListener('resize', camera.repeatLastMovement);
     return () => {
+      window.removeEventListener('resize', camera.repeatLastMovement);
       resizeObserver.disconnect();
       camera.setMap(null);
       map.remove();

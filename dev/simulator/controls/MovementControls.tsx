@@ -1,3 +1,4 @@
+import polyline from '@mapbox/polyline';
 import {useState} from 'react';
 
 import {ActionButton} from '../components/ActionButton';
@@ -11,14 +12,25 @@ const WALKING_SPEED_MPS = 1.5;
 const IMPACT_G = 5;
 
 export function MovementControls() {
-  const {accelerometer, demo, geolocation, movement} = useSimulator();
+  const {accelerometer, demo, geolocation, movement, userApi} = useSimulator();
   const [landmarkId, setLandmarkId] = useState<LandmarkId>('school');
   const destination = demo.landmarks[landmarkId];
   const {position} = geolocation;
 
-  async function followStraightLine(speedMps: number) {
+  async function followFastestRoute(speedMps: number) {
     const origin = position ?? demo.landmarks.home;
-    movement.followPath([origin, destination], speedMps);
+    const {routes} = await userApi.post('/routes', {
+      body: {
+        originLat: origin.lat,
+        originLng: origin.lng,
+        destLat: destination.lat,
+        destLng: destination.lng,
+      },
+    });
+    const path = polyline
+      .decode(routes[0]!.polyline)
+      .map(([lat, lng]) => ({lat, lng}));
+    movement.followPath(path, speedMps);
   }
 
   function simulateImpact() {
@@ -41,11 +53,11 @@ export function MovementControls() {
       />
       <ActionButton
         label="Drive"
-        onPress={() => followStraightLine(DRIVING_SPEED_MPS)}
+        onPress={() => followFastestRoute(DRIVING_SPEED_MPS)}
       />
       <ActionButton
         label="Walk"
-        onPress={() => followStraightLine(WALKING_SPEED_MPS)}
+        onPress={() => followFastestRoute(WALKING_SPEED_MPS)}
       />
       <ActionButton label="Jump" onPress={() => movement.jumpTo(destination)} />
       <ActionButton label="Stop" onPress={() => movement.stop()} />

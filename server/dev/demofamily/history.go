@@ -2,12 +2,14 @@ package demofamily
 
 import (
 	"context"
+	"fmt"
 	"math/rand/v2"
 	"slices"
 	"time"
 
 	"porchlight.app/server/internal/geo"
 	"porchlight.app/server/internal/location"
+	"porchlight.app/server/internal/routing"
 )
 
 const (
@@ -48,6 +50,11 @@ func (f *Family) recordHistory(ctx context.Context, member *Member) error {
 	return err
 }
 
-func (f *Family) findPath(_ context.Context, _, to geo.Point) ([]geo.Point, error) {
-	return []geo.Point{to}, nil
+// findPath returns the points of the Fastest route.
+func (f *Family) findPath(ctx context.Context, origin, destination geo.Point) ([]geo.Point, error) {
+	plan, err := f.app.Routes.PlanRoutes(ctx, routing.Request{Origin: origin, Destination: destination, IgnoresCrime: true})
+	if err != nil {
+		return nil, fmt.Errorf("plan a route between landmarks: %w", err)
+	}
+	return plan.Routes[0].Points, nil
 }

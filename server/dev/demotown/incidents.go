@@ -21,13 +21,13 @@ type incidentCluster struct {
 
 var incidentClusters = []incidentCluster{
 	// The bars downtown.
-	{offset{50, 0}, 230, 520, 23, 2.2, []string{"Assault", "Assault", "Robbery", "Theft", "Theft", "Theft", "Vandalism"}},
+	{offset{50, 0}, 300, 800, 23, 2.2, []string{"Assault", "Assault", "Robbery", "Theft", "Theft", "Theft", "Vandalism"}},
 	// The mall.
 	{offset{1500, -1000}, 170, 190, 16, 2.5, []string{"Theft", "Theft", "Theft from vehicle"}},
 	// The parking lots at the marina.
 	{offset{-1900, 1250}, 200, 130, 2, 2, []string{"Theft from vehicle", "Theft from vehicle", "Vehicle theft", "Burglary"}},
 	// The whole town.
-	{offset{300, 0}, 2300, 950, 19, 5, []string{"Theft", "Theft", "Burglary", "Vandalism", "Theft from vehicle"}},
+	{offset{600, 0}, 2900, 620, 17, 5, []string{"Theft", "Theft", "Burglary", "Vandalism", "Theft from vehicle"}},
 }
 
 // generateIncidents returns incidents that end the day before now, in now's time zone.

@@ -11,14 +11,15 @@ import (
 )
 
 const (
-	gridSize          = 41 // Intersections per side.
+	gridSize          = 81 // Intersections per side.
+	coreSize          = 41 // Those in the middle of the grid, whose streets have addresses.
 	blockLengthM      = 160
 	arterialSpacing   = 5 // In blocks.
 	missingBlockShare = 0.13
 	addressSetbackM   = 14
 )
 
-// Each list has gridSize names.
+// Each list has coreSize names.
 var (
 	avenueNames = strings.Fields(`Dune Surf Shell Coral Marina Gulf Anchor Beacon Compass Schooner Harbor Tarpon Marlin Snook
 		Bonita Pelican Osprey Ibis Plover Tern Central Magnolia Laurel Myrtle Jasmine Palmetto Cedar Juniper Willow Sycamore
@@ -36,6 +37,22 @@ func (i intersection) toOffset() offset {
 	x := float64(i.column-gridSize/2)*blockLengthM + 28*math.Sin(float64(i.column)*2.1)
 	y := float64(i.row-gridSize/2)*blockLengthM + 28*math.Sin(float64(i.row)*1.7)
 	return offset{x + 170*math.Sin(y/950) + 50*math.Sin((x+y)/520), y + 140*math.Sin(x/1150) + 45*math.Sin((x-y)/610)}
+}
+
+func (i intersection) isInCore() bool {
+	const margin = (gridSize - coreSize) / 2
+	return min(i.column, i.row) >= margin && max(i.column, i.row) < margin+coreSize
+}
+
+// The boulevard runs through downtown. Its low speed limit keeps a safer detour within reach.
+var roadClasses = map[string]struct {
+	extentM  float64 // From the center.
+	maxSpeed string
+}{
+	"residential": {4300, "20 mph"},
+	"tertiary":    {5200, "35 mph"},
+	"secondary":   {6000, "40 mph"},
+	"primary":     {12_000, "30 mph"},
 }
 
 type street struct {
@@ -57,9 +74,14 @@ func listStreets() []street {
 		case line%arterialSpacing == 0:
 			highwayClass = "tertiary"
 		}
+		// The outskirts reuse the names of the core with other suffixes.
+		nameIndex, avenueSuffix, streetSuffix := line-(gridSize-coreSize)/2, " Avenue", " Street"
+		if nameIndex < 0 || nameIndex >= coreSize {
+			nameIndex, avenueSuffix, streetSuffix = (nameIndex+coreSize)%coreSize, " Lane", " Road"
+		}
 		streets = append(streets,
-			street{avenueNames[line] + " Avenue", highwayClass, func(index int) intersection { return intersection{line, index} }},
-			street{streetNames[line] + " Street", highwayClass, func(index int) intersection { return intersection{index, line} }},
+			street{avenueNames[nameIndex] + avenueSuffix, highwayClass, func(index int) intersection { return intersection{line, index} }},
+			street{streetNames[nameIndex] + streetSuffix, highwayClass, func(index int) intersection { return intersection{index, line} }},
 		)
 	}
 	return streets
@@ -68,7 +90,7 @@ func listStreets() []street {
 // Only arterial roads cross the river and the parks, and only they have no gaps.
 func (s street) hasBlock(index int, random *rand.Rand) bool {
 	from, to := s.getIntersection(index).toOffset(), s.getIntersection(index+1).toOffset()
-	if isInSea(from) || isInSea(to) {
+	if isInSea(from) || isInSea(to) || !(disc{radiusM: roadClasses[s.highwayClass].extentM}).contains(from) {
 		return false
 	}
 	if touchesRiver(from, to) {
@@ -79,7 +101,7 @@ func (s street) hasBlock(index int, random *rand.Rand) bool {
 }
 
 func (s street) createWay(id int64, firstIndex, lastIndex int) road.Way {
-	way := road.Way{ID: id, Tags: map[string]string{"highway": s.highwayClass, "name": s.name}}
+	way := road.Way{ID: id, Tags: map[string]string{"highway": s.highwayClass, "name": s.name, "maxspeed": roadClasses[s.highwayClass].maxSpeed}}
 	for index := firstIndex; index <= lastIndex; index++ {
 		node := s.getIntersection(index)
 		way.NodeIDs = append(way.NodeIDs, int64(1+node.row*gridSize+node.column))
@@ -104,7 +126,9 @@ func generateStreets(random *rand.Rand) (network road.Network, addresses []geoco
 		runStart := 0
 		for index := range gridSize {
 			if index < gridSize-1 && street.hasBlock(index, random) {
-				addresses = append(addresses, street.createAddress(index, random))
+				if street.getIntersection(index).isInCore() {
+					addresses = append(addresses, street.createAddress(index, random))
+				}
 				continue
 			}
 			if index > runStart {

@@ -25,29 +25,37 @@ func (o offset) computeMidpoint(other offset) offset {
 	return offset{(o.x + other.x) / 2, (o.y + other.y) / 2}
 }
 
-type park struct {
-	name    string
+// disc is a circle with an irregular edge.
+type disc struct {
 	center  offset
 	radiusM float64
 }
 
+type park struct {
+	name string
+	disc
+}
+
 var parks = []park{
-	{"Cypress Preserve", offset{2750, 150}, 520},
-	{"Lighthouse Park", offset{-2050, -650}, 260},
-	{"Founders Green", offset{550, -1050}, 190},
-	{"Egret Fields", offset{-1450, 2250}, 300},
-	{"Mangrove Park", offset{-750, -1850}, 170},
-	{"Veterans Park", offset{650, 2350}, 210},
-	{"Riverside Park", offset{-650, 350}, 200},
+	{"Cypress Preserve", disc{offset{2750, 150}, 520}},
+	{"Lighthouse Park", disc{offset{-2050, -650}, 260}},
+	{"Founders Green", disc{offset{550, -1050}, 190}},
+	{"Egret Fields", disc{offset{-1450, 2250}, 300}},
+	{"Mangrove Park", disc{offset{-750, -1850}, 170}},
+	{"Veterans Park", disc{offset{650, 2350}, 210}},
+	{"Pinewood State Forest", disc{offset{1300, 5500}, 1300}},
+	{"Sawgrass Wetlands", disc{offset{-500, -5300}, 1200}},
+	{"Heron Bay Golf Course", disc{offset{1300, -3300}, 420}},
+	{"Riverside Park", disc{offset{-650, 350}, 200}},
 }
 
-func (p park) computeRadiusM(angle float64) float64 {
-	return p.radiusM * (1 + 0.18*math.Sin(2*angle+p.center.x) + 0.08*math.Sin(5*angle+p.center.y))
+func (d disc) computeRadiusM(angle float64) float64 {
+	return d.radiusM * (1 + 0.18*math.Sin(2*angle+d.center.x) + 0.08*math.Sin(5*angle+d.center.y))
 }
 
-func (p park) contains(position offset) bool {
-	east, north := position.x-p.center.x, position.y-p.center.y
-	return math.Hypot(east, north) < p.computeRadiusM(math.Atan2(north, east))
+func (d disc) contains(position offset) bool {
+	east, north := position.x-d.center.x, position.y-d.center.y
+	return math.Hypot(east, north) < d.computeRadiusM(math.Atan2(north, east))
 }
 
 func computeCoastX(y float64) float64 {

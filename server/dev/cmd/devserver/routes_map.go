@@ -4,8 +4,6 @@ import (
 	"net/http"
 
 	"github.com/labstack/echo/v4"
-	"github.com/samber/lo"
-	"github.com/twpayne/go-polyline"
 
 	"porchlight.app/server/dev/demotown"
 	"porchlight.app/server/internal/geo"
@@ -18,8 +16,7 @@ func (s *devServer) getMap(c echo.Context) error {
 	polylinesByKind := map[string][]string{}
 	addShapes := func(kind string, shapes ...[]geo.Point) {
 		for _, points := range shapes {
-			coordinates := lo.Map(points, func(point geo.Point, _ int) []float64 { return []float64{point.Lat, point.Lng} })
-			polylinesByKind[kind] = append(polylinesByKind[kind], string(polyline.EncodeCoords(coordinates)))
+			polylinesByKind[kind] = append(polylinesByKind[kind], geo.EncodePolyline(points))
 		}
 	}
 	current := s.demoRegion.Load()
