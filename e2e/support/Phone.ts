@@ -96,6 +96,18 @@ export class Phone {
     );
   }
 
+  pressButton(name: string) {
+    return this.page.getByRole('button', {name, exact: true}).click();
+  }
+
+  fillField(label: string, text: string) {
+    // Screens lower in the stack stay in the document, hidden.
+    return this.page
+      .getByLabel(label, {exact: true})
+      .filter({visible: true})
+      .fill(text);
+  }
+
   /** Presses the center of `target` while the phone's clock advances by exactly `durationMs`. */
   async hold(target: Locator, durationMs: number) {
     await target.hover();

@@ -7,6 +7,7 @@ import CodeRequestScreen from '@/screens/CodeRequestScreen';
 import CreateCircleScreen from '@/screens/CreateCircleScreen';
 import DeleteAccountScreen from '@/screens/DeleteAccountScreen';
 import DevicesScreen from '@/screens/DevicesScreen';
+import HomeScreen from '@/screens/HomeScreen';
 import JoinCircleScreen from '@/screens/JoinCircleScreen';
 import PlanScreen from '@/screens/PlanScreen';
 import ProfileScreen from '@/screens/ProfileScreen';
@@ -36,6 +37,7 @@ export type AccountParams = {
 export const ACCOUNT_ROUTES: StackRoute[] = [
   {name: 'Settings', component: SettingsScreen, path: 'settings'},
   {name: 'Profile', component: ProfileScreen},
+  {name: 'Home', component: HomeScreen, path: 'settings/home'},
   {name: 'Devices', component: DevicesScreen},
   {name: 'Account', component: AccountScreen},
   {name: 'ChangePassword', component: ChangePasswordScreen},

@@ -1,4 +1,4 @@
-import TabNavigator from '../TabNavigator';
+import OnboardingGate from '../OnboardingGate';
 import type {StackRoute} from '../types';
 import {ACCOUNT_ROUTES} from './account';
 import {CALENDAR_ROUTES} from './calendar';
@@ -15,7 +15,7 @@ import {TRACKER_ROUTES} from './tracker';
 import {TRAVEL_ROUTES} from './travel';
 
 export const SIGNED_IN_ROUTES: StackRoute[] = [
-  {name: 'Tabs', component: TabNavigator},
+  {name: 'Tabs', component: OnboardingGate},
   ...ACCOUNT_ROUTES,
   ...CALENDAR_ROUTES,
   ...CHAT_ROUTES,
