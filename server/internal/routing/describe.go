@@ -3,13 +3,10 @@ package routing
 import (
 	"slices"
 
-	"github.com/twpayne/go-polyline"
-
 	"porchlight.app/server/internal/geo"
 	"porchlight.app/server/internal/roadgraph"
 )
 
-const polylineScale = 1e5
 
 // course is a path with its geometry.
 type course struct {
@@ -36,7 +33,7 @@ func (q *query) describeRoutes(selected []*candidate, cameras cameraIndex, findA
 		routes[index] = Route{
 			Kind:                 kind,
 			Points:               traced.points,
-			Polyline:             encodePolyline(traced.points),
+			Polyline:             geo.EncodePolyline(traced.points),
 			DistanceM:            roundToInt(traced.offsetsM[len(item.path)]),
 			EtaS:                 item.etaS,
 			SafetyScore:          item.computeSafetyScore(),
@@ -88,14 +85,3 @@ func (c *course) getStartPoint(legIndex int) geo.Point {
 	return c.points[c.pointIndexes[legIndex]]
 }
 
-// encodePolyline returns points in Google's encoded polyline format, with five decimals.
-func encodePolyline(points []geo.Point) string {
-	encoded := make([]byte, 0, 4*len(points))
-	var previousLat, previousLng int
-	for _, point := range points {
-		lat, lng := roundToInt(point.Lat*polylineScale), roundToInt(point.Lng*polylineScale)
-		encoded = polyline.EncodeInt(polyline.EncodeInt(encoded, lat-previousLat), lng-previousLng)
-		previousLat, previousLng = lat, lng
-	}
-	return string(encoded)
-}
