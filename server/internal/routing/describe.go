@@ -7,7 +7,6 @@ import (
 	"porchlight.app/server/internal/roadgraph"
 )
 
-
 // course is a path with its geometry.
 type course struct {
 	*query
@@ -84,4 +83,3 @@ func (c *course) getRoad(legIndex int) *roadgraph.Road {
 func (c *course) getStartPoint(legIndex int) geo.Point {
 	return c.points[c.pointIndexes[legIndex]]
 }
-

@@ -80,13 +80,14 @@ func (t *town) addBlock(points ...geo.Point) {
 	}, points...)
 }
 
-// addRestriction restricts a random walk along two to four ways.
+// addRestriction restricts a random drive along two to four ways.
 func (t *town) addRestriction() {
 	from, endIndex := lo.SampleBy(t.Ways, t.random.IntN), t.random.IntN(2)
 	wayIDs, point := []int64{from.ID}, from.Points[endIndex]
 	for range 1 + t.random.IntN(3) {
 		exits := lo.Filter(t.Ways, func(way road.Way, _ int) bool {
-			return slices.Contains(way.Points, point) && !slices.Contains(wayIDs, way.ID)
+			isExit := way.Points[0] == point || way.Points[1] == point && way.Tags["oneway"] == "no"
+			return isExit && !slices.Contains(wayIDs, way.ID)
 		})
 		if len(exits) == 0 {
 			return

@@ -18,8 +18,8 @@ import (
 	"porchlight.app/server/api"
 	"porchlight.app/server/internal/crime"
 	"porchlight.app/server/internal/geo"
-	"porchlight.app/server/internal/roadgraph"
 	"porchlight.app/server/internal/realdata"
+	"porchlight.app/server/internal/roadgraph"
 	"porchlight.app/server/internal/testserver"
 )
 
