@@ -24,6 +24,6 @@ func newRootCommand() *cobra.Command {
 	root.SetOut(os.Stdout) // Println writes to standard error by default.
 	importCommand := &cobra.Command{Use: "import", Short: "Load roads, crime or evacuation zones"}
 	importCommand.AddCommand(newImportOSMCommand(), newImportCrimeCommand(), newImportEvacuationZonesCommand())
-	root.AddCommand(newServeCommand(), newMigrateCommand(), importCommand, newPlanCommand())
+	root.AddCommand(newServeCommand(), newMigrateCommand(), importCommand, newRegionCommand(), newPlanCommand())
 	return root
 }

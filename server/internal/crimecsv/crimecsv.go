@@ -33,8 +33,8 @@ type Export struct {
 	Warnings    []string
 }
 
-// Read parses a delimited text file. It refuses a file without usable rows, or whose rows mostly
-// have a format error, so that a wrong file cannot replace a region's data.
+// Read parses a delimited text file. It refuses a file without usable rows, or with more format
+// errors than usable rows, so that a wrong file cannot replace a region's data.
 func Read(source io.Reader, options Options) (*Export, error) {
 	if options.DateOrder != "" && !lo.HasKey(layoutsByOrder, options.DateOrder) {
 		return nil, fmt.Errorf("--date-order %q must be %s or %s", options.DateOrder, MonthFirst, DayFirst)
@@ -104,7 +104,7 @@ func (e *Export) addSkip(row *row, reason SkipReason, header *header) {
 
 func (e *Export) checkSkips() error {
 	causes := lo.Filter(e.Skips, func(skip Skip, _ int) bool { return slices.Contains(formatErrors, skip.Reason) })
-	if 2*lo.SumBy(causes, func(skip Skip) int { return skip.RowCount }) <= e.RowCount {
+	if lo.SumBy(causes, func(skip Skip) int { return skip.RowCount }) <= len(e.Incidents) {
 		if len(e.Incidents) > 0 {
 			return nil
 		}

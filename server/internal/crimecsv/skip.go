@@ -26,7 +26,7 @@ const (
 	SkipMalformedRow     SkipReason = "wrong field count or stray quote"
 )
 
-// These reasons mean that the file or its column mapping is wrong when they apply to most rows.
+// These reasons mean that the file or its column mapping is wrong when they are common.
 var formatErrors = []SkipReason{SkipNotDegrees, SkipNoTimeOfDay, SkipUnreadableDate, SkipMalformedRow}
 
 var exampleFieldsByReason = map[SkipReason][]int{

@@ -83,3 +83,11 @@ func TestReadRefusesNamedColumnThatIsMissing(t *testing.T) {
 
 	assert.EqualError(t, err, `--time-column "Hour" is not in the header: Case Number, Date, Primary Type, Latitude, Longitude`)
 }
+
+func TestRefusalNamesFormatErrorDespiteMoreNonCrimes(t *testing.T) {
+	text := chicagoHeader + strings.Repeat("A1,45121.5,SICK ASSIST,41.5,-87.5\n", 2) + "A2,45121.5,THEFT,41.5,-87.5\n"
+
+	_, err := readText(text, crimecsv.Options{})
+
+	assert.EqualError(t, err, `no time of day in 1 of 3 rows (first at line 4, Date "45121.5")`)
+}

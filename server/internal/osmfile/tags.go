@@ -22,7 +22,7 @@ var (
 	// In order of precedence. A named element without one of these keys is not a destination.
 	categoryKeys = []string{
 		"place", "amenity", "shop", "tourism", "leisure", "healthcare", "office", "craft", "historic",
-		"aeroway", "public_transport", "emergency", "man_made", "natural", "landuse", "building",
+		"aeroway", "emergency", "man_made", "natural", "landuse", "building",
 	}
 )
 
@@ -66,6 +66,9 @@ func findCategory(tags osm.Tags) string {
 	}
 	if railway := tags.Find("railway"); railway == "station" || railway == "halt" {
 		return "station"
+	}
+	if tags.HasTag("public_transport") {
+		return "transit_stop"
 	}
 	for _, key := range categoryKeys {
 		if value := tags.Find(key); value == "yes" {
