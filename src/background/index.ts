@@ -6,6 +6,7 @@ import {companionsModule} from './companions';
 import {coreModule} from './core';
 import {hikesModule} from './hikes';
 import {locationModule} from './location';
+import {scoreModule} from './score';
 import {sosModule} from './sos';
 import {stormsModule} from './storms';
 import {trackersModule} from './trackers';
@@ -17,6 +18,7 @@ export const BACKGROUND_MODULES: BackgroundModule[] = [
   sosModule,
   locationModule,
   accountModule,
+  scoreModule,
   stormsModule,
   tripModule,
   chatModule,

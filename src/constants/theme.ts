@@ -56,6 +56,14 @@ export const AVATAR_COLORS = [
   '#B02A72',
 ] as const;
 
+/** The crime map's levels, fewest reports first. Opacity rises too, so they differ without hue. */
+export const HEAT_COLORS = [
+  '#F2CB5B40',
+  '#F79A3E59',
+  '#E8542B70',
+  '#C8102E8C',
+] as const;
+
 export const FONTS = {
   normal: 'Pretendard-Regular',
   semibold: 'Pretendard-SemiBold',

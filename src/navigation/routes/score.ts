@@ -2,6 +2,8 @@ import type {Coordinate} from '@/api/generated';
 import type {PlacePickerOptions} from '@/atoms/placePicker';
 import type {NamedPlace} from '@/domain/geo';
 import PlacePickerScreen from '@/screens/PlacePickerScreen';
+import ThreatReportScreen from '@/screens/ThreatReportScreen';
+import WorryScoreScreen from '@/screens/WorryScoreScreen';
 
 import type {StackRoute} from '../types';
 
@@ -14,5 +16,7 @@ export type ScoreParams = {
 };
 
 export const SCORE_ROUTES: StackRoute[] = [
+  {name: 'WorryScore', component: WorryScoreScreen, path: 'score'},
+  {name: 'ThreatReport', component: ThreatReportScreen, path: 'threat-report'},
   {name: 'PlacePicker', component: PlacePickerScreen},
 ];

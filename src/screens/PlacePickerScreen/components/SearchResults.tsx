@@ -9,6 +9,7 @@ import {View} from 'react-native';
 
 import {createPlaceSearchQuery} from '@/api/geocoding';
 import {approximatePositionAtom} from '@/atoms/approximatePosition';
+import {isPausedAtom} from '@/atoms/location';
 import EmptyState from '@/components/EmptyState';
 import ListRow from '@/components/ListRow';
 import QueryView from '@/components/QueryView';
@@ -44,7 +45,8 @@ interface Props {
 export default function SearchResults({text, onSelect, onOpenMap}: Props) {
   const user = useCurrentUser();
   const position = useAtomValue(approximatePositionAtom);
-  const origin = (user.paused ? null : position) ?? getHome(user);
+  const isPaused = useAtomValue(isPausedAtom);
+  const origin = (isPaused ? null : position) ?? getHome(user);
   const query = useQuery(createPlaceSearchQuery(useSession(), text, origin));
 
   if (query.data?.results.length === 0) {

@@ -4,7 +4,7 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 
 import {createPlaceNameQuery} from '@/api/geocoding';
-import {latestFixAtom} from '@/atoms/location';
+import {isPausedAtom, latestFixAtom} from '@/atoms/location';
 import type {PlacePickerOptions} from '@/atoms/placePicker';
 import Button from '@/components/Button';
 import IconButton from '@/components/IconButton';
@@ -32,8 +32,10 @@ export default function PinSection({options, onSelect, onOpenSearch}: Props) {
   const {MapView} = useServices().map;
   const home = getHome(useCurrentUser());
   const [initialCamera] = useState(() => {
-    const center =
-      options.initialPoint ?? session.store.get(latestFixAtom) ?? home;
+    // Naming the pin sends its position to the server.
+    const {store} = session;
+    const fix = store.get(isPausedAtom) ? null : store.get(latestFixAtom);
+    const center = options.initialPoint ?? fix ?? home;
     return center ? {center, zoom: STREET_ZOOM} : UNITED_STATES_CAMERA;
   });
   const [{center, zoom}, setCamera] = useState(initialCamera);

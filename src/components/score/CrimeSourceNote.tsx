@@ -1,0 +1,12 @@
+import type {ScoreResult} from '@/api/generated';
+import Text from '@/components/Text';
+import {describeCrimeSource} from '@/domain/scoreText';
+
+export default function CrimeSourceNote({result}: {result: ScoreResult}) {
+  return (
+    <Text variant="footnote">
+      {describeCrimeSource(result, Date.now())?.text ??
+        "Porchlight has no police reports for this area. That doesn't mean it's safe."}
+    </Text>
+  );
+}
