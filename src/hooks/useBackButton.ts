@@ -2,10 +2,10 @@ import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
 /** Takes over Android's back button while the component is mounted. */
-export function useBackButton(onPress: () => void): void {
+export function useBackButton(onPress: () => void, isEnabled = true): void {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isEnabled) {
       return;
     }
     const subscription = BackHandler.addEventListener(
@@ -16,5 +16,5 @@ export function useBackButton(onPress: () => void): void {
       },
     );
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -1,5 +1,41 @@
-import Screen from '@/components/Screen';
+import {useAtomValue} from 'jotai';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {selectionAtom} from './atoms';
+import MapSheet from './components/MapSheet';
+import CardCarousel from './sections/CardCarousel';
+import FamilyMap from './sections/FamilyMap';
+import MapControls from './sections/MapControls';
+import MapHeader from './sections/MapHeader';
+import SelectionDetails from './sections/SelectionDetails';
 
 export default function MapScreen() {
-  return <Screen title="Map" />;
+  const selection = useAtomValue(selectionAtom);
+  const [carouselHeight, setCarouselHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const bottom = selection ? sheetHeight : carouselHeight;
+
+  return (
+    <View className="flex-1 overflow-hidden bg-fill">
+      <FamilyMap bottomInset={bottom} />
+      <MapHeader isCompact={selection !== null} />
+      <CardCarousel
+        isHidden={selection !== null}
+        onHeightChange={setCarouselHeight}
+      />
+      {selection && (
+        <MapSheet onHeightChange={setSheetHeight}>
+          <SelectionDetails selection={selection} />
+        </MapSheet>
+      )}
+      {/* Last, so that nothing is drawn over the SOS button. */}
+      <View
+        pointerEvents="box-none"
+        className="absolute right-5 items-end gap-2 pb-3"
+        style={{bottom}}>
+        {!selection && <MapControls />}
+      </View>
+    </View>
+  );
 }

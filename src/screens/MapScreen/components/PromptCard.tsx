@@ -1,0 +1,21 @@
+import {View} from 'react-native';
+
+import ListRow, {type ListRowProps} from '@/components/ListRow';
+import {FLOATING_SHADOW} from '@/constants/theme';
+
+export type Prompt = Required<
+  Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | 'onPress'>
+>;
+
+export default function PromptCard({
+  width,
+  ...prompt
+}: Prompt & {width: number}) {
+  return (
+    <View
+      style={[FLOATING_SHADOW, {width}]}
+      className="justify-center rounded-xl bg-surface px-4 py-1">
+      <ListRow {...prompt} />
+    </View>
+  );
+}
