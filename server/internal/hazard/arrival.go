@@ -16,7 +16,7 @@ func (h *Hazard) EstimateArrival(target geo.Point, now time.Time) *time.Time {
 	if h.Kind == KindCone {
 		return h.estimateCycloneArrival(target, now)
 	}
-	if !h.isMoving() {
+	if !h.IsMoving() {
 		return nil
 	}
 	distanceM := h.Motion.computeDistanceAlongHeadingM(target)
@@ -48,7 +48,7 @@ func (h *Hazard) ComputeTrack() []TrackPoint {
 // Cyclones turn, so the estimate ignores the current heading.
 func (h *Hazard) estimateCycloneArrival(target geo.Point, now time.Time) *time.Time {
 	var estimates []time.Time
-	if h.isMoving() {
+	if h.IsMoving() {
 		estimates = append(estimates, h.Motion.computeTimeAfter(geo.ComputeDistanceM(h.Motion.Positions[0], target)))
 	}
 	if len(h.Forecast) > 1 {
@@ -60,7 +60,8 @@ func (h *Hazard) estimateCycloneArrival(target geo.Point, now time.Time) *time.T
 	return new(lo.Latest(slices.MinFunc(estimates, time.Time.Compare), now))
 }
 
-func (h *Hazard) isMoving() bool {
+// IsMoving reports whether the feed gives the storm a forward speed.
+func (h *Hazard) IsMoving() bool {
 	return h.Motion != nil && h.Motion.SpeedMps > 0
 }
 

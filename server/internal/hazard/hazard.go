@@ -94,6 +94,11 @@ func (h *Hazard) IsSevereWarning() bool {
 	return h.Level == LevelWarning && h.IsSevere()
 }
 
+// IsNotable reports whether the hazard justifies a push: a cone, a warning or a severe watch.
+func (h *Hazard) IsNotable() bool {
+	return h.Level == LevelWarning || h.IsSevere()
+}
+
 // CompareUrgency orders hazards with the most urgent first.
 func CompareUrgency(first, second *Hazard) int {
 	return cmp.Or(

@@ -80,11 +80,19 @@ func (s *Service) GetSnapshot() (snapshot Snapshot) {
 	return snapshot
 }
 
-// AddRefreshListener calls listener after each successful read of a feed, on one replica.
+// AddRefreshListener calls listener, on one replica, after each read of the alerts or the
+// cyclones and after each change of the zones.
 func (s *Service) AddRefreshListener(listener func(ctx context.Context) error) {
 	s.alerts.AddRefreshListener(listener)
-	s.zones.AddRefreshListener(listener)
 	s.cyclones.AddRefreshListener(listener)
+	var reportedZones *zoneIndex // A replica runs one ZonesJob at a time.
+	s.zones.AddRefreshListener(func(ctx context.Context) error {
+		if zones, _ := s.zones.Get(); zones != reportedZones {
+			reportedZones = zones
+			return listener(ctx)
+		}
+		return nil
+	})
 }
 
 func (s *Service) readAlerts(ctx context.Context, previous *hazardIndex) ([]*Hazard, error) {

@@ -42,6 +42,13 @@ func (s Snapshot) FindCovering(point geo.Point, now time.Time) []*Hazard {
 	return sortDistinctHazards(slices.DeleteFunc(hazards, func(hazard *Hazard) bool { return !hazard.EndsAt.After(now) }))
 }
 
+// ListActiveIDs returns the IDs of the hazards that have not ended by now.
+func (s Snapshot) ListActiveIDs(now time.Time) []string {
+	return lo.FilterMap(slices.Concat(s.alerts.hazards, s.cyclones.hazards), func(hazard *Hazard, _ int) (string, bool) {
+		return hazard.ID, hazard.EndsAt.After(now)
+	})
+}
+
 // FindNearby returns the hazards near any of points that have not ended by now, most urgent first.
 func (s Snapshot) FindNearby(points []geo.Point, now time.Time) []NearbyHazard {
 	var hazards []*Hazard
