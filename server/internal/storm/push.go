@@ -2,6 +2,7 @@ package storm
 
 import (
 	"net/url"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -46,6 +47,7 @@ func (e *exposure) buildPush() notification.Request {
 // describeSubjects returns a phrase such as "Leo and Maya are" or "Maya was last seen".
 func describeSubjects(subjects []subject) string {
 	names := lo.Map(subjects, func(member subject, _ int) string { return member.displayName })
+	slices.Sort(names)
 	isStale := lo.SomeBy(subjects, func(member subject) bool { return member.isStale })
 	if len(names) == 1 {
 		return names[0] + lo.Ternary(isStale, " was last seen", " is")

@@ -15,6 +15,8 @@ import (
 	"porchlight.app/server/internal/shelter"
 )
 
+var hazardJobs = []string{hazard.AlertsJob, hazard.ZonesJob, hazard.CyclonesJob, shelter.RefreshJob}
+
 // HazardFeed is the loopback feed of a Server. Its Publish methods return once the server has
 // read the change.
 type HazardFeed struct {
@@ -39,7 +41,13 @@ func StartWithHazardFeed(t testing.TB, options ...Option) (*Server, *HazardFeed)
 		fake.SetHazardFeedURLs(settings, feedServer.URL)
 	}
 	feed.server = Start(t, append(options, connectFeed)...)
-	for _, name := range []string{hazard.AlertsJob, hazard.CyclonesJob, shelter.RefreshJob} {
+	// The startup reads must finish before a test changes the feed: RunJob waits for a running job.
+	WaitUntil(t, func() bool {
+		var snapshotCount int64
+		return feed.server.App.DB.WithContext(t.Context()).Table("feed_snapshots").Where("name IN ?", hazardJobs).Count(&snapshotCount).Error == nil &&
+			int(snapshotCount) == len(hazardJobs)
+	})
+	for _, name := range hazardJobs {
 		feed.server.RunJob(name)
 	}
 	return feed.server, feed
