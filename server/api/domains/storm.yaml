@@ -167,8 +167,8 @@ components:
             `shelter`: the nearest routable open shelter outside the evacuation zones. The others
             apply without such a shelter. `road`: the nearest road outside the zones. `no_road`:
             the imported roads have none. `outside_zones`: the position is outside already.
-            `no_zone_data`: no zones are imported there.
+            `no_zone_data`: no zones are imported there. `no_map_data`: no roads are imported there.
           type: string
-          enum: [shelter, road, no_road, outside_zones, no_zone_data]
+          enum: [shelter, road, no_road, outside_zones, no_zone_data, no_map_data]
         destination: {$ref: '#/components/schemas/Coordinate'}
         shelterName: {type: string}

@@ -44,10 +44,7 @@ func (h *StormHandler) GetStorms(ctx context.Context, _ api.GetStormsRequestObje
 }
 
 func (h *StormHandler) GetEvacuationDestination(ctx context.Context, request api.GetEvacuationDestinationRequestObject) (api.GetEvacuationDestinationResponseObject, error) {
-	result, err := h.Storms.FindEvacuationDestination(ctx, geo.Point{Lat: request.Params.Lat, Lng: request.Params.Lng})
-	if err != nil {
-		return nil, err
-	}
+	result := h.Storms.FindEvacuationDestination(ctx, geo.Point{Lat: request.Params.Lat, Lng: request.Params.Lng})
 	return api.GetEvacuationDestination200JSONResponse{
 		Outcome:     api.EvacuationResultOutcome(result.Outcome),
 		Destination: (*api.Coordinate)(result.Destination),
