@@ -81,7 +81,26 @@ components:
           type: boolean
     StormFeature:
       type: object
-      required: [id, kind, level, severity, name, advice, instruction, requiresShelterNow, issuedBy, startsAt, expires, geometry, track, coversHome, timeToHomeS, homeArrivalAt, memberIdsInPath]
+      required:
+        [
+          id,
+          kind,
+          level,
+          severity,
+          name,
+          advice,
+          instruction,
+          requiresShelterNow,
+          issuedBy,
+          startsAt,
+          expires,
+          geometry,
+          track,
+          coversHome,
+          timeToHomeS,
+          homeArrivalAt,
+          memberIdsInPath,
+        ]
       properties:
         id: {type: string, description: Stable across updates.}
         kind: {type: string, enum: [cone, warning]}
@@ -89,7 +108,8 @@ components:
         severity: {type: string, enum: [minor, moderate, severe, extreme]}
         name: {type: string, example: Tornado Warning}
         advice: {type: string, description: 'What to do, in one line.'}
-        instruction: {type: string, description: The publisher's text. Can be empty.}
+        instruction:
+          {type: string, description: The publisher's text. Can be empty.}
         requiresShelterNow:
           description: Driving away is more dangerous than staying indoors.
           type: boolean
@@ -148,7 +168,17 @@ components:
     OpenShelter:
       description: A false amenity means "not confirmed".
       type: object
-      required: [id, name, address, lat, lng, distanceM, allowsPets, isWheelchairAccessible]
+      required:
+        [
+          id,
+          name,
+          address,
+          lat,
+          lng,
+          distanceM,
+          allowsPets,
+          isWheelchairAccessible,
+        ]
       properties:
         id: {type: string}
         name: {type: string}
@@ -169,6 +199,7 @@ components:
             the imported roads have none. `outside_zones`: the position is outside already.
             `no_zone_data`: no zones are imported there. `no_map_data`: no roads are imported there.
           type: string
-          enum: [shelter, road, no_road, outside_zones, no_zone_data, no_map_data]
+          enum:
+            [shelter, road, no_road, outside_zones, no_zone_data, no_map_data]
         destination: {$ref: '#/components/schemas/Coordinate'}
         shelterName: {type: string}

@@ -11,9 +11,9 @@ import (
 
 // HazardServices covers the storm and shelter feeds and the evacuation zones.
 type HazardServices struct {
-	Feeds    *feed.Registry
-	Hazards  *hazard.Service
-	Shelters *shelter.Service
+	Feeds           *feed.Registry
+	Hazards         *hazard.Service
+	Shelters        *shelter.Service
 	EvacuationZones *evacuation.Service
 }
 

@@ -11,8 +11,8 @@ import (
 	"time"
 )
 
-// ErrIncomplete, wrapped in the error of Definition.Read, means that the returned data is usable
-// although some records are missing from it.
+// ErrIncomplete is wrapped in the error of a Definition.Read whose data is usable although some
+// records are missing from it.
 var ErrIncomplete = errors.New("some records were left out")
 
 // Definition describes a feed. Data is stored as JSON; Index is its form in memory.
