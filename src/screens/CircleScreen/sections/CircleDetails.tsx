@@ -8,6 +8,7 @@ import Badge from '@/components/Badge';
 import Button from '@/components/Button';
 import ListRow from '@/components/ListRow';
 import Section from '@/components/Section';
+import GrantToggleList from '@/components/sharing/GrantToggleList';
 import {PLAN_NAMES} from '@/constants/plans';
 import {describeDeparture} from '@/domain/circle';
 import {useDestructiveAction} from '@/hooks/useDestructiveAction';
@@ -45,6 +46,11 @@ export default function CircleDetails({circle}: {circle: Circle}) {
           />
         ))}
       </Section>
+      {members.length > 1 && (
+        <Section title="Share your location with">
+          <GrantToggleList />
+        </Section>
+      )}
       <View>
         <ListRow
           icon={SirenIcon}
