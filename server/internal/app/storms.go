@@ -27,6 +27,7 @@ func (a *App) wireStorms(context.Context) error {
 	a.SafetyChecks = safetycheck.NewService(a.DB, a.Circles, a.Notifications, a.Hub, a.Clock)
 
 	notifier := &storm.Notifier{
+		DB:            a.DB,
 		Hazards:       a.Hazards,
 		Locations:     a.Locations,
 		Sharing:       a.Sharing,

@@ -61,14 +61,14 @@ func (m *matcher) addUser(user location.Snapshot) {
 	m.ownExposures = append(m.ownExposures, lo.UniqBy(exposures, func(item *exposure) string { return item.hazardID })...)
 }
 
-func (m *matcher) listSubjectIDs() []uuid.UUID {
-	return lo.Map(m.subjects, func(covered subject, _ int) uuid.UUID { return covered.userID })
+func listUserIDs(subjects []subject) []uuid.UUID {
+	return lo.Map(subjects, func(covered subject, _ int) uuid.UUID { return covered.userID })
 }
 
 // listViewerExposures returns one exposure per viewer and hazard, with every subject in it.
-func (m *matcher) listViewerExposures(viewerIDsBySubject map[uuid.UUID][]uuid.UUID) []*exposure {
+func listViewerExposures(subjects []subject, viewerIDsBySubject map[uuid.UUID][]uuid.UUID) []*exposure {
 	exposures := map[exposureKey]*exposure{}
-	for _, covered := range m.subjects {
+	for _, covered := range subjects {
 		for _, viewerID := range viewerIDsBySubject[covered.userID] {
 			for _, covering := range covered.hazards {
 				key := exposureKey{userID: viewerID, hazardID: covering.ID}

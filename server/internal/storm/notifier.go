@@ -9,7 +9,9 @@ import (
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"github.com/samber/lo"
+	"golang.org/x/sync/errgroup"
 
+	"porchlight.app/server/internal/database"
 	"porchlight.app/server/internal/hazard"
 	"porchlight.app/server/internal/location"
 	"porchlight.app/server/internal/notification"
@@ -18,13 +20,15 @@ import (
 )
 
 const (
-	resourceName = "storms"
-	batchSize    = 5000
+	resourceName         = "storms"
+	batchSize            = 5000
+	concurrentBatchCount = 3
 )
 
 // Notifier sends each user one push per hazard that covers them, their Home or a member whom
 // they may see.
 type Notifier struct {
+	DB            *database.DB
 	Hazards       *hazard.Service
 	Locations     *location.Service
 	Sharing       *sharing.Service
@@ -74,34 +78,66 @@ func (n *Notifier) notifyMatches(ctx context.Context, matches *matcher) error {
 	if err := n.sendPushes(ctx, matches.ownExposures); err != nil {
 		return err
 	}
+	subjects, err := n.findSubjectsWithUnnotifiedMembers(ctx, matches.subjects)
+	if err != nil {
+		return err
+	}
 	viewerIDsBySubject := map[uuid.UUID][]uuid.UUID{}
-	for subjectIDs := range slices.Chunk(matches.listSubjectIDs(), batchSize) {
+	for subjectIDs := range slices.Chunk(listUserIDs(subjects), batchSize) {
 		batch, err := n.Sharing.ListViewers(ctx, subjectIDs)
 		if err != nil {
 			return err
 		}
 		maps.Copy(viewerIDsBySubject, batch)
 	}
-	return n.sendPushes(ctx, matches.listViewerExposures(viewerIDsBySubject))
+	return n.sendPushes(ctx, listViewerExposures(subjects, viewerIDsBySubject))
 }
 
-func (n *Notifier) sendPushes(ctx context.Context, exposures []*exposure) error {
-	exposures = slices.DeleteFunc(exposures, func(item *exposure) bool {
-		_, isNotified := n.notifiedKeys.Load(item.exposureKey)
-		return isNotified
-	})
-	slices.SortFunc(exposures, func(first, second *exposure) int { return hazard.CompareUrgency(first.hazard, second.hazard) })
-	// Each batch commits separately, so delivery starts before the last one is stored.
-	for batch := range slices.Chunk(exposures, batchSize) {
-		requests := lo.Map(batch, func(item *exposure, _ int) notification.Request { return item.buildPush() })
-		if err := n.Notifications.Notify(ctx, requests...); err != nil {
-			return err
-		}
-		for _, item := range batch {
-			n.notifiedKeys.Store(item.exposureKey, nil)
-		}
-		n.Hub.PublishChange(ctx, resourceName, lo.UniqMap(batch, func(item *exposure, _ int) uuid.UUID { return item.userID })...)
+// Authorization is the costliest step. It is needless for a circle that has been notified in
+// full, which is the usual case because families live together.
+func (n *Notifier) findSubjectsWithUnnotifiedMembers(ctx context.Context, subjects []subject) ([]subject, error) {
+	if len(subjects) == 0 {
+		return nil, nil
 	}
+	memberIDsBySubject, err := listCircleMemberIDs(ctx, n.DB, listUserIDs(subjects))
+	return lo.Filter(subjects, func(covered subject, _ int) bool {
+		for _, memberID := range memberIDsBySubject[covered.userID] {
+			for _, covering := range covered.hazards {
+				if !n.isNotified(exposureKey{userID: memberID, hazardID: covering.ID}) {
+					return true
+				}
+			}
+		}
+		return false
+	}), err
+}
+
+func (n *Notifier) isNotified(key exposureKey) bool {
+	_, ok := n.notifiedKeys.Load(key)
+	return ok
+}
+
+// Each batch commits separately, so delivery starts before the last one is stored.
+func (n *Notifier) sendPushes(ctx context.Context, exposures []*exposure) error {
+	exposures = slices.DeleteFunc(exposures, func(item *exposure) bool { return n.isNotified(item.exposureKey) })
+	slices.SortStableFunc(exposures, func(first, second *exposure) int { return hazard.CompareUrgency(first.hazard, second.hazard) })
+	var group errgroup.Group
+	group.SetLimit(concurrentBatchCount)
+	for batch := range slices.Chunk(exposures, batchSize) {
+		group.Go(func() error { return n.sendBatch(ctx, batch) })
+	}
+	return group.Wait()
+}
+
+func (n *Notifier) sendBatch(ctx context.Context, batch []*exposure) error {
+	requests := lo.Map(batch, func(item *exposure, _ int) notification.Request { return item.buildPush() })
+	if err := n.Notifications.Notify(ctx, requests...); err != nil {
+		return err
+	}
+	for _, item := range batch {
+		n.notifiedKeys.Store(item.exposureKey, nil)
+	}
+	n.Hub.PublishChange(ctx, resourceName, lo.UniqMap(batch, func(item *exposure, _ int) uuid.UUID { return item.userID })...)
 	return nil
 }
 

@@ -124,7 +124,7 @@ func TestAnotherReplicaDoesNotRepeatAPush(t *testing.T) {
 	f := startFamily(t)
 	f.feed.PublishAlert(fake.Alert{Center: washington})
 	replica := &storm.Notifier{
-		Hazards: f.App.Hazards, Locations: f.App.Locations, Sharing: f.App.Sharing,
+		DB: f.App.DB, Hazards: f.App.Hazards, Locations: f.App.Locations, Sharing: f.App.Sharing,
 		Notifications: f.App.Notifications, Hub: f.App.Hub, Clock: f.Clock,
 	}
 
