@@ -5,7 +5,7 @@ import type {MapMember, MemberStatus} from '@/api/generated';
 import {formatAge} from './formatTime';
 import {formatSpeed} from './formatUnits';
 
-const STALE_AGE_MS = 15 * 60_000;
+export const STALE_AGE_MS = 15 * 60_000;
 
 /** `hidden` members do not share with the user. Everyone is `unavailable` until the map loads. */
 export type DisplayStatus = MemberStatus | 'hidden' | 'unavailable';
@@ -30,17 +30,20 @@ export function getDisplayStatus(
   return isFresh ? member.status : 'stale';
 }
 
-/** "Driving · 34 mph · just now", "Last seen 2 h ago" or "Paused". */
+/** "Driving · 34 mph · now", "Last seen 2 h ago" or "Paused". */
 export function describeMember(
   status: DisplayStatus,
   member: MapMember | undefined,
   nowMs: number,
 ): string {
   const age = member?.at && formatAge(member.at, nowMs);
+  const shortAge = age === 'just now' ? 'now' : age;
   const speed = member?.speedMps !== undefined && formatSpeed(member.speedMps);
   return match(status)
-    .with('driving', () => ['Driving', speed, age].filter(Boolean).join(' · '))
-    .with('home', () => `Home · ${age}`)
+    .with('driving', () =>
+      ['Driving', speed, shortAge].filter(Boolean).join(' · '),
+    )
+    .with('home', () => `Home · ${shortAge}`)
     .with('away', () => `Updated ${age}`)
     .with('stale', () => `Last seen ${age}`)
     .with('paused', () => 'Paused')

@@ -47,8 +47,8 @@ describe('members', () => {
     await renderMap([MAYA, LEO]);
 
     expect(listPinLabels()).toEqual([
-      'Leo, Home · just now',
-      'Maya, Driving · 34 mph · just now',
+      'Leo, Home · now',
+      'Maya, Driving · 34 mph · now',
     ]);
   });
 
@@ -108,7 +108,7 @@ describe('members', () => {
       data: {...MAYA, lat: 38.93},
     });
 
-    expect(renderedLabels).toEqual(['Maya, Driving · 34 mph · just now']);
+    expect(renderedLabels).toEqual(['Maya, Driving · 34 mph · now']);
   });
 });
 

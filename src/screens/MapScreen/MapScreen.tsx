@@ -1,6 +1,8 @@
 import {useAtomValue} from 'jotai';
 import {useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
+
+import {mergeClasses} from '@/utils/mergeClasses';
 
 import {selectionAtom} from './atoms';
 import MapSheet from './components/MapSheet';
@@ -10,10 +12,14 @@ import MapControls from './sections/MapControls';
 import MapHeader from './sections/MapHeader';
 import SelectionDetails from './sections/SelectionDetails';
 
+// On a shorter screen, a column of controls would reach the banners.
+const MIN_COLUMN_LAYOUT_HEIGHT = 780;
+
 export default function MapScreen() {
   const selection = useAtomValue(selectionAtom);
   const [carouselHeight, setCarouselHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const isShort = useWindowDimensions().height < MIN_COLUMN_LAYOUT_HEIGHT;
   const bottom = selection ? sheetHeight : carouselHeight;
 
   return (
@@ -32,7 +38,10 @@ export default function MapScreen() {
       {/* Last, so that nothing is drawn over the SOS button. */}
       <View
         pointerEvents="box-none"
-        className="absolute right-5 items-end gap-2 pb-3"
+        className={mergeClasses(
+          'absolute right-5 gap-2 pb-3',
+          isShort ? 'flex-row items-center' : 'flex-col items-end',
+        )}
         style={{bottom}}>
         {!selection && <MapControls />}
       </View>

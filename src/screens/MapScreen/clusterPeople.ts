@@ -6,7 +6,7 @@ import type {LocatedPerson} from './people';
 
 // Beyond this zoom, GPS error alone would separate people who are in one building.
 const MAX_SEPARATING_ZOOM = 18;
-const CLUSTER_OPTIONS = {radius: 56, extent: 256, maxZoom: MAX_SEPARATING_ZOOM};
+const CLUSTER_OPTIONS = {radius: 72, extent: 256, maxZoom: MAX_SEPARATING_ZOOM};
 
 export interface PersonCluster {
   center: Coordinate;

@@ -24,6 +24,7 @@ type area struct {
 func (s *devServer) createAreas() []area {
 	return []area{
 		newAccountsArea(s),
+		newLocationArea(s),
 		newSOSArea(s),
 		newStormsArea(s),
 		newRoutingArea(s),

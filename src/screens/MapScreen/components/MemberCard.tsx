@@ -20,7 +20,7 @@ function MemberCard({width, ...person}: Person & {width: number}) {
       testID={`memberCard-${person.userId}`}
       onPress={() => setSelection({kind: 'member', userId: person.userId})}
       style={[FLOATING_SHADOW, {width}]}
-      className="justify-center gap-2.5 rounded-xl bg-surface px-4 py-3">
+      className="justify-center gap-2.5 rounded-xl border border-border bg-surface px-4 py-3">
       <MemberSummary person={person} />
       {address ? (
         <View className="flex-row items-center gap-2 border-t border-border pt-2.5">

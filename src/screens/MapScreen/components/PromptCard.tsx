@@ -14,7 +14,7 @@ export default function PromptCard({
   return (
     <View
       style={[FLOATING_SHADOW, {width}]}
-      className="justify-center rounded-xl bg-surface px-4 py-1">
+      className="justify-center rounded-xl border border-border bg-surface px-4 py-1">
       <ListRow {...prompt} />
     </View>
   );

@@ -13,6 +13,7 @@ import {useServices} from '@/services/ServicesProvider';
 
 import {focusAtom, selectionAtom, STREET_ZOOM, viewportAtom} from '../atoms';
 import FocusController from '../components/FocusController';
+import MapLayers from '../components/MapLayers';
 import PeoplePins from '../components/PeoplePins';
 
 // The contiguous United States, shown until there is a position or a Home.
@@ -47,6 +48,7 @@ export default function FamilyMap({bottomInset}: {bottomInset: number}) {
         onLongPress={point => navigation.navigate('WorryScore', {point})}
         onDrag={() => setFocus(null)}
         onViewportChange={setViewport}>
+        <MapLayers />
         {home && (
           <IconMarker
             icon={HouseIcon}

@@ -2,7 +2,6 @@ import {useSetAtom} from 'jotai';
 import LayersIcon from 'lucide-react-native/icons/layers';
 import PauseIcon from 'lucide-react-native/icons/pause';
 import PlayIcon from 'lucide-react-native/icons/play';
-import {View} from 'react-native';
 
 import IconButton from '@/components/IconButton';
 import {usePause} from '@/hooks/usePause';
@@ -14,7 +13,7 @@ export default function MapControls() {
   const setSelection = useSetAtom(selectionAtom);
   const {isPaused, togglePause} = usePause();
   return (
-    <View pointerEvents="box-none" className="-mr-0.5 gap-1">
+    <>
       <IconButton
         variant="floating"
         icon={LayersIcon}
@@ -28,6 +27,6 @@ export default function MapControls() {
         onPress={togglePause}
       />
       <RecenterButton />
-    </View>
+    </>
   );
 }

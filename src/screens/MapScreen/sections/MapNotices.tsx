@@ -1,19 +1,41 @@
+import {useAtomValue} from 'jotai';
+import {View} from 'react-native';
+
 import PermissionBanner from '@/components/PermissionBanner';
+import CrimeHeatLegend from '@/components/score/CrimeHeatLegend';
+import OwnScoreChip from '@/components/score/OwnScoreChip';
 import PauseBanner from '@/components/sharing/PauseBanner';
 import StaleDataBanner from '@/components/StaleDataBanner';
+import {useGrants} from '@/hooks/useGrants';
+import {usePermission} from '@/hooks/usePermission';
 
+import {mapLayersAtom, viewportAtom} from '../atoms';
 import {useCircleMap} from '../hooks/usePeople';
 
 export default function MapNotices() {
   const query = useCircleMap();
+  const layers = useAtomValue(mapLayersAtom);
+  const viewport = useAtomValue(viewportAtom);
+  const hasLocation = usePermission('location').status === 'granted';
+  const isSharing = useGrants().grants.some(grant => grant.canViewNow);
   return (
     <>
+      <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
+        <OwnScoreChip />
+      </View>
       <PauseBanner />
       <StaleDataBanner query={query} />
       <PermissionBanner
         name="location"
         message="Location is off, so an SOS can't say where you are."
       />
+      {hasLocation && isSharing && (
+        <PermissionBanner
+          name="backgroundLocation"
+          message="Your pin can stop updating when Porchlight is closed."
+        />
+      )}
+      {layers.crime && <CrimeHeatLegend viewport={viewport} />}
     </>
   );
 }

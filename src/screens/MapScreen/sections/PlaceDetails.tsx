@@ -1,12 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import FileTextIcon from 'lucide-react-native/icons/file-text';
 import GaugeIcon from 'lucide-react-native/icons/gauge';
-import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import {View} from 'react-native';
 
 import Button from '@/components/Button';
-import ListRow from '@/components/ListRow';
 import Text from '@/components/Text';
 import type {NamedPlace} from '@/domain/geo';
 
@@ -22,27 +19,21 @@ export default function PlaceDetails({place}: {place: NamedPlace}) {
           {address}
         </Text>
       ) : null}
-      <Button
-        icon={NavigationIcon}
-        label="Route there"
-        isCompact
-        onPress={() => navigate('RoutePlanner', {destination: place})}
-      />
-      <View>
-        <ListRow
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          icon={NavigationIcon}
+          label="Route there"
+          isCompact
+          className="grow"
+          onPress={() => navigate('RoutePlanner', {destination: place})}
+        />
+        <Button
           icon={GaugeIcon}
-          title="Worry Score"
+          label="Worry Score"
+          variant="secondary"
+          isCompact
+          className="grow"
           onPress={() => navigate('WorryScore', {point: {lat, lng}, name})}
-        />
-        <ListRow
-          icon={FileTextIcon}
-          title="Threat report"
-          onPress={() => navigate('ThreatReport', {place})}
-        />
-        <ListRow
-          icon={MessageCircleIcon}
-          title="Share in chat"
-          onPress={() => navigate('ShareToChat', {place})}
         />
       </View>
     </SheetContent>
