@@ -13,8 +13,10 @@ import (
 )
 
 const (
-	batchSize   = 16
-	sendTimeout = 8 * time.Second
+	batchSize = 16
+	// A task then frees its worker, so that a backlog does not starve another priority.
+	maxBatchesPerTask = 32
+	sendTimeout       = 8 * time.Second
 	// A killed replica's attempts are repeated when their lease ends. It exceeds sendTimeout, so
 	// that an attempt in progress is not repeated.
 	leaseDuration = 12 * time.Second
@@ -23,16 +25,27 @@ const (
 
 var retryDelays = []time.Duration{2 * time.Second, 10 * time.Second, 30 * time.Second}
 
-// deliverBatch leases the oldest due notifications of priority and sends them concurrently.
-func (s *Service) deliverBatch(ctx context.Context, priority Priority) error {
-	now := s.dependencies.Clock.Now()
-	records, err := s.store.leaseDueRecords(ctx, priority, now, now.Add(leaseDuration))
-	if err != nil || len(records) == 0 {
-		return err
+// deliverBatches leases and sends the oldest due notifications of priority. A task that finds a
+// backlog starts one more task, so the workers in use grow with the backlog.
+func (s *Service) deliverBatches(ctx context.Context, priority Priority) error {
+	for batchIndex := range maxBatchesPerTask {
+		now := s.dependencies.Clock.Now()
+		records, err := s.store.leaseDueRecords(ctx, priority, now, now.Add(leaseDuration))
+		if err != nil || len(records) == 0 {
+			return err
+		}
+		hasBacklog := len(records) == batchSize
+		if hasBacklog && batchIndex == 0 {
+			s.signalDispatcher(priority)
+		}
+		if err := s.deliverConcurrently(ctx, records); err != nil || !hasBacklog {
+			return err
+		}
 	}
-	if len(records) == batchSize {
-		s.signalDispatcher(priority)
-	}
+	return nil
+}
+
+func (s *Service) deliverConcurrently(ctx context.Context, records []record) error {
 	devicesByUser, err := s.store.listDevices(ctx, lo.Map(records, func(item record, _ int) uuid.UUID { return item.UserID }))
 	if err != nil {
 		return err

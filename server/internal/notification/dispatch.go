@@ -15,8 +15,8 @@ const (
 	// Polling finds retries, expired leases and tasks that Redis lost.
 	pollInterval = time.Second
 	// An unreachable Redis delays a notification by this much at most.
-	enqueueTimeout  = 250 * time.Millisecond
-	maxLocalBatches = 16
+	enqueueTimeout = 250 * time.Millisecond
+	maxLocalTasks  = 16
 )
 
 var queueByPriority = map[Priority]jobs.Queue{
@@ -46,13 +46,13 @@ func (s *Service) signalDispatcher(priority Priority) {
 func (s *Service) runDispatcher(ctx context.Context, priority Priority) {
 	ticker := s.dependencies.Clock.NewTicker(pollInterval)
 	defer ticker.Stop()
-	var localBatches errgroup.Group
-	localBatches.SetLimit(maxLocalBatches)
+	var localTasks errgroup.Group
+	localTasks.SetLimit(maxLocalTasks)
 
 	for {
 		select {
 		case <-ctx.Done():
-			_ = localBatches.Wait() // Each batch logs its own error.
+			_ = localTasks.Wait() // Each task logs its own error.
 			return
 		case <-ticker.Chan():
 			isDue, err := s.store.hasDueRecords(ctx, priority, s.dependencies.Clock.Now())
@@ -61,10 +61,10 @@ func (s *Service) runDispatcher(ctx context.Context, priority Priority) {
 				s.signalDispatcher(priority)
 			}
 		case <-s.dispatchSignals[priority]:
-			// While Redis is down, this replica delivers the batch itself.
+			// While Redis is down, this replica runs the task itself.
 			if s.enqueueTask(ctx, priority) != nil {
-				localBatches.Go(func() error {
-					s.logError(ctx, "deliver notifications", s.deliverBatch(ctx, priority))
+				localTasks.Go(func() error {
+					s.logError(ctx, "deliver notifications", s.deliverBatches(ctx, priority))
 					return nil
 				})
 			}

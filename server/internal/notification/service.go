@@ -77,7 +77,7 @@ func NewService(dependencies Dependencies) *Service {
 		service.dispatchSignals[priority] = make(chan struct{}, 1)
 	}
 	dependencies.Jobs.Handle(deliveryTaskType, func(ctx context.Context, payload []byte) error {
-		return service.deliverBatch(ctx, Priority(payload))
+		return service.deliverBatches(ctx, Priority(payload))
 	})
 	return service
 }
