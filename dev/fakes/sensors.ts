@@ -30,6 +30,14 @@ export class FakeAccelerometer implements AccelerometerService {
   emitImpact(accelerationG: number) {
     this.samples.emit({x: accelerationG, y: 0, z: 1, timestampMs: Date.now()});
   }
+
+  /** Emits 300 ms of free fall that ends now, in a spike. */
+  emitDrop() {
+    for (let ageMs = 300; ageMs > 0; ageMs -= 10) {
+      this.samples.emit({x: 0, y: 0, z: 0, timestampMs: Date.now() - ageMs});
+    }
+    this.emitImpact(12);
+  }
 }
 
 export class FakeBluetooth implements BluetoothService {

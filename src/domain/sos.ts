@@ -1,0 +1,73 @@
+import type {SosCause, SosEvent, SosRequest} from '@/api/generated';
+import type {OutboxItem} from '@/outbox/types';
+
+export type SosAction =
+  | ({action: 'raise'; startedAt: string} & SosRequest)
+  | {action: 'acknowledge' | 'stop'; id: string};
+
+export type SosDelivery = 'queued' | 'failed' | 'sent' | 'acknowledged';
+
+export interface OwnSos {
+  delivery: SosDelivery;
+  startedAt: string;
+  /** Null until the server has confirmed one. */
+  event: SosEvent | null;
+}
+
+type UnsentItems = readonly OutboxItem<SosAction>[];
+
+const HEADLINE_SUFFIXES: Record<SosCause, string> = {
+  manual: 'sent an SOS',
+  crash: 'may have been in a crash',
+  timer: 'missed a safety check-in',
+  hike: 'is overdue from a hike',
+};
+
+/** Applies the unsent actions to the server's last known `openEvent`. */
+export function deriveOwnSos(
+  openEvent: SosEvent | null,
+  items: UnsentItems,
+): OwnSos | null {
+  const event =
+    openEvent && !isActionQueued(items, 'stop', openEvent) ? openEvent : null;
+  const raiseItem = items
+    .filter(item => item.payload.action === 'raise')
+    .at(-1);
+  if (raiseItem?.payload.action === 'raise') {
+    const delivery = raiseItem.failure ? 'failed' : 'queued';
+    return {delivery, startedAt: raiseItem.payload.startedAt, event};
+  }
+  if (!event) {
+    return null;
+  }
+  const delivery = event.state === 'acknowledged' ? 'acknowledged' : 'sent';
+  return {delivery, startedAt: event.startedAt, event};
+}
+
+export function isActionQueued(
+  items: UnsentItems,
+  action: SosAction['action'],
+  event: SosEvent,
+): boolean {
+  return items.some(
+    ({payload, failure}) =>
+      !failure && payload.action === action && payload.id === event.id,
+  );
+}
+
+/** An event returns to `active` when a later trigger joins it, which needs a new answer. */
+export function isResponding(event: SosEvent, contactId: string): boolean {
+  return (
+    event.state === 'acknowledged' &&
+    event.acks.some(ack => ack.contactId === contactId)
+  );
+}
+
+/** Differs for each series of alerts of `event`. */
+export function getAlertKey(event: SosEvent): string {
+  return `${event.id}/${Date.parse(event.alertedAt)}`;
+}
+
+export function formatSosHeadline(event: SosEvent): string {
+  return `${event.displayName} ${HEADLINE_SUFFIXES[event.cause]}`;
+}
