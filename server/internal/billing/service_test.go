@@ -126,3 +126,14 @@ func TestMembersCancellationKeepsTheFamilyPlan(t *testing.T) {
 
 	require.Contains(t, listFeatures(parent), api.FeatureLocationSharing)
 }
+
+func TestAccountDeletionCancelsTheSubscription(t *testing.T) {
+	t.Parallel()
+	provider := &fake.BillingProvider{}
+	user := startServer(t, provider).CreateUser("Dana")
+	purchasePlan(user, "core").RequireSuccess()
+
+	user.DeleteAccount()
+
+	require.Equal(t, "free", provider.GetSubscription(user.ID))
+}
