@@ -58,7 +58,7 @@ test('a new owner buys a Family plan for the circle', async ({
   await page.getByText('No Family plan').click();
   await page.getByRole('radio', {name: 'Family Core'}).click();
   await phone.saveScreenshots('plan');
-  await phone.pressButton('Get Family Core · $9.99 a month');
+  await phone.pressButton('Get Family Core · $9.99/mo');
 
   await expect(page.getByRole('radio', {name: 'Family Core'})).toContainText(
     'Current',

@@ -29,7 +29,7 @@ function renderGate(
 it('shows the paywall instead of a feature that the plan lacks', async () => {
   await renderGate(createFreePhone(), 'trackers');
 
-  expect(await screen.findByText('Get Core · $3.99 a month')).toBeVisible();
+  expect(await screen.findByText('Get Core · $3.99/mo')).toBeVisible();
   expect(screen.queryByText('Gated content')).toBeNull();
 });
 
@@ -40,7 +40,7 @@ it('shows the feature after a purchase', async () => {
   );
   await renderGate(phone, 'trackers');
 
-  fireEvent.press(await screen.findByText('Get Core · $3.99 a month'));
+  fireEvent.press(await screen.findByText('Get Core · $3.99/mo'));
 
   expect(await screen.findByText('Gated content')).toBeVisible();
 });
@@ -50,7 +50,7 @@ it('shows a declined payment inline', async () => {
   phone.api.refuse('POST /plans/purchase', 422, {message: 'Payment declined.'});
   await renderGate(phone, 'trackers');
 
-  fireEvent.press(await screen.findByText('Get Core · $3.99 a month'));
+  fireEvent.press(await screen.findByText('Get Core · $3.99/mo'));
 
   expect(await screen.findByText('Payment declined.')).toBeVisible();
 });

@@ -20,6 +20,8 @@ interface Props<Values extends FieldValues> extends TextInputProps {
   hint?: string;
   /** The contract's schema for this value, which the server enforces too. */
   schema?: TextSchemaName;
+  /** Cleans up typed or pasted text before the form stores it. */
+  normalizeText?(text: string): string;
 }
 
 export default function TextField<Values extends FieldValues>({
@@ -28,6 +30,7 @@ export default function TextField<Values extends FieldValues>({
   label,
   hint,
   schema,
+  normalizeText = text => text,
   className,
   ...inputProps
 }: Props<Values>) {
@@ -43,7 +46,7 @@ export default function TextField<Values extends FieldValues>({
         ref={field.ref}
         aria-label={label}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={text => field.onChange(normalizeText(text))}
         onBlur={field.onBlur}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -75,7 +75,7 @@ export default function PurchaseButton({
       <Button
         label={
           offer.monthlyPrice
-            ? `Get ${planName} · ${offer.monthlyPrice} a month`
+            ? `Get ${planName} · ${offer.monthlyPrice}/mo`
             : `Switch to ${planName}`
         }
         isLoading={purchase.isPending}

@@ -39,10 +39,7 @@ export default function JoinCircleScreen({
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="go"
-        onChangeText={text => {
-          form.setValue('inviteCode', parseInviteCode(text));
-          form.clearErrors();
-        }}
+        normalizeText={parseInviteCode}
         onSubmitEditing={submit}
         className="font-bold text-[24px] tracking-[6px]"
       />

@@ -29,3 +29,12 @@ it('shows a refused photo and deletes its local copy', async () => {
   expect(await screen.findByText('That photo is too large.')).toBeVisible();
   expect(phone.services.photos.copyUris.size).toBe(0);
 });
+
+it('cleans up a phone number pasted from Contacts', async () => {
+  await renderScreen(new TestPhone(), ProfileScreen);
+  const field = screen.getByLabelText('Phone (optional)');
+
+  fireEvent.changeText(field, '\u202d(202)\u00a0555\u20110142\u202c');
+
+  expect(field).toHaveDisplayValue('(202) 555-0142');
+});

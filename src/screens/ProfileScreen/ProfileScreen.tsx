@@ -1,6 +1,7 @@
 import {useForm} from 'react-hook-form';
 
 import {updateProfile} from '@/api/profile';
+import PhoneField from '@/components/account/PhoneField';
 import Button from '@/components/Button';
 import ErrorBanner from '@/components/ErrorBanner';
 import Screen from '@/components/Screen';
@@ -37,14 +38,10 @@ export default function ProfileScreen() {
         autoComplete="given-name"
         autoCapitalize="words"
       />
-      <TextField
+      <PhoneField
         control={form.control}
-        name="phone"
         label="Phone (optional)"
         hint="Your circle can call you, and text you an SOS when they have no data connection."
-        schema="PhoneNumber"
-        autoComplete="tel"
-        inputMode="tel"
       />
       <ErrorBanner error={error} />
     </Screen>

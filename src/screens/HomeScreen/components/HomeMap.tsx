@@ -20,7 +20,7 @@ export default function HomeMap({home, radiusM}: Props) {
     ({latitude, longitude}) => ({lat: latitude, lng: longitude}),
   );
   return (
-    <View className="min-h-52 grow overflow-hidden rounded-xl border border-border">
+    <View className="min-h-40 grow overflow-hidden rounded-xl border border-border">
       <FittedMap
         accessibilityLabel="Map of Home"
         points={corners}

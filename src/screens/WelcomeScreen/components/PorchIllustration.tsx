@@ -31,7 +31,7 @@ export default function PorchIllustration() {
       {STAR_POSITIONS.map(([x, y]) => (
         <Circle key={x} cx={x} cy={y} r={1.6} fill={white} opacity={0.7} />
       ))}
-      <Path d="M286 58a22 22 0 1 0 20 31 18 18 0 0 1-20-31z" fill={white} />
+      <Path d="M286 36a22 22 0 1 0 20 31 18 18 0 0 1-20-31z" fill={white} />
       <Path
         d="M22 300l30-104 30 104zM282 300l26-84 26 84zM316 300l22-62 22 62z"
         fill={TREE_COLOR}
