@@ -35,6 +35,7 @@ func NewServer(handlers *Handlers, options Options) (*echo.Echo, error) {
 	server.Use(
 		middleware.RecoverWithConfig(middleware.RecoverConfig{LogErrorFunc: attachStackTrace}),
 		middleware.Secure(),
+		disableCaching,
 		limitBodySize,
 		newContractValidator(contract, options.Auth, options.Plans),
 	)
@@ -44,4 +45,13 @@ func NewServer(handlers *Handlers, options Options) (*echo.Echo, error) {
 
 func attachStackTrace(_ echo.Context, err error, stack []byte) error {
 	return fmt.Errorf("panic: %w\n%s", err, stack)
+}
+
+// The phones' HTTP caches would write positions and messages to disk outside the app's encrypted
+// storage. A handler of images overrides the header.
+func disableCaching(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		c.Response().Header().Set(echo.HeaderCacheControl, "no-store")
+		return next(c)
+	}
 }

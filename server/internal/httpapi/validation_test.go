@@ -74,3 +74,10 @@ func TestUnknownClientFrameGetsAnErrorFrame(t *testing.T) {
 
 	require.Equal(t, "invalid_request", testserver.ReadFrame[api.ErrorBody](socket, "error").Code)
 }
+
+func TestResponsesAreNotCacheable(t *testing.T) {
+	t.Parallel()
+	user := testserver.Start(t).CreateUser("Dana")
+
+	require.Equal(t, "no-store", user.Get("/circle/map").Header.Get("Cache-Control"))
+}
