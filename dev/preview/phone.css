@@ -35,6 +35,15 @@ textarea {
   outline: none;
 }
 
+/* As on a phone, a multiline field grows with its text, and `thumbColor` applies in both states. */
+textarea {
+  field-sizing: content;
+}
+
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 /* SafeAreaProvider measures an element padded by env(safe-area-inset-*), which is 0 on a desktop. */
 body > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;

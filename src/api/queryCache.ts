@@ -59,12 +59,11 @@ export async function persistQueryCache(
   return unsubscribe;
 }
 
-/** Refetches the observed queries of `resource`, or of every resource. */
+/** Refetches the observed queries whose key starts with `queryKey`. */
 export async function refetchResource(
   queryClient: QueryClient,
-  resource?: ResourceName,
+  ...queryKey: [] | [resource: ResourceName, ...subkey: unknown[]]
 ): Promise<void> {
-  const queryKey = resource && [resource];
   // Invalidation alone would reuse a first fetch that started before the change.
   await queryClient.cancelQueries({queryKey, type: 'active'});
   await queryClient.invalidateQueries({queryKey});

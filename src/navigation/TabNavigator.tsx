@@ -9,6 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {FONTS} from '@/constants/theme';
 import {useColors} from '@/hooks/useColors';
+import {formatUnreadCount, useUnreadCount} from '@/hooks/useThreads';
 import CalendarScreen from '@/screens/CalendarScreen';
 import ChatsScreen from '@/screens/ChatsScreen';
 import MapScreen from '@/screens/MapScreen';
@@ -29,6 +30,7 @@ function createTabOptions(Glyph: LucideIcon) {
 
 export default function TabNavigator() {
   const colors = useColors();
+  const unreadCount = useUnreadCount();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -37,6 +39,11 @@ export default function TabNavigator() {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.muted,
+        tabBarBadgeStyle: {
+          backgroundColor: colors.primary,
+          color: colors.surface,
+          fontFamily: FONTS.bold,
+        },
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
         tabBarLabelStyle: {
           fontFamily: FONTS.semibold,
@@ -63,7 +70,13 @@ export default function TabNavigator() {
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}
-        options={createTabOptions(MessageCircleIcon)}
+        options={{
+          ...createTabOptions(MessageCircleIcon),
+          ...(unreadCount > 0 && {
+            tabBarBadge: formatUnreadCount(unreadCount),
+            tabBarAccessibilityLabel: `Chats, ${unreadCount} unread`,
+          }),
+        }}
       />
       <Tab.Screen
         name="Calendar"

@@ -1,3 +1,10 @@
 import type {BackgroundModule} from '@/runtime/Session';
 
-export const chatModule: BackgroundModule = {};
+import {receiveShares} from './incomingShares';
+import {messageQueue} from './messageQueue';
+import {synchronizeThreads} from './threadSynchronization';
+
+export const chatModule: BackgroundModule = {
+  queues: [messageQueue],
+  tasks: [synchronizeThreads, receiveShares],
+};
