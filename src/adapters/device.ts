@@ -64,10 +64,19 @@ export const speech: SpeechService = {
   },
 };
 
+// The library has one switch, but a crash prompt can begin and end during a drive.
+let keepAwakeCount = 0;
+
 export const keepAwake: KeepAwakeService = {
   activate() {
+    keepAwakeCount++;
     activateKeepAwake();
-    return deactivateKeepAwake;
+    return () => {
+      keepAwakeCount--;
+      if (keepAwakeCount === 0) {
+        deactivateKeepAwake();
+      }
+    };
   },
 };
 

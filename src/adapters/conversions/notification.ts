@@ -1,4 +1,8 @@
-import type {EventDetail, Notification} from 'react-native-notify-kit';
+import type {
+  AndroidVisibility,
+  EventDetail,
+  Notification,
+} from 'react-native-notify-kit';
 
 import {BRAND_COLORS} from '@/constants/theme';
 import {
@@ -9,6 +13,7 @@ import {
 } from '@/services/notifications';
 
 const OPEN_APP_ACTION = {id: 'default', launchActivity: 'default'};
+const PUBLIC_VISIBILITY: AndroidVisibility.PUBLIC = 1;
 
 // The library rejects a key whose value is undefined, so optional keys are spread in.
 export function toNativeNotification({
@@ -35,7 +40,11 @@ export function toNativeNotification({
           },
         ],
       }),
-      ...(isFullScreen && {fullScreenAction: OPEN_APP_ACTION, loopSound: true}),
+      ...(isFullScreen && {
+        fullScreenAction: OPEN_APP_ACTION,
+        loopSound: true,
+        visibility: PUBLIC_VISIBILITY,
+      }),
     },
     ios: {
       sound: 'default',
