@@ -1,3 +1,11 @@
+import {CompanionControls} from './CompanionControls';
+import {ShareControls} from './ShareControls';
+
 export function NativeControls() {
-  return null;
+  return (
+    <>
+      <CompanionControls />
+      <ShareControls />
+    </>
+  );
 }

@@ -1,3 +1,13 @@
-import type {BackgroundModule} from '@/runtime/Session';
+import type {BackgroundModule, SessionTask} from '@/runtime/Session';
 
-export const companionsModule: BackgroundModule = {};
+import {publishSnapshots} from './snapshotPublisher';
+import {handleWatchCommands} from './watchCommands';
+
+const clearShareTargetsAtEnd: SessionTask =
+  ({services}) =>
+  () =>
+    services.shareTargets.publishTargets([]);
+
+export const companionsModule: BackgroundModule = {
+  tasks: [handleWatchCommands, publishSnapshots, clearShareTargetsAtEnd],
+};
