@@ -8,8 +8,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import {useColorScheme} from 'react-native';
 
+import {DARK_COLORS} from '@/constants/theme';
+import {useColors} from '@/hooks/useColors';
 import type {MapViewProps} from '@/services/map';
 
 import {BaseMapLayer} from './BaseMapLayer';
@@ -35,7 +36,8 @@ export function MapView(props: MapViewProps) {
   const latestProps = useRef(props);
   const [camera] = useState(() => new MapCamera(initialCenter, initialZoom));
   const [loadedMap, setLoadedMap] = useState<L.Map | null>(null);
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme =
+    useColors().surface === DARK_COLORS.surface ? 'dark' : 'light';
   const baseLayer = useMemo(() => new BaseMapLayer(colorScheme), [colorScheme]);
 
   useImperativeHandle(props.ref, () => camera, [camera]);
