@@ -44,7 +44,12 @@ async function startProcesses() {
       },
       {
         name: 'preview',
-        command: `webpack serve --config dev/preview/webpack.config.js --port ${previewPort} --env serverUrl=${serverUrl}`,
+        command: [
+          'webpack serve --config dev/preview/webpack.config.js',
+          `--port ${previewPort} --env serverUrl=${serverUrl}`,
+          // The live-reload socket must use the page's host name to pass the origin check.
+          '--client-web-socket-url auto://0.0.0.0:0/ws',
+        ].join(' '),
       },
     ],
     {killOthersOn: ['success', 'failure'], prefixColors: ['auto']},

@@ -53,7 +53,12 @@ dialog {
   margin: auto;
   padding: 20px;
   border-radius: 20px;
+  background: light-dark(#fff, #2b3242);
   font-family: Pretendard-SemiBold;
+}
+
+dialog::backdrop {
+  background: #0008;
 }
 
 dialog input {

@@ -49,11 +49,11 @@ var profiles = []profile{
 	{
 		name: "Sam", phone: "+1 727 555 0104", home: demotown.Home, batteryPercent: 91, speedMps: drivingSpeedMps,
 		routine:   []departure{{8, 40, demotown.Downtown}, {18, 15, demotown.Home}},
-		liveStops: []demotown.LandmarkID{demotown.Airport, demotown.Downtown, demotown.Grocery}, stopDuration: 10 * time.Minute,
+		liveStops: []demotown.LandmarkID{demotown.SoccerField, demotown.Downtown, demotown.Grocery}, stopDuration: 10 * time.Minute,
 	},
 	{
 		name: "Rosa", phone: "+1 727 555 0105", home: demotown.GrandmotherHome, batteryPercent: 58, speedMps: walkingSpeedMps,
 		routine:   []departure{{9, 0, demotown.Trailhead}, {10, 45, demotown.GrandmotherHome}},
-		liveStops: []demotown.LandmarkID{demotown.Trailhead, demotown.GrandmotherHome}, stopDuration: 30 * time.Minute,
+		liveStops: []demotown.LandmarkID{demotown.GrandmotherHome, demotown.Grocery}, stopDuration: 30 * time.Minute,
 	},
 }

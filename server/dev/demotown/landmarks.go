@@ -45,7 +45,7 @@ type pointOfInterest struct {
 
 var pointsOfInterest = []pointOfInterest{
 	{Home, "Home", "", offset{-1450, -1650}},
-	{GrandmotherHome, "Rosa's house", "", offset{2250, -1500}},
+	{GrandmotherHome, "Rosa's house", "", offset{750, -2250}},
 	{Office, "Bayside Medical Center", "hospital", offset{-950, -700}},
 	{School, "Heron Bay High School", "school", offset{1750, 1950}},
 	{SoccerField, "Egret Soccer Complex", "sports_centre", offset{-1400, 1900}},
