@@ -6,6 +6,7 @@ import CrimeHeatLegend from '@/components/score/CrimeHeatLegend';
 import OwnScoreChip from '@/components/score/OwnScoreChip';
 import PauseBanner from '@/components/sharing/PauseBanner';
 import StaleDataBanner from '@/components/StaleDataBanner';
+import StormChips from '@/components/storms/StormChips';
 import {useGrants} from '@/hooks/useGrants';
 import {usePermission} from '@/hooks/usePermission';
 
@@ -22,6 +23,7 @@ export default function MapNotices() {
     <>
       <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
         <OwnScoreChip />
+<StormChips />
       </View>
       <PauseBanner />
       <StaleDataBanner query={query} />
