@@ -10,10 +10,12 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/samber/lo"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -85,6 +87,11 @@ func NewArray[T any](values []T) pgtype.Array[T] {
 		Dims:     []pgtype.ArrayDimension{{Length: int32(len(values)), LowerBound: 1}},
 		Valid:    true,
 	}
+}
+
+// NewUUIDArray is NewArray for hot paths. pgx would format each uuid.UUID as text and parse it again.
+func NewUUIDArray(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
+	return NewArray(lo.Map(ids, func(id uuid.UUID, _ int) pgtype.UUID { return pgtype.UUID{Bytes: id, Valid: true} }))
 }
 
 // IsUnstorableText reports whether PostgreSQL rejected a NUL character or invalid UTF-8.

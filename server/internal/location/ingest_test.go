@@ -149,6 +149,24 @@ func TestConcurrentUploadsOfOneUserToTwoReplicasLoseNothing(t *testing.T) {
 	require.Equal(t, &startTime, user.FindOnMap(user).At)
 }
 
+func TestDeletionInProgressFailsOnlyItsOwnUpload(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	deleted, other := server.CreateUser("Dana"), server.CreateUser("Maya")
+	deletion := server.App.DB.WithContext(t.Context()).Begin()
+	defer deletion.Rollback()
+	require.NoError(t, deletion.Exec("DELETE FROM users WHERE id = ?", deleted.ID).Error)
+
+	var response testserver.Response
+	var upload sync.WaitGroup
+	upload.Go(func() { response = deleted.Post("/pings", testserver.JSON{"pings": []api.Ping{newPing(home, 0)}}) })
+	server.SendPing(other, school)
+	upload.Wait()
+
+	response.RequireError(http.StatusServiceUnavailable, "write_conflict")
+	require.Equal(t, []geo.Point{school}, listHistory(t, server, other))
+}
+
 func TestRetentionDeletesPingsOlderThan30Days(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

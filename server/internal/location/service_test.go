@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"porchlight.app/server/api"
@@ -65,6 +66,36 @@ func TestUnknownMeasurementsAreAbsent(t *testing.T) {
 
 	expected := &api.MapMember{UserID: user.ID, Status: "away", Lat: new(38.9), Lng: new(-77.03), AccuracyM: new(65.0), At: &startTime}
 	require.Equal(t, expected, user.FindOnMap(user))
+}
+
+func TestMemberScoreIsAbsentOnceStale(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.ImportIncidents(testserver.NewIncidents(school, 400, 12)...)
+	parent, teen := server.CreateFamily()
+	teen.ShareWith(parent)
+	server.SendPing(teen, school)
+	require.Equal(t, new(8), parent.FindOnMap(teen).Score)
+
+	server.AdvanceTime(16 * time.Minute)
+
+	require.Nil(t, parent.FindOnMap(teen).Score)
+}
+
+func TestFreeTierHasOwnScoreButNoMemberScore(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.ImportIncidents(testserver.NewIncidents(school, 400, 12)...)
+	parent, teen := server.CreateUser("Dana"), server.CreateUser("Maya")
+	testserver.CreateCircle(parent, teen)
+	require.NoError(t, server.App.Sharing.OpenOverride(t.Context(), teen.ID, []uuid.UUID{parent.ID}))
+	parentSocket, teenSocket := parent.OpenSocket(), teen.OpenSocket()
+
+	server.SendPing(teen, school)
+
+	require.Equal(t, new(8), testserver.ReadFrame[api.MapMember](teenSocket, "ping:update").Score)
+	require.Nil(t, testserver.ReadFrame[api.MapMember](parentSocket, "ping:update").Score)
+	require.Nil(t, parent.FindOnMap(teen).Score)
 }
 
 func TestViewerReceivesNewestFixAsFrame(t *testing.T) {

@@ -37,7 +37,7 @@ func (r snapshotRow) toSnapshot() Snapshot {
 }
 
 func (s store) listSnapshotsOfUsers(ctx context.Context, userIDs []uuid.UUID) ([]Snapshot, error) {
-	return s.listSnapshots(ctx, "WHERE id = ANY(?::uuid[])", database.NewArray(userIDs))
+	return s.listSnapshots(ctx, "WHERE id = ANY(?::uuid[])", database.NewUUIDArray(userIDs))
 }
 
 func (s store) listSnapshotsOfCircle(ctx context.Context, memberID uuid.UUID) ([]Snapshot, error) {
@@ -97,8 +97,9 @@ const saveUpdatesStatement = `
 // the users of those updates.
 func (s store) saveUpdates(ctx context.Context, updates []Update) ([]uuid.UUID, error) {
 	var latestFixes, pings []Fix
-	var pingUserIDs []uuid.UUID
+	var userIDs, pingUserIDs []uuid.UUID
 	for _, update := range updates {
+		userIDs = append(userIDs, update.UserID)
 		latestFixes = append(latestFixes, update.State.Fix)
 		pings = append(pings, update.Fixes...)
 		for range update.Fixes {
@@ -106,7 +107,7 @@ func (s store) saveUpdates(ctx context.Context, updates []Update) ([]uuid.UUID, 
 		}
 	}
 	arguments := slices.Concat(
-		[]any{toColumn(updates, func(update *Update) uuid.UUID { return update.UserID })},
+		[]any{database.NewUUIDArray(userIDs)},
 		toFixColumns(latestFixes),
 		[]any{
 			toColumn(updates, func(update *Update) bool { return update.State.IsDriving }),
@@ -116,7 +117,7 @@ func (s store) saveUpdates(ctx context.Context, updates []Update) ([]uuid.UUID, 
 			toColumn(updates, func(update *Update) float64 { return update.State.OutlierLat }),
 			toColumn(updates, func(update *Update) float64 { return update.State.OutlierLng }),
 			toColumn(updates, func(update *Update) int64 { return update.version }),
-			database.NewArray(pingUserIDs),
+			database.NewUUIDArray(pingUserIDs),
 		},
 		toFixColumns(pings),
 	)
@@ -167,7 +168,7 @@ func (s store) listTrackedUserIDs(ctx context.Context, afterUserID uuid.UUID, li
 // The state is deleted last and in its own statement: it lists the user for the next run, and
 // ingest would wait for its lock.
 func (s store) deletePositionsBefore(ctx context.Context, userIDs []uuid.UUID, cutoff time.Time) error {
-	err := s.db.WithContext(ctx).Exec("DELETE FROM pings WHERE user_id = ANY(?::uuid[]) AND at < ?", database.NewArray(userIDs), cutoff).Error
+	err := s.db.WithContext(ctx).Exec("DELETE FROM pings WHERE user_id = ANY(?::uuid[]) AND at < ?", database.NewUUIDArray(userIDs), cutoff).Error
 	if err != nil {
 		return err
 	}
@@ -175,5 +176,5 @@ func (s store) deletePositionsBefore(ctx context.Context, userIDs []uuid.UUID, c
 		DELETE FROM location_states WHERE user_id IN (
 			SELECT user_id FROM location_states WHERE user_id = ANY(?::uuid[]) AND at < ? FOR UPDATE SKIP LOCKED
 		)`,
-		database.NewArray(userIDs), cutoff).Error
+		database.NewUUIDArray(userIDs), cutoff).Error
 }

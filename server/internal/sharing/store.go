@@ -37,7 +37,7 @@ func (s store) listAccessesToSubjects(ctx context.Context, subjectIDs []uuid.UUI
 	err := s.db.WithContext(ctx).Raw(selectAccesses+`
 		WHERE subject.id = ANY(?::uuid[])
 		ORDER BY viewer_membership.join_order`,
-		database.NewArray(subjectIDs)).Scan(&accesses).Error
+		database.NewUUIDArray(subjectIDs)).Scan(&accesses).Error
 	return accesses, err
 }
 
@@ -62,7 +62,7 @@ func (s store) insertViewers(ctx context.Context, table clause.Table, subjectID 
 		WHERE subject.user_id = ? AND viewer.user_id = ANY(?::uuid[])
 		FOR KEY SHARE
 		ON CONFLICT DO NOTHING`,
-		table, subjectID, database.NewArray(viewerIDs)).Error
+		table, subjectID, database.NewUUIDArray(viewerIDs)).Error
 }
 
 func (s store) deleteGrant(ctx context.Context, subjectID, viewerID uuid.UUID) error {
@@ -83,7 +83,7 @@ func (s store) getTimeZones(ctx context.Context, userIDs []uuid.UUID) (map[uuid.
 		TimeZone string
 	}
 	var rows []row
-	err := s.db.WithContext(ctx).Raw("SELECT id, time_zone FROM users WHERE id = ANY(?::uuid[])", database.NewArray(userIDs)).Scan(&rows).Error
+	err := s.db.WithContext(ctx).Raw("SELECT id, time_zone FROM users WHERE id = ANY(?::uuid[])", database.NewUUIDArray(userIDs)).Scan(&rows).Error
 	return lo.SliceToMap(rows, func(user row) (uuid.UUID, string) { return user.ID, user.TimeZone }), err
 }
 
@@ -102,7 +102,7 @@ func (s store) insertLogEntries(ctx context.Context, subjectIDs, viewerIDs []uui
 		ORDER BY entry.subject_id, entry.viewer_id
 		FOR KEY SHARE OF subject, viewer
 		ON CONFLICT DO NOTHING`,
-		database.NewArray(subjectIDs), database.NewArray(viewerIDs), database.NewArray(dates)).Error
+		database.NewUUIDArray(subjectIDs), database.NewUUIDArray(viewerIDs), database.NewArray(dates)).Error
 }
 
 func (s store) listLogEntries(ctx context.Context, subjectID uuid.UUID) ([]LogEntry, error) {

@@ -8,6 +8,10 @@ import {mapLayersAtom, viewportAtom} from '../atoms';
 export default function MapLayers() {
   const layers = useAtomValue(mapLayersAtom);
   const viewport = useAtomValue(viewportAtom);
-  return <>{layers.crime && <CrimeHeatLayer viewport={viewport} />}
-{layers.storms && <StormLayer />}</>;
+  return (
+    <>
+      {layers.crime && <CrimeHeatLayer viewport={viewport} />}
+      {layers.storms && <StormLayer />}
+    </>
+  );
 }

@@ -23,7 +23,7 @@ export default function MapNotices() {
     <>
       <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
         <OwnScoreChip />
-<StormChips />
+        <StormChips />
       </View>
       <PauseBanner />
       <StaleDataBanner query={query} />
