@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import type {CheckIn, CheckInKind, Coordinate, User} from '@/api/generated';
 import type {Fix} from '@/services/location';
 
@@ -64,4 +66,14 @@ export function classifyHomePresence(
     return 'away';
   }
   return distanceM + fix.accuracyM <= user.homeRadiusM ? 'home' : 'unknown';
+}
+
+/** Until the next time that the clock shows the hour and minute of `timeOfDay`. */
+export function computeSecondsUntil(timeOfDay: Date, nowMs: number): number {
+  const today = dayjs(nowMs)
+    .hour(timeOfDay.getHours())
+    .minute(timeOfDay.getMinutes())
+    .startOf('minute');
+  const next = today.isAfter(nowMs) ? today : today.add(1, 'day');
+  return Math.ceil(next.diff(nowMs) / 1000);
 }

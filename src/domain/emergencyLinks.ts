@@ -1,3 +1,4 @@
+import type {Coordinate} from '@/api/generated';
 import type {DeviceService} from '@/services/device';
 import type {Fix} from '@/services/location';
 
@@ -41,13 +42,16 @@ export function buildSmsUrl(
     : `sms:${addresses}?body=${body}`;
 }
 
+export function buildMapUrl({lat, lng}: Coordinate): string {
+  return `https://maps.google.com/?q=${lat.toFixed(5)},${lng.toFixed(5)}`;
+}
+
 export function formatSosText(name: string, fix: Fix | null): string {
   const request = `SOS from ${name}. I need help.`;
   if (!fix) {
     return request;
   }
-  const mapUrl = `https://maps.google.com/?q=${fix.lat.toFixed(5)},${fix.lng.toFixed(5)}`;
-  return `${request} My location ${formatAge(fix.timestampMs)}: ${mapUrl}`;
+  return `${request} My location ${formatAge(fix.timestampMs)}: ${buildMapUrl(fix)}`;
 }
 
 // In "+44 (0)20 …" the zero is dialed only without the country code.

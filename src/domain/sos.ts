@@ -1,5 +1,18 @@
-import type {SosCause, SosEvent, SosRequest} from '@/api/generated';
+import type {
+  SosCause,
+  SosEvent,
+  SosPosition,
+  SosRequest,
+} from '@/api/generated';
 import type {OutboxItem} from '@/outbox/types';
+
+import {formatAge} from './formatTime';
+import {formatDistance} from './formatUnits';
+
+const CONFIRMATION_TIMEOUT_S = 10;
+const ANSWER_TIMEOUT_S = 120;
+const MAX_LIVE_POSITION_AGE_MS = 60_000;
+const MAX_PRECISE_ACCURACY_M = 50;
 
 export type SosAction =
   | ({action: 'raise'; startedAt: string} & SosRequest)
@@ -70,4 +83,50 @@ export function getAlertKey(event: SosEvent): string {
 
 export function formatSosHeadline(event: SosEvent): string {
   return `${event.displayName} ${HEADLINE_SUFFIXES[event.cause]}`;
+}
+
+export function hasReachedNoOne(event: SosEvent): boolean {
+  return event.recipients.every(recipient => recipient.channel === 'none');
+}
+
+/** Returns the reason to offer a text message, if there is one. */
+export function findDeliveryProblem(
+  {delivery, event}: OwnSos,
+  elapsedS: number,
+): 'failed' | 'unconfirmed' | 'noContacts' | 'unanswered' | null {
+  if (delivery === 'failed') {
+    return 'failed';
+  }
+  if (delivery === 'queued') {
+    return elapsedS >= CONFIRMATION_TIMEOUT_S ? 'unconfirmed' : null;
+  }
+  if (event && hasReachedNoOne(event)) {
+    return 'noContacts';
+  }
+  return delivery === 'sent' && elapsedS >= ANSWER_TIMEOUT_S
+    ? 'unanswered'
+    : null;
+}
+
+export function describePosition(
+  position: SosPosition | null,
+  nowMs: number,
+): {title: string; details: string} {
+  if (!position) {
+    return {title: 'No location yet', details: "Their phone hasn't sent one."};
+  }
+  const {accuracyM, address, at, battery} = position;
+  const isLive = nowMs - Date.parse(at) < MAX_LIVE_POSITION_AGE_MS;
+  const name = address || 'Address unknown';
+  const details = [
+    `Updated ${formatAge(at, nowMs)}`,
+    accuracyM !== null &&
+      accuracyM > MAX_PRECISE_ACCURACY_M &&
+      `within ${formatDistance(accuracyM)}`,
+    battery !== null && `battery ${battery}%`,
+  ];
+  return {
+    title: isLive ? name : `Last known: ${name}`,
+    details: details.filter(Boolean).join(' · '),
+  };
 }

@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+
+import {retrySos} from '@/background/sos/sosActions';
+import Button from '@/components/Button';
+import SmsFallbackButton from '@/components/sos/SmsFallbackButton';
+import Text from '@/components/Text';
+import {findDeliveryProblem, type OwnSos} from '@/domain/sos';
+import {useSession} from '@/runtime/SessionProvider';
+
+const MESSAGES = {
+  failed: 'Something went wrong. Send a text or call for help instead.',
+  unconfirmed:
+    "Can't reach Porchlight. We'll keep trying, but a text may get through first.",
+  noContacts:
+    'You have no SOS contacts that we can alert. Send a text or call for help.',
+  unanswered: 'No one has answered yet. A text may reach them sooner.',
+};
+
+interface Props {
+  ownSos: OwnSos;
+  elapsedS: number;
+}
+
+export default function DeliveryProblem({ownSos, elapsedS}: Props) {
+  const session = useSession();
+  const navigation = useNavigation();
+  const problem = findDeliveryProblem(ownSos, elapsedS);
+  if (!problem) {
+    return null;
+  }
+  return (
+    <View className="gap-2 bg-moderate-tint px-5 py-4">
+      <Text
+        role="alert"
+        aria-live="assertive"
+        className="mb-1 font-semibold text-moderate">
+        {MESSAGES[problem]}
+      </Text>
+      <SmsFallbackButton />
+      {problem === 'failed' && (
+        <Button
+          label="Try again"
+          variant="plain"
+          isCompact
+          onPress={() => retrySos(session)}
+        />
+      )}
+      {problem === 'noContacts' && (
+        <Button
+          label="Add a contact to alert now"
+          variant="plain"
+          isCompact
+          onPress={() => navigation.navigate('SosContacts')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import {useAtomValue} from 'jotai';
+import {View} from 'react-native';
+
+import {latestFixAtom} from '@/atoms/location';
+import PermissionBanner from '@/components/PermissionBanner';
+import EmergencyCallButton from '@/components/sos/EmergencyCallButton';
+import EmergencyScreen from '@/components/sos/EmergencyScreen';
+import SosMap from '@/components/sos/SosMap';
+import {formatTimer} from '@/domain/formatTime';
+import type {OwnSos, SosDelivery} from '@/domain/sos';
+import {useCurrentUser} from '@/hooks/useCurrentUser';
+import {useNow} from '@/hooks/useNow';
+
+import ContactList from '../components/ContactList';
+import DeliveryProblem from '../components/DeliveryProblem';
+import StopButton from '../components/StopButton';
+import {useSharingStatus} from '../hooks/useSharingStatus';
+
+const TITLES: Record<SosDelivery, string> = {
+  queued: 'Sending your SOS',
+  failed: "Your SOS didn't send",
+  sent: 'SOS is active',
+  acknowledged: 'A contact is responding',
+};
+
+export default function ActiveSos({ownSos}: {ownSos: OwnSos}) {
+  const user = useCurrentUser();
+  const fix = useAtomValue(latestFixAtom);
+  const elapsedS = (useNow(1000) - Date.parse(ownSos.startedAt)) / 1000;
+  const sharingStatus = useSharingStatus(ownSos);
+  return (
+    <EmergencyScreen
+      title={TITLES[ownSos.delivery]}
+      subtitle={`${sharingStatus} · ${formatTimer(elapsedS)}`}
+      footer={
+        <>
+          <EmergencyCallButton />
+          <StopButton wasSent={ownSos.event !== null} />
+        </>
+      }>
+      <DeliveryProblem ownSos={ownSos} elapsedS={elapsedS} />
+      {fix && (
+        <SosMap userId={user.id} name={user.displayName} position={fix} />
+      )}
+      <View className="gap-4 p-5">
+        <PermissionBanner
+          name="location"
+          message="Your contacts can't see where you are."
+        />
+        <ContactList event={ownSos.event} />
+      </View>
+    </EmergencyScreen>
+  );
+}
