@@ -1,5 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import CloudLightningIcon from 'lucide-react-native/icons/cloud-lightning';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import LightbulbIcon from 'lucide-react-native/icons/lightbulb';
+import MountainIcon from 'lucide-react-native/icons/mountain';
+import RadarIcon from 'lucide-react-native/icons/radar';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+
+import ListRow from '@/components/ListRow';
 import Screen from '@/components/Screen';
+import Section from '@/components/Section';
+import {useStormSummary} from '@/hooks/useStorms';
+
+import LockedBadge from './components/LockedBadge';
+import OwnScoreCard from './components/OwnScoreCard';
+import SafetyTimerRow from './components/SafetyTimerRow';
 
 export default function SafetyScreen() {
-  return <Screen title="Safety" />;
+  const navigation = useNavigation();
+  const stormSummary = useStormSummary();
+  return (
+    <Screen title="Safety">
+      <OwnScoreCard />
+      <Section title="Before you go">
+        <ListRow
+          icon={CloudLightningIcon}
+          tone={stormSummary.tone}
+          title="Storms"
+          subtitle={stormSummary.label}
+          onPress={() => navigation.navigate('Storms')}
+        />
+        <ListRow
+          icon={FileTextIcon}
+          title="Threat report"
+          subtitle="A briefing on any destination"
+          onPress={() => navigation.navigate('ThreatReport')}
+        />
+        <ListRow
+          icon={LightbulbIcon}
+          title="Insights"
+          subtitle="Your usual places, checked daily"
+          trailing={<LockedBadge feature="insights" tierName="Plus" />}
+          onPress={() => navigation.navigate('Insights')}
+        />
+      </Section>
+      <Section title="While you're out">
+        <SafetyTimerRow />
+        <ListRow
+          icon={RadarIcon}
+          title="Trackers"
+          subtitle="Find tags that follow you"
+          trailing={<LockedBadge feature="trackers" tierName="Core" />}
+          onPress={() => navigation.navigate('Trackers')}
+        />
+        <ListRow
+          icon={MountainIcon}
+          title="Hikes"
+          subtitle="Record a trail, set a return time"
+          trailing={<LockedBadge feature="hikes" tierName="Plus" />}
+          onPress={() => navigation.navigate('Hikes')}
+        />
+        <ListRow
+          icon={ShieldCheckIcon}
+          title="Protection checklist"
+          subtitle="Make sure this phone is ready"
+          onPress={() => navigation.navigate('Protection')}
+        />
+      </Section>
+    </Screen>
+  );
 }
