@@ -20,10 +20,27 @@ var (
 		"Northeast": "NE", "Northwest": "NW", "Southeast": "SE", "Southwest": "SW",
 	}
 	otherSynonyms = [][2]string{
-		{"avenue", "av"}, {"terrace", "terr"}, {"saint", "st"}, {"mount", "mt"}, {"fort", "ft"},
-		{"junior", "jr"}, {"doctor", "dr"}, {"heights", "hts"}, {"center", "ctr"}, {"center", "centre"},
-		{"theater", "theatre"}, {"first", "1st"}, {"second", "2nd"}, {"third", "3rd"}, {"fourth", "4th"},
-		{"fifth", "5th"}, {"sixth", "6th"}, {"seventh", "7th"}, {"eighth", "8th"}, {"ninth", "9th"}, {"tenth", "10th"},
+		{"avenue", "av"},
+		{"terrace", "terr"},
+		{"saint", "st"},
+		{"mount", "mt"},
+		{"fort", "ft"},
+		{"junior", "jr"},
+		{"doctor", "dr"},
+		{"heights", "hts"},
+		{"center", "ctr"},
+		{"center", "centre"},
+		{"theater", "theatre"},
+		{"first", "1st"},
+		{"second", "2nd"},
+		{"third", "3rd"},
+		{"fourth", "4th"},
+		{"fifth", "5th"},
+		{"sixth", "6th"},
+		{"seventh", "7th"},
+		{"eighth", "8th"},
+		{"ninth", "9th"},
+		{"tenth", "10th"},
 	}
 	stopWords = []string{"and", "at", "of", "the"}
 

@@ -6,7 +6,7 @@ export default function CrimeSourceNote({result}: {result: ScoreResult}) {
   return (
     <Text variant="footnote">
       {describeCrimeSource(result, Date.now())?.text ??
-        "Porchlight has no police reports for this area. That doesn't mean it's safe."}
+        "There's no crime data here, which doesn't mean it's safe."}
     </Text>
   );
 }

@@ -44,7 +44,7 @@ export default function TimeChips({value, onChange}: Props) {
     <View
       role="radiogroup"
       aria-label="Time"
-      className="flex-row flex-wrap justify-center gap-2">
+      className="-mx-4 flex-row flex-wrap justify-center gap-1.5">
       <Chip
         label="Now"
         isSelected={value === undefined}

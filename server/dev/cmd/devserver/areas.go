@@ -25,6 +25,7 @@ func (s *devServer) createAreas() []area {
 	return []area{
 		newAccountsArea(s),
 		newLocationArea(s),
+		newRegionsArea(s),
 		newSOSArea(s),
 		newStormsArea(s),
 		newRoutingArea(s),

@@ -39,7 +39,7 @@ export default function HourChart({counts, selectedHour}: Props) {
               style={{height: `${(100 * count) / maxCount}%`}}
               className={mergeClasses(
                 'min-h-0.5 flex-1 rounded-t-[3px] bg-primary',
-                hour === selectedHour ? 'opacity-100' : 'opacity-40',
+                hour === selectedHour ? 'opacity-100' : 'opacity-60',
               )}
             />
           ))}
