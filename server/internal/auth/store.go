@@ -27,7 +27,7 @@ func (s store) checkSessionsExist(ctx context.Context, sessionIDs []uuid.UUID) (
 		SELECT EXISTS (SELECT FROM sessions WHERE sessions.id = requested.id)
 		FROM unnest(?::uuid[]) WITH ORDINALITY AS requested (id, ordinal)
 		ORDER BY ordinal`,
-		database.NewArray(sessionIDs)).Scan(&results).Error
+		database.NewUUIDArray(sessionIDs)).Scan(&results).Error
 	return results, err
 }
 

@@ -71,7 +71,7 @@ func TestUnknownMeasurementsAreAbsent(t *testing.T) {
 func TestMemberScoreIsAbsentOnceStale(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	server.ImportIncidents(testserver.NewIncidents(school, 400, 12)...)
+	server.ImportIncidents(testserver.NewIncidents(school, 400, 12))
 	parent, teen := server.CreateFamily()
 	teen.ShareWith(parent)
 	server.SendPing(teen, school)
@@ -85,7 +85,7 @@ func TestMemberScoreIsAbsentOnceStale(t *testing.T) {
 func TestFreeTierHasOwnScoreButNoMemberScore(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	server.ImportIncidents(testserver.NewIncidents(school, 400, 12)...)
+	server.ImportIncidents(testserver.NewIncidents(school, 400, 12))
 	parent, teen := server.CreateUser("Dana"), server.CreateUser("Maya")
 	testserver.CreateCircle(parent, teen)
 	require.NoError(t, server.App.Sharing.OpenOverride(t.Context(), teen.ID, []uuid.UUID{parent.ID}))
