@@ -2,6 +2,7 @@ import {useAtomValue} from 'jotai';
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
+import SosButton from '@/components/sos/SosButton';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 import {selectionAtom} from './atoms';
@@ -44,6 +45,7 @@ export default function MapScreen() {
         )}
         style={{bottom}}>
         {!selection && <MapControls />}
+        <SosButton />
       </View>
     </View>
   );
