@@ -24,7 +24,7 @@ interface CameraRequest {
 /** Applies the latest camera request once `frame` is known, which is when the map is ready. */
 export function useMapHandle(
   ref: Ref<MapHandle> | undefined,
-  mapRef: RefObject<MapView | null>,
+  mapRef: RefObject<Pick<MapView, 'animateCamera'> | null>,
   frame: MapFrame | null,
 ): void {
   const [request, setRequest] = useState<CameraRequest | null>(null);
