@@ -2,7 +2,8 @@ components:
   schemas:
     FeedState:
       description: >-
-        `not_connected`: no URL is configured. `unavailable`: no read has succeeded. `stale`: the
+        `not_connected`: no URL is configured, or the feed does not cover the position.
+        `unavailable`: no read has succeeded. `stale`: the
         data is over three refresh intervals old. Only `current` supports "nothing is reported".
       type: string
       enum: [not_connected, unavailable, stale, current]

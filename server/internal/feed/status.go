@@ -9,7 +9,7 @@ type State string
 
 // Only Current allows the conclusion that the feed reports nothing at a position.
 const (
-	NotConnected State = "not_connected" // No URL is configured.
+	NotConnected State = "not_connected" // No URL is configured, or the feed does not cover the position.
 	Unavailable  State = "unavailable"   // No read has succeeded yet.
 	Stale        State = "stale"         // The last good data is older than staleIntervalCount intervals.
 	Current      State = "current"

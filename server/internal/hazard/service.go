@@ -67,6 +67,9 @@ func (s *Service) FindAlerts(point geo.Point, at time.Time) ([]*Hazard, feed.Sta
 	alerts := slices.DeleteFunc(snapshot.findAlertMessages(point), func(alert *Hazard) bool {
 		return at.Before(alert.StartsAt) || !at.Before(alert.EndsAt)
 	})
+	if len(alerts) == 0 && !IsInServiceArea(point) {
+		return nil, feed.Status{State: feed.NotConnected}
+	}
 	return sortDistinctHazards(alerts), snapshot.AlertStatus
 }
 

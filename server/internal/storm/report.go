@@ -83,6 +83,7 @@ func (s *Service) BuildReport(ctx context.Context, viewerID uuid.UUID) (Report, 
 		}
 	}
 	if report.Origin = cmp.Or(report.Origin, report.Home); report.Origin != nil {
+		_, report.AlertStatus = s.Hazards.FindAlerts(*report.Origin, report.At) // Not connected abroad.
 		report.Shelters = lo.Slice(s.Shelters.FindNearby(*report.Origin), 0, maxShelterCount)
 	}
 	report.Features = findFeatures(hazards, report.Home, members, report.At)

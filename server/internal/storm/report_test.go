@@ -53,6 +53,15 @@ func TestUnconfiguredFeedsAreReportedAsNotConnected(t *testing.T) {
 	require.Nil(t, report.UpdatedAt)
 }
 
+func TestViewerAbroadIsToldThatAlertsAreNotConnected(t *testing.T) {
+	t.Parallel()
+	f := startFamily(t)
+
+	f.SendPing(f.parent, geo.Point{Lat: 47.14, Lng: 9.52})
+
+	require.Equal(t, api.FeedStateNotConnected, getReport(f.parent).Feeds.Alerts.State)
+}
+
 func TestVisibleMemberInAConeIsInThePath(t *testing.T) {
 	t.Parallel()
 	f := startFamily(t)

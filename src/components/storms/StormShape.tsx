@@ -70,6 +70,7 @@ export default memo(function StormShape({storm, onPress}: Props) {
       {center && (
         <IconMarker
           position={center}
+          size={36}
           icon={getStormIcon(storm.name)}
           backgroundColor={LIGHT_COLORS[tone]}
           onPress={handlePress}

@@ -73,6 +73,12 @@ describe('without a storm', () => {
     expect(screen.getByText("We don't know where to look")).toBeVisible();
   });
 
+  it('says that a paused user may miss warnings', async () => {
+    await renderStorms({unknownMemberIds: [DANA_ID]});
+
+    expect(screen.getByText(/you may miss warnings/)).toBeVisible();
+  });
+
   it('stops claiming calm once the phone has been offline for minutes', async () => {
     const {phone} = await renderStorms({});
 
@@ -121,7 +127,7 @@ describe('with a storm', () => {
     await phone.setOnline(false);
     await advanceTime(5 * 60_000);
 
-    expect(screen.getByText('Reaches Home in about 7 min')).toBeVisible();
+    expect(screen.getByText('Home in about 7 min')).toBeVisible();
   });
 
   it('drops a warning that ends while offline', async () => {
@@ -141,7 +147,7 @@ describe('with a storm', () => {
       {stormId: 'hurricane'},
     );
 
-    expect(screen.getByText('Reaches Home in about 31 h')).toBeVisible();
+    expect(screen.getByText('Home in about 31 h')).toBeVisible();
   });
 
   it('says so when the storm that a link names is gone', async () => {
@@ -169,7 +175,7 @@ describe('with a storm', () => {
   it('shows the official instruction and the motion in the details', async () => {
     await renderStorms({features: [createTornadoWarning()]});
 
-    await pressText('Reaches Home in about 12 min');
+    await pressText('Home in about 12 min');
 
     expect(screen.getByText('Move to a basement.')).toBeOnTheScreen();
     expect(screen.getByText('Moving northeast at 23 mph')).toBeOnTheScreen();

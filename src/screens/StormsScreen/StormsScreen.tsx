@@ -10,8 +10,8 @@ import type {StackScreenProps} from '@/navigation/types';
 
 import CalmCard from './sections/CalmCard';
 import EvacuationSections from './sections/EvacuationSections';
-import FeedNotices from './sections/FeedNotices';
 import MemberSections from './sections/MemberSections';
+import MissingDataNotices from './sections/MissingDataNotices';
 import OtherStormsSection from './sections/OtherStormsSection';
 import SafetyCheckSection from './sections/SafetyCheckSection';
 import SelectionNotices from './sections/SelectionNotices';
@@ -65,7 +65,7 @@ export default function StormsScreen({
                 ) : (
                   <CalmCard report={report} isCurrent={isCurrent} />
                 )}
-                <FeedNotices report={report} />
+                <MissingDataNotices report={report} />
                 <SafetyCheckSection />
                 {storm && <MemberSections storm={storm} report={report} />}
                 <OtherStormsSection

@@ -34,20 +34,19 @@ export function describeThreat(
     return OUTSIDE_THREATS[storm.kind];
   }
   const {advice} = storm;
-  const arrival = describeArrival(storm, nowMs);
-  return mustShelter(storm, report, userId)
-    ? {headline: 'Shelter now', detail: arrival, advice}
-    : {headline: arrival ?? describeCoverage(storm, userId, members), advice};
-}
-
-function describeArrival(storm: StormFeature, nowMs: number) {
   const timeToHome = formatTimeToHome(storm, nowMs);
-  if (timeToHome === null) {
-    return undefined;
+  const describeArrival = (subject: string) =>
+    timeToHome === 'now'
+      ? 'Near Home now'
+      : `${subject} in about ${timeToHome}`;
+  if (mustShelter(storm, report, userId)) {
+    const detail = timeToHome ? describeArrival('Reaches Home') : undefined;
+    return {headline: 'Shelter now', detail, advice};
   }
-  return timeToHome === 'now'
-    ? 'Near Home now'
-    : `Reaches Home in about ${timeToHome}`;
+  const headline = timeToHome
+    ? describeArrival('Home')
+    : describeCoverage(storm, userId, members);
+  return {headline, advice};
 }
 
 function describeCoverage(

@@ -5,6 +5,7 @@ import Avatar from '@/components/Avatar';
 import IconButton from '@/components/IconButton';
 import ListRow from '@/components/ListRow';
 import SafetyAnswerBadge from '@/components/storms/SafetyAnswerBadge';
+import {buildCallUrl} from '@/domain/emergencyLinks';
 import {formatAge} from '@/domain/formatTime';
 import {useServices} from '@/services/ServicesProvider';
 import {showErrorToast} from '@/utils/toast';
@@ -31,7 +32,7 @@ export default function AnswerRow({member, check}: Props) {
               color="primary"
               label={`Call ${displayName}`}
               onPress={() =>
-                linking.openUrl(`tel:${phone}`).catch(showErrorToast)
+                linking.openUrl(buildCallUrl(phone)).catch(showErrorToast)
               }
             />
           )}

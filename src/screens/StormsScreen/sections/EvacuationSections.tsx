@@ -23,17 +23,6 @@ export default function EvacuationSections({report, storms}: Props) {
   const routeOut = useRouteOut(report, storms);
   return (
     <>
-      <Section title="Open shelters" description={describeShelterList(report)}>
-        {report.shelters.map(shelter => (
-          <ListRow
-            key={shelter.id}
-            icon={BuildingIcon}
-            title={shelter.name}
-            subtitle={describeShelter(shelter)}
-            onPress={() => routeOut.routeToShelter(shelter)}
-          />
-        ))}
-      </Section>
       <Section title="Evacuation">
         <HomeZoneRow home={report.home} />
         <View className="gap-2">
@@ -50,6 +39,17 @@ export default function EvacuationSections({report, storms}: Props) {
             <Banner tone="moderate" message={routeOut.notice} />
           )}
         </View>
+      </Section>
+      <Section title="Open shelters" description={describeShelterList(report)}>
+        {report.shelters.map(shelter => (
+          <ListRow
+            key={shelter.id}
+            icon={BuildingIcon}
+            title={shelter.name}
+            subtitle={describeShelter(shelter)}
+            onPress={() => routeOut.routeToShelter(shelter)}
+          />
+        ))}
       </Section>
     </>
   );

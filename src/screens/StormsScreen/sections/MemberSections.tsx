@@ -30,7 +30,7 @@ export default function MemberSections({storm, report}: Props) {
         <MemberSection
           title="Location unknown"
           userIds={unknownMemberIds}
-          description="They could be in the path."
+          description="Could be in the path too."
         />
       )}
     </>

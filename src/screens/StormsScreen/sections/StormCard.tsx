@@ -35,17 +35,17 @@ export default function StormCard({storm, report, nowMs}: Props) {
         accessibilityHint="Opens the official details"
         onPress={() => setAreDetailsOpen(true)}
         className={mergeClasses('gap-1 rounded-xl p-4', tint)}>
-        <View className="flex-row items-center gap-1">
-          <Text variant="label" className={mergeClasses('flex-1', text)}>
-            {formatStormTitle(storm, nowMs)}
-          </Text>
-          <Icon icon={ChevronRightIcon} color={tone} />
-        </View>
+        <Text variant="label" className={text}>
+          {formatStormTitle(storm, nowMs)}
+        </Text>
         <Text className={mergeClasses('font-bold text-2xl', text)}>
           {threat.headline}
         </Text>
         {threat.detail && <Text variant="label">{threat.detail}</Text>}
-        <Text>{threat.advice}</Text>
+        <View className="flex-row items-end gap-1">
+          <Text className="flex-1">{threat.advice}</Text>
+          <Icon icon={ChevronRightIcon} color={tone} />
+        </View>
       </Touchable>
       {areDetailsOpen && (
         <StormDetailsSheet

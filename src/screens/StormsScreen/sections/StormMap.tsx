@@ -1,5 +1,5 @@
 import HouseIcon from 'lucide-react-native/icons/house';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {Coordinate, StormFeature} from '@/api/generated';
 import FittedMap from '@/components/map/FittedMap';
@@ -8,6 +8,7 @@ import StormShape, {listStormPolygons} from '@/components/storms/StormShape';
 import {computeDistanceM} from '@/domain/geo';
 import {formatStormName} from '@/domain/storms';
 
+const HEIGHT_FRACTION = 0.28;
 // A storm near a traveling member would shrink to a dot if a distant Home had to fit too.
 const MAX_HOME_DISTANCES_M = {warning: 60_000, cone: 400_000};
 
@@ -17,8 +18,9 @@ interface Props {
 }
 
 export default function StormMap({storm, home}: Props) {
+  const height = useWindowDimensions().height * HEIGHT_FRACTION;
   return (
-    <View className="h-56 bg-fill">
+    <View className="bg-fill" style={{height}}>
       <FittedMap
         accessibilityLabel={`Map of ${formatStormName(storm)}`}
         points={listFittedPoints(storm, home)}>
@@ -27,6 +29,7 @@ export default function StormMap({storm, home}: Props) {
           <IconMarker
             position={home}
             icon={HouseIcon}
+            size={36}
             zIndex={1}
             accessibilityLabel="Home"
           />
