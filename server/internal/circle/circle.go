@@ -42,3 +42,9 @@ func (c Circle) MemberIDs() []uuid.UUID {
 func (c Circle) HasMember(userID uuid.UUID) bool {
 	return slices.Contains(c.MemberIDs(), userID)
 }
+
+// GetDisplayName returns "" unless userID belongs to the circle.
+func (c Circle) GetDisplayName(userID uuid.UUID) string {
+	member, _ := lo.Find(c.Members, func(member Member) bool { return member.UserID == userID })
+	return member.DisplayName
+}

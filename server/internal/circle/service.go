@@ -32,11 +32,15 @@ type Service struct {
 	hub   *realtime.Hub
 	clock clockwork.Clock
 
-	joinListeners []JoinListener
+	joinListeners  []JoinListener
+	leaveListeners []LeaveListener
 }
 
 // JoinListener runs in the transaction that adds userID to a circle.
 type JoinListener func(ctx context.Context, userID uuid.UUID) error
+
+// LeaveListener runs in the transaction that removes userID from a circle, before the removal.
+type LeaveListener func(ctx context.Context, userID uuid.UUID) error
 
 // NewService returns a Service.
 func NewService(db *database.DB, hub *realtime.Hub, clock clockwork.Clock) *Service {
@@ -46,6 +50,23 @@ func NewService(db *database.DB, hub *realtime.Hub, clock clockwork.Clock) *Serv
 // AddJoinListener must be called before the first request.
 func (s *Service) AddJoinListener(listener JoinListener) {
 	s.joinListeners = append(s.joinListeners, listener)
+}
+
+// AddLeaveListener must be called before the first request.
+func (s *Service) AddLeaveListener(listener LeaveListener) {
+	s.leaveListeners = append(s.leaveListeners, listener)
+}
+
+// RunWithLockedCircle runs operation in a transaction that excludes changes to the membership of
+// userID's circle, and other such transactions.
+func (s *Service) RunWithLockedCircle(ctx context.Context, userID uuid.UUID, operation func(context.Context, Circle) error) error {
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		circle, err := s.store.lockCircleOfUser(ctx, userID)
+		if err != nil {
+			return err
+		}
+		return operation(ctx, circle)
+	})
 }
 
 // GetCircle returns userID's circle or ErrNoCircle.
@@ -180,6 +201,11 @@ func (s *Service) addMember(ctx context.Context, circleID, userID uuid.UUID) err
 }
 
 func (s *Service) deleteMember(ctx context.Context, circle Circle, memberID uuid.UUID) error {
+	for _, listener := range s.leaveListeners {
+		if err := listener(ctx, memberID); err != nil {
+			return err
+		}
+	}
 	s.hub.PublishResync(ctx, circle.MemberIDs()...)
 	remainingIDs := lo.Without(circle.MemberIDs(), memberID)
 	if len(remainingIDs) == 0 {
