@@ -1,4 +1,5 @@
 // `npm run test:data -- DIRECTORY`: the tests on real roads, police exports and recordings.
+import {findGoPackages} from './findGoPackages';
 import {resolveDataDirectory} from './resolveDataDirectory';
 import {runCommand} from './runCommand';
 
@@ -12,9 +13,12 @@ const environment = {DATA_DIRECTORY: resolveDataDirectory(directory)};
 // -p and -parallel keep the connection count below PostgreSQL's default limit of 100.
 runCommand(
   'go',
-  '-C server test -tags realdata -run ^TestRealData -count 1 -p 2 -parallel 3 -timeout 30m ./...'.split(
-    ' ',
-  ),
+  [
+    ...'-C server test -tags realdata -run ^TestRealData -count 1 -p 2 -parallel 3 -timeout 30m'.split(
+      ' ',
+    ),
+    ...findGoPackages(/^func TestRealData/m),
+  ],
   environment,
 );
 runCommand(
