@@ -47,7 +47,7 @@ func TestOwnerSeesEveryMemberRightAfterSeeding(t *testing.T) {
 	members, err := server.App.Locations.ListVisibleMembers(t.Context(), family.Dana.ID)
 
 	require.NoError(t, err)
-	expected := map[string]string{"Dana": "away", "Maya": "driving", "Leo": "home", "Sam": "driving", "Rosa": "away"}
+	expected := map[string]string{"Dana": "away", "Maya": "driving", "Leo": "home", "Sam": "driving", "Rosa": "home"}
 	actual := lo.Associate(members, func(member location.Member) (string, string) { return member.DisplayName, string(member.Status) })
 	assert.Equal(t, expected, actual)
 }

@@ -11,9 +11,9 @@ import (
 const (
 	accuracyM      = 8
 	unknownHeading = -1
-	// The speed oscillates by this fraction, over about two minutes.
+	// The speed oscillates by this fraction, over about 1.5 km.
 	speedVariation        = 0.2
-	speedRadiansPerSecond = 0.05
+	speedRadiansPerDegree = 450
 )
 
 // track builds a member's pings in time order. position and time are where it currently ends.
@@ -43,7 +43,7 @@ func (t *track) appendStay(end time.Time, interval time.Duration) {
 func (t *track) appendTrip(path []geo.Point, interval time.Duration) {
 	for len(path) > 0 {
 		t.time = t.time.Add(interval)
-		speedMps := t.profile.speedMps * (1 + speedVariation*math.Sin(float64(t.time.Unix())*speedRadiansPerSecond))
+		speedMps := t.profile.speedMps * (1 + speedVariation*math.Sin((t.position.Lat+t.position.Lng)*speedRadiansPerDegree))
 		previous, remainingM := t.position, speedMps*interval.Seconds()
 		for len(path) > 0 && geo.ComputeDistanceM(t.position, path[0]) <= remainingM {
 			remainingM -= geo.ComputeDistanceM(t.position, path[0])
