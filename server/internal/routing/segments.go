@@ -10,6 +10,7 @@ import (
 	"porchlight.app/server/internal/camera"
 	"porchlight.app/server/internal/closure"
 	"porchlight.app/server/internal/geo"
+	"porchlight.app/server/internal/geocoding"
 )
 
 const (
@@ -39,7 +40,7 @@ func (c *course) buildSegments(cameras cameraIndex, findAlerts alertFinder) []Se
 			StartM:     roundToInt(c.offsetsM[start]),
 			StartS:     roundToInt(legs[0].startS),
 			Point:      c.getStartPoint(start),
-			StreetName: c.findMainStreet(legs),
+			StreetName: geocoding.AbbreviateStreet(c.findMainStreet(legs)),
 			Closures:   lo.UniqMap(c.listClosures(legs), func(item *closure.Closure, _ int) string { return item.Description }),
 			Alerts:     c.listAlerts(start, end, findAlerts),
 			Cameras:    c.listCameras(legs, cameras),

@@ -5,6 +5,7 @@ import (
 	"math"
 
 	"porchlight.app/server/internal/geo"
+	"porchlight.app/server/internal/geocoding"
 	"porchlight.app/server/internal/roadgraph"
 )
 
@@ -69,7 +70,7 @@ func (c *course) describeJunction(entryIndex int, currentName string) (step Step
 		return c.describeRoundabout(entryIndex)
 	}
 	maneuver, exitIndex := c.classifyJunction(entryIndex), entryIndex
-	if maneuver == "" && (to.Name == "" || to.Name == currentName) {
+	if maneuver == "" && (to.Name == "" || isSameStreet(to.Name, currentName)) {
 		return Step{}, exitIndex
 	}
 	if maneuver != UTurn && from.Class != roadgraph.Motorway && to.Class != roadgraph.Motorway {
@@ -90,7 +91,7 @@ func (c *course) describeJunction(entryIndex int, currentName string) (step Step
 	switch {
 	case to.Name == "" || to.IsRamp && to.Destination != "":
 		step.Instruction = appendName(phrase, "toward", cmp.Or(to.Destination, c.findNextName(exitIndex)))
-	case to.Name == currentName && maneuver != Merge:
+	case isSameStreet(to.Name, currentName) && maneuver != Merge:
 		step.Instruction = appendName(phrase, "to stay on", to.Name)
 	default:
 		step.Instruction = appendName(phrase, "onto", to.Name)
@@ -129,7 +130,7 @@ func (c *course) classifyJunction(legIndex int) Maneuver {
 	}
 	from, to, angleDeg := c.getRoad(legIndex-1), c.getRoad(legIndex), c.computeAngleDeg(legIndex)
 	rival, rivalAngleDeg := c.findStraightestAlternative(legIndex)
-	keepsName := from.Name == to.Name && from.IsRamp == to.IsRamp
+	keepsName := isSameStreet(from.Name, to.Name) && from.IsRamp == to.IsRamp
 	isRivalMinor := rival != nil && (rival.IsRamp && !to.IsRamp || rival.Class > to.Class || keepsName && rival.Name != to.Name)
 	switch {
 	case from.IsRamp && !to.IsRamp && to.Class == roadgraph.Motorway:
@@ -186,6 +187,11 @@ func (c *course) describeRoundabout(entryIndex int) (step Step, exitIndex int) {
 
 func (c *course) computeAngleDeg(legIndex int) float64 {
 	return c.graph.ComputeTurnAngleDeg(c.legs[legIndex-1].edge, c.legs[legIndex].edge)
+}
+
+// Mappers write one street both as "Minnesota Avenue Southeast" and as "Minnesota Ave SE".
+func isSameStreet(firstName, secondName string) bool {
+	return firstName == secondName || geocoding.AbbreviateStreet(firstName) == geocoding.AbbreviateStreet(secondName)
 }
 
 func (c *course) findNextName(legIndex int) string {
