@@ -5,7 +5,6 @@ package closure_test
 import (
 	"bytes"
 	"compress/gzip"
-	"errors"
 	"io"
 	"os"
 	"strings"
@@ -17,13 +16,12 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"porchlight.app/server/internal/closure"
-	"porchlight.app/server/internal/feed"
 	"porchlight.app/server/internal/realdata"
 )
 
 func TestRealDataFeedsYieldTheirFullClosures(t *testing.T) {
 	for fileName, expectedCount := range map[string]int{
-		"arizona-2026-11-05.geojson.gz": 127, // Of 133; the others end before they start.
+		"arizona-2026-11-05.geojson.gz": 133,
 		"kentucky-2026-10-24.geojson":   0,
 		"maryland-2026-10-24.geojson":   1,
 		"minnesota-2026-10-24.geojson":  1,
@@ -35,7 +33,7 @@ func TestRealDataFeedsYieldTheirFullClosures(t *testing.T) {
 
 		closures, err := closure.ParseFeed(body, time.Time{})
 
-		require.True(t, err == nil || errors.Is(err, feed.ErrIncomplete), "%s: %v", fileName, err)
+		require.NoError(t, err, fileName)
 		assert.Equal(t, expectedCount, lo.CountBy(closures, func(item closure.Closure) bool { return item.Impact == closure.AllLanes }), fileName)
 	}
 }

@@ -70,7 +70,7 @@ func ParseFeed(body io.Reader, now time.Time) ([]Closure, error) {
 		closure, err := parseEvent(encodedEvent)
 		if err != nil {
 			failures = append(failures, fmt.Errorf("parse feature %d: %w", eventCount, err))
-		} else if closure != nil && closure.EndsAt.After(now) {
+		} else if closure != nil && closure.EndsAt.After(now) && closure.EndsAt.After(closure.StartsAt) {
 			closures = append(closures, *closure)
 		}
 	}
@@ -127,8 +127,12 @@ func parseEvent(encodedEvent []byte) (*Closure, error) {
 	if details.EventType != "work-zone" || strings.HasPrefix(properties.VehicleImpact, "all-lanes-open") {
 		return nil, nil
 	}
-	if !properties.StartDate.Before(properties.EndDate) {
-		return nil, fmt.Errorf("start_date %s is not before end_date %s", properties.StartDate, properties.EndDate)
+	if properties.StartDate.IsZero() || properties.EndDate.IsZero() {
+		return nil, errors.New("start_date or end_date is missing")
+	}
+	// Arizona dates the end of some overnight work on the day of its start.
+	if properties.EndDate.Before(properties.StartDate) {
+		properties.EndDate = properties.EndDate.AddDate(0, 0, 1)
 	}
 
 	impact := cmp.Or(impactsByVehicleImpact[properties.VehicleImpact], Unknown)

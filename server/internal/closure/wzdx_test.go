@@ -54,6 +54,13 @@ func TestUnknownImpactIsRoadWork(t *testing.T) {
 	assert.Equal(t, "Road work: Bridge repair", actual[0].Description)
 }
 
+func TestOvernightWorkThatEndsBeforeItsStartEndsTheNextDay(t *testing.T) {
+	actual, err := parseFeed(formatFeed(strings.Replace(event, "2026-06-10T00", "2026-06-12T18", 1)))
+
+	require.NoError(t, err)
+	assert.Equal(t, time.Date(2026, time.June, 13, 0, 0, 0, 0, time.UTC), actual[0].EndsAt)
+}
+
 func TestEventsWithOneIDAreAllKept(t *testing.T) {
 	actual, err := parseFeed(formatFeed(event, event))
 

@@ -82,8 +82,8 @@ func matchSpot(graph *roadgraph.Graph, point geo.Point, bearingDeg *float64) []*
 func matchLine(graph *roadgraph.Graph, points []geo.Point, isCandidate func(*roadgraph.Road) bool) (edges []*roadgraph.Edge) {
 	for _, sample := range roadgraph.SampleLine(points, closureSampleSpacingM) {
 		_, edge := findBestPosition(graph, sample.Point, closureRadiusM, func(position roadgraph.Position, edge *roadgraph.Edge) float64 {
-			if edge.Class != roadgraph.Service && isCandidate(graph.Links[edge.Link].Road) && isAligned(position, edge, sample.BearingDeg, closureToleranceDeg) {
-				return 0
+			if isCandidate(graph.Links[edge.Link].Road) && isAligned(position, edge, sample.BearingDeg, closureToleranceDeg) {
+				return computeSnapPenaltyM(position, edge, nil, 0)
 			}
 			return math.Inf(1)
 		})

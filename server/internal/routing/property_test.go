@@ -1,10 +1,10 @@
 package routing
 
 import (
+	"fmt"
 	"math/rand/v2"
 	"slices"
 	"testing"
-	"time"
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
@@ -21,12 +21,12 @@ const (
 // visitQueries calls check with random queries on random towns. The seeds are fixed.
 func visitQueries(t *testing.T, createClosures func(*town) []closure.Closure, check func(*testing.T, *town, *query)) {
 	for seed := range uint64(townCount) {
-		t.Run("seed", func(t *testing.T) {
+		t.Run(fmt.Sprint("seed ", seed), func(t *testing.T) {
 			current := generateTown(rand.New(rand.NewPCG(seed, 0)))
 			if createClosures != nil {
 				current.closures = createClosures(current)
 			}
-			drive := current.router.getConditions(departureTime.Add(time.Duration(seed%2*7)*time.Hour), &closure.Snapshot{Closures: current.closures})
+			drive := current.router.getConditions(current.departAt, &closure.Snapshot{Closures: current.closures})
 			for range queriesPerTown {
 				origin, _ := snapEndpoint(current.router.graph, drive, current.choosePoint(), nil, 0)
 				destination, _ := snapEndpoint(current.router.graph, drive, current.choosePoint(), nil, 0)

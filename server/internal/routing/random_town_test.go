@@ -27,6 +27,7 @@ type town struct {
 	rules    map[approach][]turnRule
 	closures []closure.Closure
 	router   *router
+	departAt time.Time
 }
 
 // approach is the arrival at point on a way.
@@ -60,6 +61,8 @@ func generateTown(random *rand.Rand) *town {
 	source := &region.Region{Identity: region.Identity{TimeZone: time.UTC}, Crime: crime.NewIndex(incidents, time.UTC)}
 	result.router = newRouter(source, roadgraph.Build(result.Network))
 	result.router.refreshTables(departureTime)
+	// Half of the towns are searched in another hour than that of their landmark tables.
+	result.departAt = departureTime.Add(time.Duration(7*random.IntN(2)) * time.Hour)
 	return result
 }
 
@@ -123,6 +126,6 @@ func (t *town) createBriefClosures() []closure.Closure {
 }
 
 func (t *town) createClosure(impact closure.Impact, delay, duration time.Duration) closure.Closure {
-	points, startsAt := lo.SampleBy(t.Ways, t.random.IntN).Points, departureTime.Add(delay)
+	points, startsAt := lo.SampleBy(t.Ways, t.random.IntN).Points, t.departAt.Add(delay)
 	return closure.Closure{Impact: impact, Points: points, IsLine: true, StartsAt: startsAt, EndsAt: startsAt.Add(duration)}
 }

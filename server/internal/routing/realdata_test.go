@@ -3,16 +3,13 @@
 package routing_test
 
 import (
-	"encoding/csv"
 	"math"
-	"os"
 	"slices"
 	"strconv"
 	"testing"
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 	"github.com/twpayne/go-polyline"
 
 	"porchlight.app/server/api"
@@ -29,14 +26,12 @@ type referenceRoute struct {
 }
 
 func readReferenceRoutes(t testing.TB, regionName string) []referenceRoute {
-	file, err := os.Open(realdata.ResolvePath(t, regionName, "reference-routes.csv"))
-	require.NoError(t, err)
-	defer file.Close()
-	rows, err := csv.NewReader(file).ReadAll()
-	require.NoError(t, err)
-	return lo.Map(rows[1:], func(row []string, _ int) referenceRoute {
-		values := lo.Map(row, func(field string, _ int) float64 { return lo.Must(strconv.ParseFloat(field, 64)) })
-		return referenceRoute{geo.Point{Lat: values[0], Lng: values[1]}, geo.Point{Lat: values[2], Lng: values[3]}, values[4]}
+	return lo.Map(realdata.ReadRecords(t, regionName, "reference-routes.csv"), func(record []string, _ int) referenceRoute {
+		return referenceRoute{
+			origin:      realdata.ParsePoint(t, record[0], record[1]),
+			destination: realdata.ParsePoint(t, record[2], record[3]),
+			distanceM:   lo.Must(strconv.ParseFloat(record[4], 64)),
+		}
 	})
 }
 
