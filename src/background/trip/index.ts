@@ -1,3 +1,9 @@
 import type {BackgroundModule} from '@/runtime/Session';
 
-export const tripModule: BackgroundModule = {};
+import {navigateActiveTrip} from './navigateActiveTrip';
+import {tripEndQueue} from './tripActions';
+
+export const tripModule: BackgroundModule = {
+  queues: [tripEndQueue],
+  tasks: [navigateActiveTrip],
+};

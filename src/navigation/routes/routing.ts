@@ -1,4 +1,6 @@
 import type {NamedPlace} from '@/domain/geo';
+import DriveScreen from '@/screens/DriveScreen';
+import RoutePlannerScreen from '@/screens/RoutePlannerScreen';
 
 import type {StackRoute} from '../types';
 
@@ -11,4 +13,7 @@ export type RoutingParams = {
   Drive: undefined;
 };
 
-export const ROUTING_ROUTES: StackRoute[] = [];
+export const ROUTING_ROUTES: StackRoute[] = [
+  {name: 'RoutePlanner', component: RoutePlannerScreen},
+  {name: 'Drive', component: DriveScreen, path: 'drive'},
+];

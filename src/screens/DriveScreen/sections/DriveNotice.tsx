@@ -1,0 +1,35 @@
+import {useAtomValue} from 'jotai';
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
+import ConstructionIcon from 'lucide-react-native/icons/construction';
+import LocateOffIcon from 'lucide-react-native/icons/locate-off';
+
+import type {RouteSegment} from '@/api/generated';
+import {isOnlineAtom} from '@/atoms/device';
+import {latestFixAtom} from '@/atoms/location';
+import Banner from '@/components/Banner';
+import PermissionBanner from '@/components/PermissionBanner';
+import {MAX_GUIDANCE_ACCURACY_M} from '@/domain/routeProgress';
+import {useNow} from '@/hooks/useNow';
+import {usePermission} from '@/hooks/usePermission';
+
+const FIX_TIMEOUT_MS = 15_000;
+
+/** The one thing that most limits guidance now, or else the road work ahead. */
+export default function DriveNotice({segments}: {segments: RouteSegment[]}) {
+  const permission = usePermission('location');
+  const fix = useAtomValue(latestFixAtom);
+  const isOnline = useAtomValue(isOnlineAtom);
+  const nowMs = useNow(5000);
+  const hasRoadWork = segments.some(segment => segment.closures.length > 0);
+
+  if (permission.isMissing) {
+    return <PermissionBanner name="location" message="Allow location to get turn-by-turn directions." />;
+  }
+  if (!fix || fix.accuracyM > MAX_GUIDANCE_ACCURACY_M || nowMs - fix.timestampMs > FIX_TIMEOUT_MS) {
+    return <Banner tone="moderate" icon={LocateOffIcon} message="Searching for GPS…" />;
+  }
+  if (!isOnline) {
+    return <Banner tone="moderate" icon={CloudOffIcon} message="You're offline. Keeping this route." />;
+  }
+  return hasRoadWork ? <Banner tone="moderate" icon={ConstructionIcon} message="Road work on this route" /> : null;
+}

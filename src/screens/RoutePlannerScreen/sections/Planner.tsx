@@ -1,0 +1,97 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {useAtom} from 'jotai';
+import CloudSunRainIcon from 'lucide-react-native/icons/cloud-sun-rain';
+import NavigationIcon from 'lucide-react-native/icons/navigation';
+import {useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {v4 as generateUuid} from 'uuid';
+
+import {createRoutePlanQuery} from '@/api/routes';
+import {preferredRouteKindAtom} from '@/atoms/trip';
+import {startTrip} from '@/background/trip/tripActions';
+import Button from '@/components/Button';
+import ErrorBanner from '@/components/ErrorBanner';
+import IconButton from '@/components/IconButton';
+import ConditionsSheet from '@/components/routes/ConditionsSheet';
+import RouteAlertBanner from '@/components/routes/RouteAlertBanner';
+import RouteOptions from '@/components/routes/RouteOptions';
+import RoutePlanView from '@/components/routes/RoutePlanView';
+import Text from '@/components/Text';
+import {FLOATING_SHADOW} from '@/constants/theme';
+import {formatDayAndTime} from '@/domain/formatTime';
+import {type Origin, toOriginFields} from '@/domain/routes';
+import type {RoutingParams} from '@/navigation/routes/routing';
+import {useSession} from '@/runtime/SessionProvider';
+
+import PlannerMap from './PlannerMap';
+
+type Props = RoutingParams['RoutePlanner'] & {origin: Origin; originName?: string};
+
+export default function Planner({origin, originName, destination, departAt, isEvacuation}: Props) {
+  const session = useSession();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [preferredKind, setPreferredKind] = useAtom(preferredRouteKindAtom);
+  const [areConditionsOpen, setAreConditionsOpen] = useState(false);
+  const request = {...toOriginFields(origin), destLat: destination.lat, destLng: destination.lng, ignoresCrime: isEvacuation};
+  const query = useQuery(createRoutePlanQuery(session, {...request, departAt}));
+  const routes = query.data?.routes.slice(0, isEvacuation ? 1 : undefined) ?? [];
+  const kind = isEvacuation ? 'fastest' : preferredKind;
+  const selectedRoute = routes.find(route => route.kind === kind);
+
+  const start = useMutation({
+    mutationFn: () => startTrip(session, {...request, id: generateUuid(), kind, destName: destination.name}),
+  });
+  const openDrive = () => navigation.dispatch(StackActions.replace('Drive'));
+
+  return (
+    <View className="flex-1 bg-fill">
+      <PlannerMap origin={origin} destination={destination} routes={routes} selectedKind={kind} onSelect={setPreferredKind} />
+      <View className="max-h-[68%] rounded-t-3xl bg-surface pt-4" style={[FLOATING_SHADOW, {paddingBottom: insets.bottom + 12}]}>
+        <ScrollView className="grow-0" contentContainerClassName="gap-2 px-5 pb-3">
+          <View className="-mr-2 mb-1 flex-row items-center">
+            <View className="flex-1">
+              <Text variant="heading" numberOfLines={2} className="text-xl">
+                {destination.name}
+              </Text>
+              <Text variant="caption">
+                {departAt ? formatDayAndTime(departAt) : 'Leaving now'}
+                {originName ? ` from ${originName}` : ''} · typical traffic
+              </Text>
+            </View>
+            {selectedRoute && <IconButton icon={CloudSunRainIcon} color="primary" label="Along the way" onPress={() => setAreConditionsOpen(true)} />}
+          </View>
+          <RouteAlertBanner segments={selectedRoute?.segments ?? []} />
+          <RoutePlanView query={query}>
+            <RouteOptions routes={routes} selectedKind={kind} onSelect={setPreferredKind} />
+            {isEvacuation && (
+              <Text variant="caption">Evacuation traffic can be much slower. Follow officials and road signs.</Text>
+            )}
+          </RoutePlanView>
+        </ScrollView>
+        {selectedRoute && (
+          <View className="gap-2 px-5">
+            <ErrorBanner error={start.error} />
+            <Button
+              label={departAt ? 'Start now' : 'Start'}
+              icon={NavigationIcon}
+              isLoading={start.isPending}
+              onPress={() => start.mutate(undefined, {onSuccess: openDrive})}
+            />
+          </View>
+        )}
+      </View>
+      {areConditionsOpen && query.data && selectedRoute && (
+        <ConditionsSheet
+          route={selectedRoute}
+          sources={query.data.sources}
+          plannedAt={query.dataUpdatedAt || Date.now()}
+          departAt={departAt}
+          onClose={() => setAreConditionsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
