@@ -1,4 +1,4 @@
-import {USES_MILES} from './locale';
+import {USES_FAHRENHEIT, USES_MILES} from './locale';
 
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
@@ -32,4 +32,13 @@ export function formatSpeed(speedMps: number, usesMiles = USES_MILES): string {
   return usesMiles
     ? `${Math.round(metersPerHour / METERS_PER_MILE)} mph`
     : `${Math.round(metersPerHour / 1000)} km/h`;
+}
+
+export function formatTemperature(
+  temperatureC: number,
+  usesFahrenheit = USES_FAHRENHEIT,
+): string {
+  return usesFahrenheit
+    ? `${Math.round(temperatureC * 1.8 + 32)}°F`
+    : `${Math.round(temperatureC)}°C`;
 }
