@@ -61,7 +61,7 @@ func (b *builder) addLink(linkRoad *Road, osmNodeIDs []int64, points []geo.Point
 	if len(osmNodeIDs) == 2 && firstNodeID == lastNodeID {
 		return // The way repeats a node.
 	}
-	link := Link{Road: linkRoad, Points: points, edges: [2]EdgeID{NoEdge, NoEdge}}
+	link := Link{Road: linkRoad, Points: points, edges: [2]EdgeID{noEdge, noEdge}}
 	var delayS float64 // A node's delay is split between the road before it and the road after it.
 	for index := 1; index < len(points); index++ {
 		link.LengthM += geo.ComputeDistanceM(points[index-1], points[index])

@@ -21,8 +21,8 @@ type (
 )
 
 const (
-	// NoEdge marks an absent EdgeID.
-	NoEdge EdgeID = -1
+	// noEdge marks an absent EdgeID.
+	noEdge EdgeID = -1
 	// ThroughZone holds the edges that any route may use.
 	ThroughZone ZoneID = 0
 )
@@ -35,7 +35,7 @@ type Link struct {
 	// Component is equal for links that can reach each other, and 0 for a disconnected fragment.
 	Component int32
 
-	edges [2]EdgeID // Along and against the order of Points; NoEdge where driving is forbidden.
+	edges [2]EdgeID // Along and against the order of Points; noEdge where driving is forbidden.
 }
 
 // Edge is a link in one direction. An edge inside a turn restriction with a via way has a copy for
@@ -77,7 +77,7 @@ func (g *Graph) ListTurns(edge EdgeID) []Turn {
 // ListEdges returns one edge for each direction in which link may be driven.
 func (g *Graph) ListEdges(link LinkID) []EdgeID {
 	edges := g.Links[link].edges[:]
-	switch NoEdge {
+	switch noEdge {
 	case edges[0]:
 		return edges[1:]
 	case edges[1]:
@@ -98,6 +98,11 @@ func (g *Graph) ListEntryNodes(edge EdgeID) []NodeID {
 		return g.zoneEntryNodes[zone]
 	}
 	return []NodeID{g.Edges[edge].From}
+}
+
+// IsConnected reports whether a car can both reach and leave link.
+func (g *Graph) IsConnected(link LinkID) bool {
+	return g.Links[link].Component != 0
 }
 
 // GetRoad returns the road that edge belongs to.

@@ -39,9 +39,6 @@ func (p Position) GetBearingDeg(edge Edge) float64 {
 
 func (g *Graph) indexLinks() {
 	for linkID, link := range g.Links {
-		if link.Component == 0 {
-			continue
-		}
 		lower, upper := [2]float64{180, 90}, [2]float64{-180, -90}
 		for _, point := range link.Points {
 			lower = [2]float64{min(lower[0], point.Lng), min(lower[1], point.Lat)}
@@ -51,7 +48,7 @@ func (g *Graph) indexLinks() {
 	}
 }
 
-// FindPositions yields one position on each connected link within radiusM of point, nearest first.
+// FindPositions yields one position on each link within radiusM of point, nearest first.
 func (g *Graph) FindPositions(point geo.Point, radiusM float64) iter.Seq[Position] {
 	localPlane := newPlane(point)
 	computeSquaredDistance := func(lower, upper [2]float64, link LinkID, isLink bool) float64 {

@@ -52,7 +52,7 @@ func (m *feedMatch[Snapshot, Index]) getIndex(graph *roadgraph.Graph, snapshot *
 
 func newRouter(source *region.Region, graph *roadgraph.Graph) *router {
 	r := &router{region: source, graph: graph, risks: computeCrimeRisks(graph, source.Crime), landmarks: selectLandmarks(graph)}
-	r.workspaces.New = func() any { return &workspace{labels: make([]label, len(graph.Edges))} }
+	r.workspaces.New = func() any { return &workspace{bestCosts: make([]bestCost, len(graph.Edges))} }
 	r.weeklyTables = r.buildTables(newConditions(0, r.risks.minimum))
 	return r
 }

@@ -48,25 +48,30 @@ func (p path) getDurationS() float32 {
 	return p[len(p)-1].endS
 }
 
-// label describes the cheapest known drive to the end of an edge.
+// label is a drive from the origin to the end of an edge. It never changes: a cheaper drive to the
+// same edge gets there at another time, when a later road of the old drive may be closed.
 type label struct {
-	searchID uint32 // A label of an earlier search counts as absent, which saves clearing them all.
-	cost     float32
-	elapsedS float32
-	risk     float32
-	previous roadgraph.EdgeID
+	edge          roadgraph.EdgeID
+	previousIndex int32
+	cost          float32
+	elapsedS      float32
+	risk          float32
 }
 
-type queuedEdge struct {
-	id   roadgraph.EdgeID
-	cost float32
+// The label at this index is the departure, from which all others descend.
+const departureIndex = 0
+
+type bestCost struct {
+	searchID uint32 // The cost of an earlier search counts as absent, which saves clearing them all.
+	cost     float32
 }
 
 // workspace is the memory of a search, reused by later searches on the same graph.
 type workspace struct {
-	searchID uint32
-	labels   []label
-	queue    priorityQueue[queuedEdge]
+	searchID  uint32
+	bestCosts []bestCost // By EdgeID.
+	labels    []label
+	queue     priorityQueue[int32] // Indexes into labels.
 }
 
 // search is one run of edge-based A* with landmark bounds (ALT).
@@ -79,100 +84,107 @@ type search struct {
 	landmarks *landmarkTable
 
 	target      potentials
+	targetZones []roadgraph.ZoneID
 	arrival     label
-	arrivalEdge roadgraph.EdgeID
 }
 
 // findPath returns the cheapest path, or nil if there is none.
 func (s *search) findPath() path {
 	s.searchID++
-	s.queue = s.queue[:0]
-	s.arrival, s.arrivalEdge = label{cost: infiniteCost}, roadgraph.NoEdge
-
-	var targetZones []roadgraph.ZoneID
-	var targetNodes []roadgraph.NodeID
-	for _, position := range s.ends.destination {
-		for _, edge := range slices.Concat(s.graph.ListEdges(position.Link), s.graph.ListEdgeCopies(position.Link)) {
-			targetZones = append(targetZones, s.graph.Edges[edge].Zone)
-			targetNodes = append(targetNodes, s.graph.ListEntryNodes(edge)...)
+	s.queue, s.labels, s.arrival = s.queue[:0], append(s.labels[:departureIndex], label{}), label{cost: infiniteCost}
+	s.setTarget()
+	s.enqueueDepartures()
+	for len(s.queue) > 0 {
+		index, lowerBound := s.queue.pop()
+		if lowerBound >= s.arrival.cost {
+			break
+		}
+		current := s.labels[index]
+		if current.cost > s.bestCosts[current.edge].cost {
+			continue
+		}
+		currentZone := s.graph.Edges[current.edge].Zone
+		for _, turn := range s.graph.ListTurns(current.edge) {
+			if zone := s.graph.Edges[turn.To].Zone; zone == roadgraph.ThroughZone || zone == currentZone || slices.Contains(s.targetZones, zone) {
+				s.relaxTurn(index, turn, 0)
+			}
 		}
 	}
-	s.target = s.landmarks.mergeTargets(targetNodes)
+	if s.arrival.cost == infiniteCost {
+		return nil
+	}
+	return s.tracePath()
+}
 
+func (s *search) setTarget() {
+	var entryNodes []roadgraph.NodeID
+	for _, position := range s.ends.destination {
+		for _, edge := range slices.Concat(s.graph.ListEdges(position.Link), s.graph.ListEdgeCopies(position.Link)) {
+			s.targetZones = append(s.targetZones, s.graph.Edges[edge].Zone)
+			entryNodes = append(entryNodes, s.graph.ListEntryNodes(edge)...)
+		}
+	}
+	s.target, s.targetZones = s.landmarks.mergeTargets(entryNodes), slices.Compact(s.targetZones)
+}
+
+func (s *search) enqueueDepartures() {
 	for _, position := range s.ends.origin {
 		for _, edgeID := range s.graph.ListEdges(position.Link) {
 			departure, edge := roadgraph.Turn{To: edgeID}, s.graph.Edges[edgeID]
 			if s.ends.isAgainstHeading(edge) {
 				departure.DurationS = turnAroundS
 			}
-			s.relaxTurn(roadgraph.NoEdge, &label{}, departure, float32(position.GetFraction(edge)))
+			s.relaxTurn(departureIndex, departure, float32(position.GetFraction(edge)))
 		}
 	}
-	for len(s.queue) > 0 {
-		current, lowerBound := s.queue.pop()
-		if lowerBound >= s.arrival.cost {
-			break
-		}
-		currentLabel := &s.labels[current.id]
-		if current.cost > currentLabel.cost {
-			continue
-		}
-		currentZone := s.graph.Edges[current.id].Zone
-		for _, turn := range s.graph.ListTurns(current.id) {
-			if zone := s.graph.Edges[turn.To].Zone; zone == roadgraph.ThroughZone || zone == currentZone || slices.Contains(targetZones, zone) {
-				s.relaxTurn(current.id, currentLabel, turn, 0)
-			}
-		}
-	}
-	return s.tracePath()
 }
 
 // relaxTurn drives the edge after turn from startFraction to its end, and to the destination if
 // that lies on the way.
-func (s *search) relaxTurn(previous roadgraph.EdgeID, previousLabel *label, turn roadgraph.Turn, startFraction float32) {
+func (s *search) relaxTurn(previousIndex int32, turn roadgraph.Turn, startFraction float32) {
 	edge := &s.graph.Edges[turn.To]
 	if destination := s.ends.destination.findPosition(edge.Link); destination != nil {
 		fraction := float32(destination.GetFraction(*edge)) - startFraction
-		if arrival := s.extendLabel(previous, previousLabel, turn, fraction); fraction >= 0 && arrival.cost < s.arrival.cost {
-			s.arrival, s.arrivalEdge = arrival, turn.To
+		if arrival := s.extendLabel(previousIndex, turn, fraction); fraction >= 0 && arrival.cost < s.arrival.cost {
+			s.arrival = arrival
 		}
 	}
-	extended, known := s.extendLabel(previous, previousLabel, turn, 1-startFraction), &s.labels[turn.To]
-	if extended.cost >= s.arrival.cost || known.searchID == s.searchID && known.cost <= extended.cost {
+	extended, best := s.extendLabel(previousIndex, turn, 1-startFraction), &s.bestCosts[turn.To]
+	if extended.cost >= s.arrival.cost || best.searchID == s.searchID && best.cost <= extended.cost {
 		return
 	}
-	*known = extended
+	*best = bestCost{searchID: s.searchID, cost: extended.cost}
 	lowerBound := extended.cost
 	if edge.Zone == roadgraph.ThroughZone {
 		lowerBound += s.landmarks.computeLowerBound(edge.To, &s.target)
 	}
-	s.queue.push(queuedEdge{id: turn.To, cost: extended.cost}, lowerBound)
+	s.queue.push(int32(len(s.labels)), lowerBound)
+	s.labels = append(s.labels, extended)
 }
 
-func (s *search) extendLabel(previous roadgraph.EdgeID, previousLabel *label, turn roadgraph.Turn, fraction float32) label {
-	outcome := s.drive.traverseEdge(&s.graph.Edges[turn.To], fraction, turn.DurationS, previousLabel.elapsedS)
+func (s *search) extendLabel(previousIndex int32, turn roadgraph.Turn, fraction float32) label {
+	previous := &s.labels[previousIndex]
+	outcome := s.drive.traverseEdge(&s.graph.Edges[turn.To], fraction, turn.DurationS, previous.elapsedS)
 	if outcome.isClosed {
 		return label{cost: infiniteCost}
 	}
 	return label{
-		searchID: s.searchID,
-		cost:     previousLabel.cost + outcome.computeCost(s.weight),
-		elapsedS: previousLabel.elapsedS + outcome.durationS,
-		risk:     outcome.risk,
-		previous: previous,
+		edge:          turn.To,
+		previousIndex: previousIndex,
+		cost:          previous.cost + outcome.computeCost(s.weight),
+		elapsedS:      previous.elapsedS + outcome.durationS,
+		risk:          outcome.risk,
 	}
 }
 
 func (s *search) tracePath() path {
 	var result path
-	for edge, current := s.arrivalEdge, s.arrival; edge != roadgraph.NoEdge; {
-		var previousLabel label
-		if current.previous != roadgraph.NoEdge {
-			previousLabel = s.labels[current.previous]
+	for current := s.arrival; ; current = s.labels[current.previousIndex] {
+		startS := s.labels[current.previousIndex].elapsedS
+		result = append(result, leg{edge: current.edge, startS: startS, endS: current.elapsedS, risk: current.risk})
+		if current.previousIndex == departureIndex {
+			slices.Reverse(result)
+			return result
 		}
-		result = append(result, leg{edge: edge, startS: previousLabel.elapsedS, endS: current.elapsedS, risk: current.risk})
-		edge, current = current.previous, previousLabel
 	}
-	slices.Reverse(result)
-	return result
 }

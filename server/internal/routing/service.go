@@ -132,8 +132,10 @@ func (s *Service) EstimateTravelTime(_ context.Context, from, to geo.Point, depa
 // IsRoutable reports whether point is near enough to a road to be a route's origin or destination.
 func (s *Service) IsRoutable(point geo.Point) bool {
 	for _, current := range s.listRouters() {
-		for range current.graph.FindPositions(point, maxSnapDistanceM) {
-			return true
+		for position := range current.graph.FindPositions(point, maxSnapDistanceM) {
+			if current.graph.IsConnected(position.Link) {
+				return true
+			}
 		}
 	}
 	return false

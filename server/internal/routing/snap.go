@@ -39,10 +39,10 @@ func findBestPosition(
 	return bestPosition, bestEdge
 }
 
-// snapEndpoint finds the road for point that stays open for openForS after the departure.
+// snapEndpoint finds the connected road for point that stays open for openForS after the departure.
 func snapEndpoint(graph *roadgraph.Graph, drive *conditions, point geo.Point, headingDeg *float64, openForS float32) (endpoint, bool) {
 	position, edge := findBestPosition(graph, point, maxSnapDistanceM, func(position roadgraph.Position, edge *roadgraph.Edge) float64 {
-		if drive.hasClosure(edge, closure.AllLanes, 0, openForS) {
+		if !graph.IsConnected(edge.Link) || drive.hasClosure(edge, closure.AllLanes, 0, openForS) {
 			return math.Inf(1)
 		}
 		return computeSnapPenaltyM(position, edge, headingDeg, maxHeadingDifferenceDeg)

@@ -51,7 +51,7 @@ func (s *roadSimulator) serveFeed(c echo.Context) error {
 	var closures []fake.Closure
 	for _, id := range []demotown.LandmarkID{demotown.School, demotown.Airport, demotown.SoccerField} {
 		// After a week no closure is in force, so closures do not move themselves.
-		request := routing.Request{Origin: landmarks[demotown.Home], Destination: landmarks[id], DepartAt: s.getDayStart().AddDate(0, 0, 7)}
+		request := routing.Request{Origin: landmarks[demotown.Home].Point, Destination: landmarks[id].Point, DepartAt: s.getDayStart().AddDate(0, 0, 7)}
 		plan, err := s.app.Routes.PlanRoutes(c.Request().Context(), request)
 		if err != nil {
 			return err
