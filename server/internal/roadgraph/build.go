@@ -1,9 +1,18 @@
 package roadgraph
 
 import (
+	"cmp"
+	"slices"
+
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/maptile"
+	"github.com/samber/lo"
+
 	"porchlight.app/server/internal/geo"
 	"porchlight.app/server/internal/road"
 )
+
+const sortingZoom = 19 // Tiles of about 60 m.
 
 // builder holds the look-up tables that only the construction of a Graph needs.
 type builder struct {
@@ -25,11 +34,22 @@ func Build(network road.Network) *Graph {
 	for _, node := range network.Nodes {
 		b.nodeRules[node.ID] = parseNodeRule(node.Tags)
 	}
-	b.addWays(network.Ways)
+	b.addWays(sortByLocation(network.Ways))
 	b.addTurns(b.indexRestrictions(network.Restrictions))
 	b.assignZones(b.findThroughEdges())
 	b.indexLinks()
 	return b.Graph
+}
+
+// sortByLocation orders ways along a Z-order curve. Neighboring roads then have neighboring IDs,
+// which keeps a search within fewer cache lines.
+func sortByLocation(ways []road.Way) []road.Way {
+	quadkeys := lo.Map(ways, func(way road.Way, _ int) uint64 {
+		return maptile.At(orb.Point{way.Points[0].Lng, way.Points[0].Lat}, sortingZoom).Quadkey()
+	})
+	indexes := lo.Range(len(ways))
+	slices.SortFunc(indexes, func(first, second int) int { return cmp.Compare(quadkeys[first], quadkeys[second]) })
+	return lo.Map(indexes, func(index, _ int) road.Way { return ways[index] })
 }
 
 func (b *builder) addWays(ways []road.Way) {
@@ -62,6 +82,7 @@ func (b *builder) addLink(linkRoad *Road, osmNodeIDs []int64, points []geo.Point
 		return // The way repeats a node.
 	}
 	link := Link{Road: linkRoad, Points: points, edges: [2]EdgeID{noEdge, noEdge}}
+	link.inwardBearingsDeg = [2]float32{computeInwardBearingDeg(points, false), computeInwardBearingDeg(points, true)}
 	var delayS float64 // A node's delay is split between the road before it and the road after it.
 	for index := 1; index < len(points); index++ {
 		link.LengthM += geo.ComputeDistanceM(points[index-1], points[index])

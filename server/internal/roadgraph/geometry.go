@@ -30,30 +30,37 @@ func interpolatePoint(from, to geo.Point, fraction float64) geo.Point {
 
 // ComputeAngleDeg returns the rotation from one bearing to another, in [-180, 180]; right is positive.
 func ComputeAngleDeg(fromBearingDeg, toBearingDeg float64) float64 {
-	return math.Remainder(toBearingDeg-fromBearingDeg, 360)
+	differenceDeg := toBearingDeg - fromBearingDeg
+	return differenceDeg - 360*math.Round(differenceDeg/360)
 }
 
 // ComputeTurnAngleDeg returns the rotation between the end of from and the start of to.
 func (g *Graph) ComputeTurnAngleDeg(from, to EdgeID) float64 {
 	arriving, leaving := g.Edges[from], g.Edges[to]
 	return ComputeAngleDeg(
-		g.Links[arriving.Link].computeInwardBearingDeg(!arriving.IsReversed)+180,
-		g.Links[leaving.Link].computeInwardBearingDeg(leaving.IsReversed),
+		g.Links[arriving.Link].getInwardBearingDeg(!arriving.IsReversed)+180,
+		g.Links[leaving.Link].getInwardBearingDeg(leaving.IsReversed),
 	)
 }
 
-// computeInwardBearingDeg returns the bearing from the link's first or last point into the link.
-func (l *Link) computeInwardBearingDeg(isFromLastPoint bool) float64 {
+func (l *Link) getInwardBearingDeg(isFromLastPoint bool) float64 {
+	if isFromLastPoint {
+		return float64(l.inwardBearingsDeg[1])
+	}
+	return float64(l.inwardBearingsDeg[0])
+}
+
+func computeInwardBearingDeg(points []geo.Point, isFromLastPoint bool) float32 {
 	index, step := 0, 1
 	if isFromLastPoint {
-		index, step = len(l.Points)-1, -1
+		index, step = len(points)-1, -1
 	}
-	localPlane := newPlane(l.Points[index])
+	localPlane := newPlane(points[index])
 	var eastM, northM float64
-	for index += step; index >= 0 && index < len(l.Points) && math.Hypot(eastM, northM) < bearingBaselineM; index += step {
-		eastM, northM = localPlane.projectPoint(l.Points[index])
+	for index += step; index >= 0 && index < len(points) && math.Hypot(eastM, northM) < bearingBaselineM; index += step {
+		eastM, northM = localPlane.projectPoint(points[index])
 	}
-	return math.Atan2(eastM, northM) * 180 / math.Pi
+	return float32(math.Atan2(eastM, northM) * 180 / math.Pi)
 }
 
 // AppendPoints appends the geometry of edge after start, up to and including end. A nil position

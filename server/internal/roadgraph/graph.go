@@ -35,7 +35,8 @@ type Link struct {
 	// Component is equal for links that can reach each other, and 0 for a disconnected fragment.
 	Component int32
 
-	edges [2]EdgeID // Along and against the order of Points; noEdge where driving is forbidden.
+	edges             [2]EdgeID  // Along and against the order of Points; noEdge where driving is forbidden.
+	inwardBearingsDeg [2]float32 // Into the link from its first and from its last point.
 }
 
 // Edge is a link in one direction. An edge inside a turn restriction with a via way has a copy for
