@@ -20,13 +20,20 @@ async function getActiveTrip(user: TestUser) {
   return {id: trip!.id, route, points: decodePolyline(route.polyline)};
 }
 
-test('acceptance 8: switching to Safest mid-drive keeps the trip active', async ({server, openPhone}) => {
+test('acceptance 8: switching to Safest mid-drive keeps the trip active', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser('Dana');
   const phone = await openPhone(user, {position: server.landmarks.home});
   const {page} = phone;
 
   await planToSchool(phone);
-  await expect(page.getByRole('radio')).toHaveText([/^Fastest ·/, /^Safe ·/, /^Safest ·/]);
+  await expect(page.getByRole('radio')).toHaveText([
+    /^Fastest ·/,
+    /^Safe ·/,
+    /^Safest ·/,
+  ]);
   await phone.saveScreenshots('route-planner');
   await page.getByRole('radio', {name: /^Fastest/}).click();
   await phone.pressButton('Start');
@@ -40,11 +47,17 @@ test('acceptance 8: switching to Safest mid-drive keeps the trip active', async 
   await page.getByRole('radio', {name: /^Safest/}).click();
 
   await expect(page.getByText(/min · Safest/)).toBeVisible();
-  expect(await getActiveTrip(user)).toMatchObject({id: started.id, route: {kind: 'safest'}});
+  expect(await getActiveTrip(user)).toMatchObject({
+    id: started.id,
+    route: {kind: 'safest'},
+  });
   await phone.saveScreenshots('drive');
 });
 
-test('a trip survives a restart and a wrong turn, and ends on arrival', async ({server, openPhone}) => {
+test('a trip survives a restart and a wrong turn, and ends on arrival', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser('Dana');
   const phone = await openPhone(user, {position: server.landmarks.home});
   await planToSchool(phone);
@@ -55,7 +68,9 @@ test('a trip survives a restart and a wrong turn, and ends on arrival', async ({
   await phone.restart();
   await expect(phone.page.getByText(/min · Safe/)).toBeVisible();
   await phone.setPosition(server.landmarks.grocery);
-  await expect.poll(async () => (await getActiveTrip(user)).route.id).not.toBe(started.route.id);
+  await expect
+    .poll(async () => (await getActiveTrip(user)).route.id)
+    .not.toBe(started.route.id);
   await phone.setPosition(started.points.at(-1)!);
 
   await expect(phone.page.getByText("You've arrived")).toBeVisible();
@@ -63,7 +78,10 @@ test('a trip survives a restart and a wrong turn, and ends on arrival', async ({
   await phone.saveScreenshots('arrival');
 });
 
-test('a Core user opens a live camera along the route', async ({server, openPhone}) => {
+test('a Core user opens a live camera along the route', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser('Dana');
   await user.setPlan('core');
   await server.devApi.post('/roads/reopen');

@@ -7,7 +7,10 @@ import {getActiveRoute} from '@/domain/routes';
 import {createPersistedAtom} from './createPersistedAtom';
 
 /** The trip that this phone navigates. The user's other phones stay silent. */
-export const activeTripAtom = createPersistedAtom<Trip | null>('activeTrip', null);
+export const activeTripAtom = createPersistedAtom<Trip | null>(
+  'activeTrip',
+  null,
+);
 
 export const trackAtom = atom(get => {
   const trip = get(activeTripAtom);
@@ -30,6 +33,12 @@ export const tripMovedAtMsAtom = createPersistedAtom('tripMovedAtMs', 0);
 /** The destination of the last trip, if that ended by arriving. */
 export const arrivalNameAtom = atom<string | null>(null);
 
-export const isGuidanceMutedAtom = createPersistedAtom('isGuidanceMuted', false);
+export const isGuidanceMutedAtom = createPersistedAtom(
+  'isGuidanceMuted',
+  false,
+);
 
-export const preferredRouteKindAtom = createPersistedAtom<RouteKind>('preferredRouteKind', 'safe');
+export const preferredRouteKindAtom = createPersistedAtom<RouteKind>(
+  'preferredRouteKind',
+  'safe',
+);

@@ -7,7 +7,9 @@ export const USES_MILES = ['US', 'GB', 'LR', 'MM', 'PR'].includes(
   DEVICE_REGION ?? 'US',
 );
 
-export const USES_FAHRENHEIT = ['US', 'LR', 'PR'].includes(DEVICE_REGION ?? 'US');
+export const USES_FAHRENHEIT = ['US', 'LR', 'PR'].includes(
+  DEVICE_REGION ?? 'US',
+);
 
 export const USES_24_HOUR_CLOCK = new Date(2000, 0, 1, 23)
   .toLocaleTimeString()

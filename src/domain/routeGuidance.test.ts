@@ -15,11 +15,16 @@ it.each([
 });
 
 it('calls a turn earlier at highway speed', () => {
-  expect(createAnnouncement(route, 855, 30)?.text).toBe('Turn right onto Oak Street');
+  expect(createAnnouncement(route, 855, 30)?.text).toBe(
+    'Turn right onto Oak Street',
+  );
 });
 
 it('adds a step that follows too soon for its own warning', () => {
-  const steps = route.steps.map(step => ({...step, startM: Math.min(step.startM, 1050)}));
+  const steps = route.steps.map(step => ({
+    ...step,
+    startM: Math.min(step.startM, 1050),
+  }));
 
   expect(createAnnouncement({...route, steps}, 970, 10)?.text).toBe(
     'Turn right onto Oak Street, then arrive at your destination',

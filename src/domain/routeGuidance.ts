@@ -10,7 +10,12 @@ const STAGES = [
   {name: 'now', leadS: 5, minDistanceM: 40},
   {name: 'soon', leadS: 25, minDistanceM: 200},
 ];
-const SPOKEN_UNITS: Record<string, string> = {ft: 'feet', mi: 'miles', m: 'meters', km: 'kilometers'};
+const SPOKEN_UNITS: Record<string, string> = {
+  ft: 'feet',
+  mi: 'miles',
+  m: 'meters',
+  km: 'kilometers',
+};
 
 export interface Announcement {
   /** Equal for one stage of one maneuver, also after a replan. */
@@ -21,14 +26,23 @@ export interface Announcement {
 }
 
 /** The steps to show the driver. The departure stays first until the car is under way. */
-export function listGuidanceSteps(route: Route, traveledM: number): RouteStep[] {
+export function listGuidanceSteps(
+  route: Route,
+  traveledM: number,
+): RouteStep[] {
   const remainingSteps = listRemainingSteps(route, traveledM);
-  const isDeparting = traveledM < DEPARTURE_DISTANCE_M && remainingSteps.length === route.steps.length - 1;
+  const isDeparting =
+    traveledM < DEPARTURE_DISTANCE_M &&
+    remainingSteps.length === route.steps.length - 1;
   return isDeparting ? route.steps : remainingSteps;
 }
 
 /** Returns what applies at this point of the route. The caller speaks each key once. */
-export function createAnnouncement(route: Route, traveledM: number, speedMps: number): Announcement | null {
+export function createAnnouncement(
+  route: Route,
+  traveledM: number,
+  speedMps: number,
+): Announcement | null {
   const [step, followingStep] = listGuidanceSteps(route, traveledM);
   if (!step) {
     return null;
@@ -39,7 +53,10 @@ export function createAnnouncement(route: Route, traveledM: number, speedMps: nu
   }
   const distanceM = step.startM - traveledM;
   const stage =
-    STAGES.find(({leadS, minDistanceM}) => distanceM <= Math.max(minDistanceM, leadS * speedMps))?.name ?? 'ahead';
+    STAGES.find(
+      ({leadS, minDistanceM}) =>
+        distanceM <= Math.max(minDistanceM, leadS * speedMps),
+    )?.name ?? 'ahead';
   const key = [step.lat, step.lng, step.maneuver, stage].join();
   if (stage !== 'now') {
     const text = `In ${formatSpokenDistance(distanceM)}, ${toClause(step)}`;
@@ -48,8 +65,11 @@ export function createAnnouncement(route: Route, traveledM: number, speedMps: nu
   if (!followingStep) {
     return null; // The arrival has its own announcement.
   }
-  const isChained = followingStep.startM - step.startM <= CHAINED_STEP_DISTANCE_M;
-  const text = isChained ? `${step.instruction}, then ${toClause(followingStep)}` : step.instruction;
+  const isChained =
+    followingStep.startM - step.startM <= CHAINED_STEP_DISTANCE_M;
+  const text = isChained
+    ? `${step.instruction}, then ${toClause(followingStep)}`
+    : step.instruction;
   return {key, text, isUrgent: true};
 }
 

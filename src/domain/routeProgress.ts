@@ -56,12 +56,20 @@ export function createTrack(route: Route): Track {
   return {
     route,
     points,
-    lines: lines.map(line => ({...line, startM: line.startM * scale, lengthM: line.lengthM * scale})),
+    lines: lines.map(line => ({
+      ...line,
+      startM: line.startM * scale,
+      lengthM: line.lengthM * scale,
+    })),
   };
 }
 
 /** Finds the car on `track`, given how far along it was last seen. */
-export function locateOnTrack(track: Track, fix: Fix, previousM: number): TrackPosition {
+export function locateOnTrack(
+  track: Track,
+  fix: Fix,
+  previousM: number,
+): TrackPosition {
   let best = {traveledM: previousM, distanceM: Infinity, isWrongWay: false};
   let bestScore = Infinity;
   for (const line of track.lines) {
@@ -76,7 +84,9 @@ export function locateOnTrack(track: Track, fix: Fix, previousM: number): TrackP
       bestScore = score;
     }
   }
-  const isOffRoute = best.isWrongWay || best.distanceM > Math.max(MIN_OFF_ROUTE_DISTANCE_M, 2 * fix.accuracyM);
+  const isOffRoute =
+    best.isWrongWay ||
+    best.distanceM > Math.max(MIN_OFF_ROUTE_DISTANCE_M, 2 * fix.accuracyM);
   const remainingM = track.route.distanceM - best.traveledM;
   return {
     traveledM: best.traveledM,
@@ -86,7 +96,8 @@ export function locateOnTrack(track: Track, fix: Fix, previousM: number): TrackP
 }
 
 function projectOntoLine({from, to, startM, lengthM}: TrackLine, fix: Fix) {
-  const metersPerLngDegree = METERS_PER_DEGREE * Math.cos(fix.lat * RADIANS_PER_DEGREE);
+  const metersPerLngDegree =
+    METERS_PER_DEGREE * Math.cos(fix.lat * RADIANS_PER_DEGREE);
   const lineX = (to.lng - from.lng) * metersPerLngDegree;
   const lineY = (to.lat - from.lat) * METERS_PER_DEGREE;
   const fixX = (fix.lng - from.lng) * metersPerLngDegree;
@@ -99,18 +110,23 @@ function projectOntoLine({from, to, startM, lengthM}: TrackLine, fix: Fix) {
     distanceM: Math.hypot(fixX - fraction * lineX, fixY - fraction * lineY),
     isWrongWay:
       heading !== undefined &&
-      Math.cos(heading * RADIANS_PER_DEGREE - Math.atan2(lineX, lineY)) < WRONG_WAY_COSINE,
+      Math.cos(heading * RADIANS_PER_DEGREE - Math.atan2(lineX, lineY)) <
+        WRONG_WAY_COSINE,
   };
 }
 
 /** The steps that lie ahead, which always include the arrival. */
 export function listRemainingSteps(route: Route, traveledM: number) {
-  return route.steps.filter(step => step.startM > traveledM || step.maneuver === 'arrive');
+  return route.steps.filter(
+    step => step.startM > traveledM || step.maneuver === 'arrive',
+  );
 }
 
 /** The segment that the car is on, and those after it. */
 export function listRemainingSegments({segments}: Route, traveledM: number) {
-  return segments.filter((_, index) => (segments[index + 1]?.startM ?? Infinity) > traveledM);
+  return segments.filter(
+    (_, index) => (segments[index + 1]?.startM ?? Infinity) > traveledM,
+  );
 }
 
 /** The planned time to drive the first `traveledM` of the route. */
@@ -120,6 +136,7 @@ export function computeElapsedS(route: Route, traveledM: number): number {
   if (!previous || !next) {
     return route.etaS;
   }
-  const fraction = (traveledM - previous.startM) / (next.startM - previous.startM);
+  const fraction =
+    (traveledM - previous.startM) / (next.startM - previous.startM);
   return previous.startS + fraction * (next.startS - previous.startS);
 }

@@ -1,4 +1,10 @@
-import type {Coordinate, RoadCamera, Route, RouteKind, Trip} from '@/api/generated';
+import type {
+  Coordinate,
+  RoadCamera,
+  Route,
+  RouteKind,
+  Trip,
+} from '@/api/generated';
 import type {Fix} from '@/services/location';
 
 import {formatCount} from './formatText';
@@ -17,11 +23,17 @@ export const ROUTE_LABELS: Record<RouteKind, string> = {
 export type Origin = Coordinate & Partial<Fix>;
 
 export function getHeading({heading, speedMps}: Origin): number | undefined {
-  return (speedMps ?? 0) >= MIN_HEADING_SPEED_MPS ? (heading ?? undefined) : undefined;
+  return (speedMps ?? 0) >= MIN_HEADING_SPEED_MPS
+    ? (heading ?? undefined)
+    : undefined;
 }
 
 export function toOriginFields(origin: Origin) {
-  return {originLat: origin.lat, originLng: origin.lng, heading: getHeading(origin)};
+  return {
+    originLat: origin.lat,
+    originLng: origin.lng,
+    heading: getHeading(origin),
+  };
 }
 
 export function getDestination(trip: Trip): Coordinate {
@@ -53,7 +65,10 @@ export function listRouteTraits(route: Route): string[] {
   if (route.laneClosureCount > 0) {
     traits.push(formatCount(route.laneClosureCount, 'lane closure'));
   }
-  if (route.safetyScore !== null && route.crimeCoveragePercent < FULL_COVERAGE_PERCENT) {
+  if (
+    route.safetyScore !== null &&
+    route.crimeCoveragePercent < FULL_COVERAGE_PERCENT
+  ) {
     traits.push('No crime data for part of it');
   }
   return traits;

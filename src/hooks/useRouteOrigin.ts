@@ -10,7 +10,10 @@ const MIN_MOVEMENT_M = 100;
 const originAtom = selectAtom(
   latestFixAtom,
   fix => fix,
-  (previous, next) => previous !== null && next !== null && computeDistanceM(previous, next) < MIN_MOVEMENT_M,
+  (previous, next) =>
+    previous !== null &&
+    next !== null &&
+    computeDistanceM(previous, next) < MIN_MOVEMENT_M,
 );
 
 /** A fix with its heading, replaced every 100 m, so that a moving car does not plan each second. */

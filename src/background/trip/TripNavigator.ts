@@ -1,7 +1,15 @@
 import {getErrorMessage} from '@/api/ApiError';
 import type {Coordinate, Route, Trip} from '@/api/generated';
 import {latestFixAtom} from '@/atoms/location';
-import {activeTripAtom, arrivalNameAtom, isGuidanceMutedAtom, isOffRouteAtom, replanFailureAtom, trackAtom, traveledMAtom} from '@/atoms/trip';
+import {
+  activeTripAtom,
+  arrivalNameAtom,
+  isGuidanceMutedAtom,
+  isOffRouteAtom,
+  replanFailureAtom,
+  trackAtom,
+  traveledMAtom,
+} from '@/atoms/trip';
 import {computeDistanceM} from '@/domain/geo';
 import {createAnnouncement} from '@/domain/routeGuidance';
 import {locateOnTrack, MAX_GUIDANCE_ACCURACY_M} from '@/domain/routeProgress';
@@ -32,7 +40,11 @@ export class TripNavigator {
 
   handleFix(): void {
     const {store} = this.session;
-    const [trip, track, fix] = [store.get(activeTripAtom), store.get(trackAtom), store.get(latestFixAtom)];
+    const [trip, track, fix] = [
+      store.get(activeTripAtom),
+      store.get(trackAtom),
+      store.get(latestFixAtom),
+    ];
     if (!trip || !track || !fix || fix.accuracyM > MAX_GUIDANCE_ACCURACY_M) {
       return;
     }
@@ -52,7 +64,9 @@ export class TripNavigator {
   }
 
   private handleDeviation(fix: Fix): void {
-    const hasMoved = !this.plannedFrom || computeDistanceM(this.plannedFrom, fix) >= MIN_REPLAN_DISTANCE_M;
+    const hasMoved =
+      !this.plannedFrom ||
+      computeDistanceM(this.plannedFrom, fix) >= MIN_REPLAN_DISTANCE_M;
     if (++this.offRouteCount >= OFF_ROUTE_FIX_COUNT && hasMoved) {
       this.session.store.set(isOffRouteAtom, true);
       this.spokenKeys.clear();
@@ -75,12 +89,19 @@ export class TripNavigator {
     this.isReplanning = false;
   }
 
-  private announceStep(route: Route, traveledM: number, speedMps: number): void {
+  private announceStep(
+    route: Route,
+    traveledM: number,
+    speedMps: number,
+  ): void {
     const announcement = createAnnouncement(route, traveledM, speedMps);
     if (!announcement || this.spokenKeys.has(announcement.key)) {
       return;
     }
-    if (announcement.isUrgent || Date.now() - this.spokenAtMs >= UTTERANCE_DURATION_MS) {
+    if (
+      announcement.isUrgent ||
+      Date.now() - this.spokenAtMs >= UTTERANCE_DURATION_MS
+    ) {
       this.spokenKeys.add(announcement.key);
       this.speakText(announcement.text);
     }

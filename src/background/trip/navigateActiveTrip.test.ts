@@ -1,4 +1,10 @@
-import {createCarFix, createTestTrip, getPoint, moveCar, startTestTrip} from '@dev/testing/routeFixtures';
+import {
+  createCarFix,
+  createTestTrip,
+  getPoint,
+  moveCar,
+  startTestTrip,
+} from '@dev/testing/routeFixtures';
 import {advanceTime, type TestPhone} from '@dev/testing/TestPhone';
 
 import {activeTripAtom, isGuidanceMutedAtom} from '@/atoms/trip';
@@ -6,8 +12,10 @@ import {activeTripAtom, isGuidanceMutedAtom} from '@/atoms/trip';
 import {endTrip, replanTrip} from './tripActions';
 
 const getTrip = (phone: TestPhone) => phone.session.store.get(activeTripAtom);
-const listReplans = (phone: TestPhone) => phone.api.listRequests('PUT /trips/{id}/route').map(request => request.body);
-const countEnds = (phone: TestPhone) => phone.api.listRequests('POST /trips/trip-1/end').length;
+const listReplans = (phone: TestPhone) =>
+  phone.api.listRequests('PUT /trips/{id}/route').map(request => request.body);
+const countEnds = (phone: TestPhone) =>
+  phone.api.listRequests('POST /trips/trip-1/end').length;
 
 it('speaks each announcement once, without a screen', async () => {
   const phone = await startTestTrip();
@@ -54,7 +62,9 @@ it('replans the same kind of route from the car after it leaves the route', asyn
   await moveCar(phone, createCarFix(0, 1100), 3000);
 
   const {lat, lng} = getPoint(0, 1100);
-  expect(listReplans(phone)).toEqual([{kind: 'fastest', originLat: lat, originLng: lng, heading: 0}]);
+  expect(listReplans(phone)).toEqual([
+    {kind: 'fastest', originLat: lat, originLng: lng, heading: 0},
+  ]);
 });
 
 it('replans once for a car that stays parked away from the road', async () => {
@@ -93,7 +103,9 @@ it('resumes guidance after a restart without a network', async () => {
   await phone.restart();
   await moveCar(phone, createCarFix(0, 970));
 
-  expect(phone.services.speech.utterances.at(-1)).toBe('Turn right onto Oak Street');
+  expect(phone.services.speech.utterances.at(-1)).toBe(
+    'Turn right onto Oak Street',
+  );
 });
 
 it('ends the trip on arrival', async () => {

@@ -1,8 +1,13 @@
 import {atom} from 'jotai';
 
 import {approximatePositionAtom} from '@/atoms/approximatePosition';
-import {latestFixAtom} from '@/atoms/location';
-import {activeTripAtom, isGuidanceMutedAtom, traveledMAtom, tripMovedAtMsAtom} from '@/atoms/trip';
+import {isSosActiveAtom, latestFixAtom} from '@/atoms/location';
+import {
+  activeTripAtom,
+  isGuidanceMutedAtom,
+  traveledMAtom,
+  tripMovedAtMsAtom,
+} from '@/atoms/trip';
 import {requestPreciseFixes} from '@/background/location/watcher';
 import {getActiveRoute} from '@/domain/routes';
 import type {Session, SessionTask} from '@/runtime/Session';
@@ -25,7 +30,7 @@ const activeTripIdAtom = atom(get => get(activeTripAtom)?.id);
 export const navigateActiveTrip: SessionTask = session => {
   const {store, services} = session;
   endIdleTrip(session);
-  if (store.get(activeTripAtom)) {
+  if (store.get(activeTripAtom) && !store.get(isSosActiveAtom)) {
     session.openLink('porchlight://drive');
   }
   return observeAtom(store, activeTripIdAtom, tripId => {
@@ -37,7 +42,9 @@ export const navigateActiveTrip: SessionTask = session => {
     return combineSubscriptions(
       requestPreciseFixes(session),
       store.sub(latestFixAtom, () => navigator.handleFix()),
-      store.sub(approximatePositionAtom, () => store.set(tripMovedAtMsAtom, Date.now())),
+      store.sub(approximatePositionAtom, () =>
+        store.set(tripMovedAtMsAtom, Date.now()),
+      ),
       store.sub(isGuidanceMutedAtom, () => services.speech.stop()),
       () => clearInterval(idleTimer),
     );
@@ -51,8 +58,13 @@ function endIdleTrip(session: Session): void {
   if (!trip) {
     return;
   }
-  let timeoutMs = trip.ignoresCrime ? EVACUATION_IDLE_TIMEOUT_MS : IDLE_TIMEOUT_MS;
-  if (getActiveRoute(trip).distanceM - store.get(traveledMAtom) < PARKING_DISTANCE_M) {
+  let timeoutMs = trip.ignoresCrime
+    ? EVACUATION_IDLE_TIMEOUT_MS
+    : IDLE_TIMEOUT_MS;
+  if (
+    getActiveRoute(trip).distanceM - store.get(traveledMAtom) <
+    PARKING_DISTANCE_M
+  ) {
     timeoutMs = PARKED_TIMEOUT_MS;
   }
   if (Date.now() - store.get(tripMovedAtMsAtom) >= timeoutMs) {

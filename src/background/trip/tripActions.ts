@@ -1,11 +1,20 @@
+import {atom} from 'jotai';
+
 import {hasErrorCode} from '@/api/ApiError';
 import type {RouteKind, Trip, TripStart} from '@/api/generated';
 import {createActiveTripQuery} from '@/api/routes';
-import {activeTripAtom, arrivalNameAtom, earlierTraveledMAtom, isOffRouteAtom, replanFailureAtom, traveledMAtom, tripMovedAtMsAtom} from '@/atoms/trip';
+import {
+  activeTripAtom,
+  arrivalNameAtom,
+  earlierTraveledMAtom,
+  isOffRouteAtom,
+  replanFailureAtom,
+  traveledMAtom,
+  tripMovedAtMsAtom,
+} from '@/atoms/trip';
 import {getActiveRoute, type Origin, toOriginFields} from '@/domain/routes';
 import type {QueueDefinition} from '@/outbox/types';
 import type {Session} from '@/runtime/Session';
-import {atom} from 'jotai';
 
 /** Its payload is the trip's ID. */
 export const tripEndQueue: QueueDefinition<string> = {
@@ -14,7 +23,10 @@ export const tripEndQueue: QueueDefinition<string> = {
   async send(tripIds, session) {
     for (const id of tripIds) {
       await session.api.post('/trips/{id}/end', {path: {id}});
-      session.queryClient.setQueryData(createActiveTripQuery(session).queryKey, trip => (trip?.id === id ? null : trip));
+      session.queryClient.setQueryData(
+        createActiveTripQuery(session).queryKey,
+        trip => (trip?.id === id ? null : trip),
+      );
     }
   },
 };
@@ -46,32 +58,53 @@ export function endTrip(session: Session): void {
  * Plans the trip again from `origin`, and with `kind` switches its route. Calls run in turn, so
  * that a slow automatic replan cannot undo the driver's switch.
  */
-export function replanTrip(session: Session, origin: Origin, kind?: RouteKind): Promise<void> {
+export function replanTrip(
+  session: Session,
+  origin: Origin,
+  kind?: RouteKind,
+): Promise<void> {
   const {store} = session;
-  const replan = store.get(lastReplanAtom).completion.then(() => requestRoutes(session, origin, kind));
+  const replan = store
+    .get(lastReplanAtom)
+    .completion.then(() => requestRoutes(session, origin, kind));
   store.set(lastReplanAtom, {completion: replan.catch(() => {})});
   return replan;
 }
 
-async function requestRoutes(session: Session, origin: Origin, kind?: RouteKind) {
+async function requestRoutes(
+  session: Session,
+  origin: Origin,
+  kind?: RouteKind,
+) {
   const trip = session.store.get(activeTripAtom);
   if (!trip) {
     return;
   }
-  const body = {...toOriginFields(origin), kind: kind ?? getActiveRoute(trip).kind};
-  const replannedTrip = await session.api.put('/trips/{id}/route', {path: {id: trip.id}, body}).catch(error => {
-    if (hasErrorCode(error, 'trip_ended') || hasErrorCode(error, 'trip_not_found')) {
-      return null;
-    }
-    throw error;
-  });
+  const body = {
+    ...toOriginFields(origin),
+    kind: kind ?? getActiveRoute(trip).kind,
+  };
+  const replannedTrip = await session.api
+    .put('/trips/{id}/route', {path: {id: trip.id}, body})
+    .catch(error => {
+      if (
+        hasErrorCode(error, 'trip_ended') ||
+        hasErrorCode(error, 'trip_not_found')
+      ) {
+        return null;
+      }
+      throw error;
+    });
   if (session.store.get(activeTripAtom)?.id === trip.id) {
     setActiveTrip(session, replannedTrip);
   }
 }
 
 function setActiveTrip({store}: Session, trip: Trip | null): void {
-  store.set(earlierTraveledMAtom, earlierM => earlierM + store.get(traveledMAtom));
+  store.set(
+    earlierTraveledMAtom,
+    earlierM => earlierM + store.get(traveledMAtom),
+  );
   store.set(traveledMAtom, 0);
   store.set(isOffRouteAtom, false);
   store.set(replanFailureAtom, null);

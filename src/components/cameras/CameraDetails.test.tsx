@@ -6,8 +6,10 @@ import {Image} from 'react-native';
 
 import CameraDetails from './CameraDetails';
 
-const renderCamera = (phone: TestPhone) => renderScreen(phone, () => <CameraDetails camera={CAMERA} />);
-const listImageUris = () => screen.UNSAFE_queryAllByType(Image).map(image => image.props.source.uri);
+const renderCamera = (phone: TestPhone) =>
+  renderScreen(phone, () => <CameraDetails camera={CAMERA} />);
+const listImageUris = () =>
+  screen.UNSAFE_queryAllByType(Image).map(image => image.props.source.uri);
 
 it('requests no image without Core', async () => {
   await renderCamera(new TestPhone({user: {features: []}}));
@@ -33,5 +35,7 @@ it('says when the camera does not answer', async () => {
 
   fireEvent(screen.UNSAFE_getByType(Image), 'error');
 
-  expect(screen.getByText("Can't reach this camera. Still trying.")).toBeVisible();
+  expect(
+    screen.getByText("Can't reach this camera. Still trying."),
+  ).toBeVisible();
 });

@@ -28,15 +28,29 @@ export default function CameraDetails({camera, onNavigate}: Props) {
   }
 
   if (!useHasFeature('live_cameras')) {
-    return <Banner icon={LockIcon} message="Live camera views come with Core." action={{label: 'See plans', onPress: openPlans}} />;
+    return (
+      <Banner
+        icon={LockIcon}
+        message="Live camera views come with Core."
+        action={{label: 'See plans', onPress: openPlans}}
+      />
+    );
   }
   return (
     <View className="gap-3">
       <LiveImage key={path} path={path} label={`Live view of ${camera.name}`} />
       {camera.viewNames.length > 1 && (
-        <View role="radiogroup" aria-label="Views" className="flex-row flex-wrap gap-2">
+        <View
+          role="radiogroup"
+          aria-label="Views"
+          className="flex-row flex-wrap gap-2">
           {camera.viewNames.map((name, index) => (
-            <Chip key={index} label={name} isSelected={index === viewIndex} onPress={() => setViewIndex(index)} />
+            <Chip
+              key={index}
+              label={name}
+              isSelected={index === viewIndex}
+              onPress={() => setViewIndex(index)}
+            />
           ))}
         </View>
       )}

@@ -28,21 +28,32 @@ export default function LiveImage({path, label}: Props) {
   const [failedMs, setFailedMs] = useState(0);
   const isSettled = requestedMs === Math.max(loadedMs, failedMs);
   const hasFailed = failedMs > loadedMs;
-  const frameTimesMs = [...new Set([loadedMs, requestedMs])].filter(frameMs => frameMs > 0 && frameMs !== failedMs);
+  const frameTimesMs = [...new Set([loadedMs, requestedMs])].filter(
+    frameMs => frameMs > 0 && frameMs !== failedMs,
+  );
 
   useEffect(() => {
     if (!isSettled || !isForeground) {
       return;
     }
-    const timer = setTimeout(() => setRequestedMs(Date.now()), REFRESH_DELAY_MS);
+    const timer = setTimeout(
+      () => setRequestedMs(Date.now()),
+      REFRESH_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [isSettled, isForeground]);
 
-  const pictureAge = loadedMs > 0 ? ` This picture is from ${formatAge(loadedMs)}.` : '';
+  const pictureAge =
+    loadedMs > 0 ? ` This picture is from ${formatAge(loadedMs)}.` : '';
   return (
     <View className="gap-1">
       <View className="aspect-video items-center justify-center overflow-hidden rounded-xl bg-fill">
-        {loadedMs === 0 && (hasFailed ? <Icon icon={VideoOffIcon} color="muted" size={32} /> : <LoadingState />)}
+        {loadedMs === 0 &&
+          (hasFailed ? (
+            <Icon icon={VideoOffIcon} color="muted" size={32} />
+          ) : (
+            <LoadingState />
+          ))}
         {frameTimesMs.map(frameMs => (
           <Image
             key={frameMs}

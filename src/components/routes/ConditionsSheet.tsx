@@ -23,7 +23,14 @@ interface Props {
 }
 
 /** The weather, alerts, closures and cameras of each part of a route that lies ahead. */
-export default function ConditionsSheet({route, sources, plannedAt, traveledM = 0, departAt, onClose}: Props) {
+export default function ConditionsSheet({
+  route,
+  sources,
+  plannedAt,
+  traveledM = 0,
+  departAt,
+  onClose,
+}: Props) {
   const [camera, setCamera] = useState<RoadCamera | null>(null);
   const nowMs = useNow();
   const startMs = departAt ? Date.parse(departAt) : nowMs;
@@ -40,7 +47,11 @@ export default function ConditionsSheet({route, sources, plannedAt, traveledM = 
     return (
       <Sheet title={camera.name} onClose={onClose}>
         <CameraDetails camera={camera} onNavigate={onClose} />
-        <Button label="Back to the route" variant="secondary" onPress={() => setCamera(null)} />
+        <Button
+          label="Back to the route"
+          variant="secondary"
+          onPress={() => setCamera(null)}
+        />
       </Sheet>
     );
   }
@@ -50,7 +61,11 @@ export default function ConditionsSheet({route, sources, plannedAt, traveledM = 
         <SegmentRow
           key={segment.startM}
           segment={segment}
-          timeLabel={index === 0 && !departAt ? 'Now' : formatTime(startMs + (segment.startS - elapsedS) * 1000)}
+          timeLabel={
+            index === 0 && !departAt
+              ? 'Now'
+              : formatTime(startMs + (segment.startS - elapsedS) * 1000)
+          }
           onCameraPress={setCamera}
         />
       ))}

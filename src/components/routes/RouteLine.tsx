@@ -14,7 +14,13 @@ export default function RouteLine({points, isSelected = true, onPress}: Props) {
   const zIndex = isSelected ? 3 : 1;
   return (
     <>
-      <Polyline points={points} color={colors.surface} width={9} zIndex={zIndex} onPress={onPress} />
+      <Polyline
+        points={points}
+        color={colors.surface}
+        width={9}
+        zIndex={zIndex}
+        onPress={onPress}
+      />
       <Polyline
         points={points}
         color={isSelected ? colors.primary : `${colors.muted}99`}

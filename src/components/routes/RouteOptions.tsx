@@ -17,7 +17,12 @@ interface Props {
   onSelect(kind: RouteKind): void;
 }
 
-export default function RouteOptions({routes, selectedKind, isDisabled, onSelect}: Props) {
+export default function RouteOptions({
+  routes,
+  selectedKind,
+  isDisabled,
+  onSelect,
+}: Props) {
   return (
     <View role="radiogroup" aria-label="Routes" className="gap-2">
       {routes.map(route => (
@@ -38,13 +43,19 @@ export default function RouteOptions({routes, selectedKind, isDisabled, onSelect
               {ROUTE_LABELS[route.kind]} · {formatDuration(route.etaS)}
             </Text>
             <Text variant="caption">
-              {[formatDistance(route.distanceM), ...listRouteTraits(route)].join(' · ')}
+              {[
+                formatDistance(route.distanceM),
+                ...listRouteTraits(route),
+              ].join(' · ')}
             </Text>
           </View>
           {route.safetyScore === null ? (
             <Badge label="No crime data" tone="muted" />
           ) : (
-            <Badge label={`Safety ${route.safetyScore}`} tone={getRiskLevel(11 - route.safetyScore).tone} />
+            <Badge
+              label={`Safety ${route.safetyScore}`}
+              tone={getRiskLevel(11 - route.safetyScore).tone}
+            />
           )}
         </Touchable>
       ))}

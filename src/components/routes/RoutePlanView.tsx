@@ -10,8 +10,10 @@ import Text from '@/components/Text';
 import {describeFeedProblem} from '@/domain/describeFeedProblem';
 
 const ADVICE_BY_CODE: Record<string, string> = {
-  no_map_data: 'Porchlight has no roads near that place. Try a destination nearby.',
-  no_road_connection: 'Try a destination that you can reach without a ferry or a flight.',
+  no_map_data:
+    'Porchlight has no roads near that place. Try a destination nearby.',
+  no_road_connection:
+    'Try a destination that you can reach without a ferry or a flight.',
   roads_closed: 'Try again later, or choose a destination nearby.',
   same_start_and_end: 'Go back and choose another destination.',
 };
@@ -23,13 +25,20 @@ function getAdvice({code, field}: ApiError): string | undefined {
 }
 
 /** Shows `children` once there are routes, and otherwise why there are none. */
-export default function RoutePlanView({query, children}: PropsWithChildren<{query: UseQueryResult<RoutePlan>}>) {
+export default function RoutePlanView({
+  query,
+  children,
+}: PropsWithChildren<{query: UseQueryResult<RoutePlan>}>) {
   const {error} = query;
   const advice = error instanceof ApiError && getAdvice(error);
   if (advice) {
-    return <EmptyState icon={RouteOffIcon} title={error.message} message={advice} />;
+    return (
+      <EmptyState icon={RouteOffIcon} title={error.message} message={advice} />
+    );
   }
-  const closureProblem = query.data && describeFeedProblem('Road closures', query.data.sources.closures);
+  const closureProblem =
+    query.data &&
+    describeFeedProblem('Road closures', query.data.sources.closures);
   return (
     <>
       <QueryView query={query}>{() => children}</QueryView>

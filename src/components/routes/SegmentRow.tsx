@@ -25,19 +25,37 @@ export default function SegmentRow({segment, timeLabel, onCameraPress}: Props) {
         <View className="flex-1">
           <Text variant="label">{streetName || 'Unnamed road'}</Text>
           <Text variant="caption">
-            {temperatureC === null ? 'No forecast' : `${weather}, ${formatTemperature(temperatureC)}`}
+            {temperatureC === null
+              ? 'No forecast'
+              : `${weather}, ${formatTemperature(temperatureC)}`}
           </Text>
         </View>
         <Badge label={timeLabel} tone="muted" />
       </View>
       {segment.alerts.map(alert => (
-        <Banner key={alert} tone="danger" icon={TriangleAlertIcon} message={alert} />
+        <Banner
+          key={alert}
+          tone="danger"
+          icon={TriangleAlertIcon}
+          message={alert}
+        />
       ))}
       {segment.closures.map(closure => (
-        <Banner key={closure} tone="moderate" icon={ConstructionIcon} message={closure} />
+        <Banner
+          key={closure}
+          tone="moderate"
+          icon={ConstructionIcon}
+          message={closure}
+        />
       ))}
       {segment.cameras.map(camera => (
-        <ListRow key={camera.id} icon={CctvIcon} title={camera.name} subtitle="Road camera" onPress={() => onCameraPress(camera)} />
+        <ListRow
+          key={camera.id}
+          icon={CctvIcon}
+          title={camera.name}
+          subtitle="Road camera"
+          onPress={() => onCameraPress(camera)}
+        />
       ))}
     </Card>
   );

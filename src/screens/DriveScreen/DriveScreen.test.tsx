@@ -25,7 +25,9 @@ it('counts down to the next turn and to the arrival', async () => {
 
   expect(screen.getByText('330 ft')).toBeVisible();
   expect(screen.getByText('Turn right onto Oak Street')).toBeVisible();
-  expect(screen.getByText('0.7 mi · arrive 12:03 PM in typical traffic')).toBeVisible();
+  expect(
+    screen.getByText('0.7 mi · arrive 12:03 PM in typical traffic'),
+  ).toBeVisible();
 });
 
 it('switches to Safest without ending the trip', async () => {

@@ -1,13 +1,20 @@
 import {answerPlacePicker} from '@dev/testing/answerPlacePicker';
 import {renderScreen} from '@dev/testing/renderScreen';
-import {createRoutingPhone, createTestPlan, LIBRARY} from '@dev/testing/routeFixtures';
+import {
+  createRoutingPhone,
+  createTestPlan,
+  LIBRARY,
+} from '@dev/testing/routeFixtures';
 import {advanceTime, type TestPhone} from '@dev/testing/TestPhone';
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import RoutePlannerScreen from './RoutePlannerScreen';
 
 function renderPlanner(phone: TestPhone, isEvacuation?: boolean) {
-  return renderScreen(phone, RoutePlannerScreen, {destination: LIBRARY, isEvacuation});
+  return renderScreen(phone, RoutePlannerScreen, {
+    destination: LIBRARY,
+    isEvacuation,
+  });
 }
 
 async function pressButton(name: string) {
@@ -20,8 +27,12 @@ it('shows three cards with what each route offers', async () => {
 
   const [fastest, safe, safest] = screen.getAllByRole('radio');
   expect(fastest).toHaveTextContent('Fastest · 5 min1.2 miSafety 5');
-  expect(safe).toHaveTextContent('Safe · 5 min1.2 mi · Same as FastestSafety 5');
-  expect(safest).toHaveTextContent('Safest · 7 min1.2 mi · 34% less exposure to crimeSafety 8');
+  expect(safe).toHaveTextContent(
+    'Safe · 5 min1.2 mi · Same as FastestSafety 5',
+  );
+  expect(safest).toHaveTextContent(
+    'Safest · 7 min1.2 mi · 34% less exposure to crimeSafety 8',
+  );
 });
 
 it('says that there is no crime data instead of showing a score', async () => {
@@ -36,7 +47,11 @@ it('says that there is no crime data instead of showing a score', async () => {
 it('shows the age of an unreachable closure feed', async () => {
   const phone = createRoutingPhone();
   const plan = createTestPlan();
-  plan.sources.closures = {state: 'stale', updatedAt: '2026-06-10T15:35:00Z', isIncomplete: false};
+  plan.sources.closures = {
+    state: 'stale',
+    updatedAt: '2026-06-10T15:35:00Z',
+    isIncomplete: false,
+  };
   phone.api.respond('POST /routes', plan);
 
   await renderPlanner(phone);
@@ -51,7 +66,10 @@ it('starts a trip on the selected route and opens Drive', async () => {
   fireEvent.press(screen.getByText('Safest · 7 min'));
   await pressButton('Start');
 
-  expect(phone.api.listRequests('POST /trips')[0]?.body).toMatchObject({kind: 'safest', destName: 'Library'});
+  expect(phone.api.listRequests('POST /trips')[0]?.body).toMatchObject({
+    kind: 'safest',
+    destName: 'Library',
+  });
   expect(navigations).toEqual([{name: 'Drive'}]);
 });
 
@@ -68,7 +86,10 @@ it('keeps the routes and explains a failed start', async () => {
 
 it('shows a refusal without offering Start', async () => {
   const phone = createRoutingPhone();
-  phone.api.refuse('POST /routes', 422, {code: 'no_map_data', message: 'No map data here'});
+  phone.api.refuse('POST /routes', 422, {
+    code: 'no_map_data',
+    message: 'No map data here',
+  });
 
   await renderPlanner(phone);
 
@@ -81,7 +102,9 @@ it('offers one route that ignores crime for an evacuation', async () => {
 
   await renderPlanner(phone, true);
 
-  expect(phone.api.listRequests('POST /routes')[0]?.body).toMatchObject({ignoresCrime: true});
+  expect(phone.api.listRequests('POST /routes')[0]?.body).toMatchObject({
+    ignoresCrime: true,
+  });
   expect(screen.getAllByRole('radio')).toHaveLength(1);
 });
 
@@ -94,5 +117,8 @@ it('plans from a chosen starting point when the phone has no position', async ()
   await answerPlacePicker(phone, {name: 'School', lat: 38.91, lng: -77.02});
   await advanceTime();
 
-  expect(phone.api.listRequests('POST /routes')[0]?.body).toMatchObject({originLat: 38.91, originLng: -77.02});
+  expect(phone.api.listRequests('POST /routes')[0]?.body).toMatchObject({
+    originLat: 38.91,
+    originLng: -77.02,
+  });
 });

@@ -12,7 +12,9 @@ import type {StackScreenProps} from '@/navigation/types';
 
 import Planner from './sections/Planner';
 
-export default function RoutePlannerScreen({route: {params}}: StackScreenProps<'RoutePlanner'>) {
+export default function RoutePlannerScreen({
+  route: {params},
+}: StackScreenProps<'RoutePlanner'>) {
   const pickPlace = usePlacePicker();
   const permission = usePermission('location');
   const fix = useRouteOrigin();
@@ -21,18 +23,33 @@ export default function RoutePlannerScreen({route: {params}}: StackScreenProps<'
 
   if (origin) {
     // The key keeps the routes to a previous destination from showing under this one's name.
-    return <Planner key={JSON.stringify(params)} origin={origin} originName={chosenOrigin?.name} {...params} />;
+    return (
+      <Planner
+        key={JSON.stringify(params)}
+        origin={origin}
+        originName={chosenOrigin?.name}
+        {...params}
+      />
+    );
   }
   return (
     <Screen title={params.destination.name}>
-      <PermissionBanner name="location" message="Allow location to get directions from where you are." />
+      <PermissionBanner
+        name="location"
+        message="Allow location to get directions from where you are."
+      />
       <EmptyState
         icon={LocateIcon}
-        title={permission.isMissing ? 'Where are you starting?' : 'Finding your location…'}
+        title={
+          permission.isMissing
+            ? 'Where are you starting?'
+            : 'Finding your location…'
+        }
         message="You can also plan from an address or a pin."
         action={{
           label: 'Choose a starting point',
-          onPress: async () => setChosenOrigin(await pickPlace({title: 'Starting point'})),
+          onPress: async () =>
+            setChosenOrigin(await pickPlace({title: 'Starting point'})),
         }}
       />
     </Screen>

@@ -1,6 +1,11 @@
 import {answerPlacePicker} from '@dev/testing/answerPlacePicker';
 import {renderScreen} from '@dev/testing/renderScreen';
-import {createRoutingPhone, createTestTrip, LIBRARY, startTestTrip} from '@dev/testing/routeFixtures';
+import {
+  createRoutingPhone,
+  createTestTrip,
+  LIBRARY,
+  startTestTrip,
+} from '@dev/testing/routeFixtures';
 import {advanceTime} from '@dev/testing/TestPhone';
 import {fireEvent, screen} from '@testing-library/react-native';
 
@@ -15,7 +20,10 @@ it('opens the planner for a searched destination', async () => {
   fireEvent.press(screen.getByText('Where to?'));
   await answerPlacePicker(phone, LIBRARY);
 
-  expect(navigations.at(-1)).toMatchObject({name: 'RoutePlanner', params: {destination: LIBRARY}});
+  expect(navigations.at(-1)).toMatchObject({
+    name: 'RoutePlanner',
+    params: {destination: LIBRARY},
+  });
 });
 
 it('navigates a trip from another phone only after Resume', async () => {
@@ -27,7 +35,9 @@ it('navigates a trip from another phone only after Resume', async () => {
   fireEvent.press(screen.getByText('Resume'));
   await advanceTime(1000);
 
-  expect(phone.services.speech.utterances).toEqual(['Head north on Main Street']);
+  expect(phone.services.speech.utterances).toEqual([
+    'Head north on Main Street',
+  ]);
 });
 
 it('does not offer a trip whose end has not reached the server', async () => {

@@ -40,12 +40,17 @@ export default function RoutesScreen() {
     <Screen title="Routes">
       <View className="gap-2">
         <Touchable
-          onPress={async () => openPlanner(await pickPlace({title: 'Where to?'}))}
+          onPress={async () =>
+            openPlanner(await pickPlace({title: 'Where to?'}))
+          }
           className="min-h-14 flex-row items-center gap-3 rounded-full bg-fill px-5">
           <Icon icon={SearchIcon} />
           <Text className="font-semibold text-lg">Where to?</Text>
         </Touchable>
-        <Text variant="caption">Compare the fastest way with safer ones, scored on crime and typical traffic.</Text>
+        <Text variant="caption">
+          Compare the fastest way with safer ones, scored on crime and typical
+          traffic.
+        </Text>
       </View>
       <ActiveTripCard />
       <Section title="Destinations">
@@ -53,7 +58,11 @@ export default function RoutesScreen() {
           icon={HouseIcon}
           title={home ? 'Home' : 'Set your Home'}
           subtitle={home ? undefined : 'Get the way back with one tap'}
-          onPress={() => (home ? openPlanner({...home, name: 'Home'}) : navigation.navigate('Home'))}
+          onPress={() =>
+            home
+              ? openPlanner({...home, name: 'Home'})
+              : navigation.navigate('Home')
+          }
         />
         {recentPlaces.slice(0, MAX_RECENT_COUNT).map(place => (
           <ListRow
@@ -78,7 +87,9 @@ export default function RoutesScreen() {
           icon={PlaneIcon}
           title="Flights"
           subtitle="Know when to leave for a pickup"
-          trailing={!user.features.includes('flights') && <Badge label="Plus" />}
+          trailing={
+            !user.features.includes('flights') && <Badge label="Plus" />
+          }
           onPress={() => navigation.navigate('Flights')}
         />
       </Section>

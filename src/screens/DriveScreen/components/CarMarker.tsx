@@ -34,15 +34,26 @@ export default function CarMarker({isFollowed, onFollow}: Props) {
     return null;
   }
   const heading = getHeading(fix);
-  const rotation = heading === undefined ? undefined : `${Math.round(heading / HEADING_STEP_DEG) * HEADING_STEP_DEG}deg`;
+  const rotation =
+    heading === undefined
+      ? undefined
+      : `${Math.round(heading / HEADING_STEP_DEG) * HEADING_STEP_DEG}deg`;
   return (
-    <Marker position={fix} accessibilityLabel="Your position" contentKey={rotation} zIndex={10}>
+    <Marker
+      position={fix}
+      accessibilityLabel="Your position"
+      contentKey={rotation}
+      zIndex={10}>
       <View
         className="size-10 items-center justify-center rounded-full border-[3px] border-white"
         style={{backgroundColor: LIGHT_COLORS.primary}}>
         {rotation ? (
           <View style={{transform: [{rotate: rotation}]}}>
-            <NavigationIcon size={18} color={BRAND_COLORS.white} fill={BRAND_COLORS.white} />
+            <NavigationIcon
+              size={18}
+              color={BRAND_COLORS.white}
+              fill={BRAND_COLORS.white}
+            />
           </View>
         ) : (
           <View className="size-3 rounded-full bg-white" />

@@ -18,11 +18,23 @@ interface Props {
 }
 
 /** Compares the three routes from the car's position, not from where the trip began. */
-export default function RouteSwitcher({trip: {destLat, destLng}, currentKind, origin, onSwitched}: Props) {
+export default function RouteSwitcher({
+  trip: {destLat, destLng},
+  currentKind,
+  origin,
+  onSwitched,
+}: Props) {
   const session = useSession();
-  const query = useQuery(createRoutePlanQuery(session, {...toOriginFields(origin), destLat, destLng}));
+  const query = useQuery(
+    createRoutePlanQuery(session, {
+      ...toOriginFields(origin),
+      destLat,
+      destLng,
+    }),
+  );
   const change = useMutation({
-    mutationFn: (kind: RouteKind) => replanTrip(session, session.store.get(latestFixAtom) ?? origin, kind),
+    mutationFn: (kind: RouteKind) =>
+      replanTrip(session, session.store.get(latestFixAtom) ?? origin, kind),
   });
 
   return (

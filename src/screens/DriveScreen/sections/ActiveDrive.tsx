@@ -21,7 +21,11 @@ export default function ActiveDrive({trip, track}: Props) {
 
   return (
     <View className="flex-1 bg-fill">
-      <DriveMap trip={trip} track={track} header={<NextStepCard route={track.route} />} />
+      <DriveMap
+        trip={trip}
+        track={track}
+        header={<NextStepCard route={track.route} />}
+      />
       <DrivePanel trip={trip} route={track.route} />
     </View>
   );

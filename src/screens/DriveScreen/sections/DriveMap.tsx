@@ -64,11 +64,23 @@ export default function DriveMap({trip, track, header}: Props) {
         padding={{top: headerHeight, right: 0, bottom: PANEL_OVERLAP, left: 0}}
         onDrag={() => setIsFollowing(false)}>
         <RouteLine points={track.points} />
-        <CameraMarkers cameras={listCameras(track.route)} onSelect={setCamera} />
-        <IconMarker icon={FlagIcon} position={destination} accessibilityLabel={trip.destName} />
-        <CarMarker isFollowed={isFollowing} onFollow={fix => mapRef.current?.moveTo(fix, DRIVING_ZOOM)} />
+        <CameraMarkers
+          cameras={listCameras(track.route)}
+          onSelect={setCamera}
+        />
+        <IconMarker
+          icon={FlagIcon}
+          position={destination}
+          accessibilityLabel={trip.destName}
+        />
+        <CarMarker
+          isFollowed={isFollowing}
+          onFollow={fix => mapRef.current?.moveTo(fix, DRIVING_ZOOM)}
+        />
       </MapView>
-      <View pointerEvents="box-none" className="absolute inset-0 gap-2 px-3 pb-8">
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-0 gap-2 px-3 pb-8">
         <View
           pointerEvents="box-none"
           style={{paddingTop: insets.top + 8}}
@@ -76,7 +88,12 @@ export default function DriveMap({trip, track, header}: Props) {
           {header}
         </View>
         <View pointerEvents="box-none" className="flex-row gap-1">
-          <IconButton variant="floating" icon={ChevronLeftIcon} label="Back" onPress={navigation.goBack} />
+          <IconButton
+            variant="floating"
+            icon={ChevronLeftIcon}
+            label="Back"
+            onPress={navigation.goBack}
+          />
           <View pointerEvents="none" className="flex-1" />
           <IconButton
             variant="floating"

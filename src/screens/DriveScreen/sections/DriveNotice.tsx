@@ -23,13 +23,40 @@ export default function DriveNotice({segments}: {segments: RouteSegment[]}) {
   const hasRoadWork = segments.some(segment => segment.closures.length > 0);
 
   if (permission.isMissing) {
-    return <PermissionBanner name="location" message="Allow location to get turn-by-turn directions." />;
+    return (
+      <PermissionBanner
+        name="location"
+        message="Allow location to get turn-by-turn directions."
+      />
+    );
   }
-  if (!fix || fix.accuracyM > MAX_GUIDANCE_ACCURACY_M || nowMs - fix.timestampMs > FIX_TIMEOUT_MS) {
-    return <Banner tone="moderate" icon={LocateOffIcon} message="Searching for GPS…" />;
+  if (
+    !fix ||
+    fix.accuracyM > MAX_GUIDANCE_ACCURACY_M ||
+    nowMs - fix.timestampMs > FIX_TIMEOUT_MS
+  ) {
+    return (
+      <Banner
+        tone="moderate"
+        icon={LocateOffIcon}
+        message="Searching for GPS…"
+      />
+    );
   }
   if (!isOnline) {
-    return <Banner tone="moderate" icon={CloudOffIcon} message="You're offline. Keeping this route." />;
+    return (
+      <Banner
+        tone="moderate"
+        icon={CloudOffIcon}
+        message="You're offline. Keeping this route."
+      />
+    );
   }
-  return hasRoadWork ? <Banner tone="moderate" icon={ConstructionIcon} message="Road work on this route" /> : null;
+  return hasRoadWork ? (
+    <Banner
+      tone="moderate"
+      icon={ConstructionIcon}
+      message="Road work on this route"
+    />
+  ) : null;
 }

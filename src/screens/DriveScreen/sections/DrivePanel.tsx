@@ -41,10 +41,14 @@ export default function DrivePanel({trip, route}: Props) {
   const nowMs = useNow();
   const traveledM = useAtomValue(traveledMAtom);
   const earlierM = useAtomValue(earlierTraveledMAtom);
-  const [sheet, setSheet] = useState<'switcher' | 'turns' | 'conditions' | null>(null);
+  const [sheet, setSheet] = useState<
+    'switcher' | 'turns' | 'conditions' | null
+  >(null);
   const remainingS = route.etaS - computeElapsedS(route, traveledM);
   const segments = listRemainingSegments(route, traveledM);
-  const percent = Math.round((100 * (earlierM + traveledM)) / (earlierM + route.distanceM));
+  const percent = Math.round(
+    (100 * (earlierM + traveledM)) / (earlierM + route.distanceM),
+  );
   const closeSheet = () => setSheet(null);
 
   async function confirmEnd() {
@@ -62,34 +66,81 @@ export default function DrivePanel({trip, route}: Props) {
   }
 
   return (
-    <View className="max-h-[45%] rounded-t-3xl bg-surface pt-4" style={[FLOATING_SHADOW, {paddingBottom: insets.bottom}]}>
-      <ScrollView className="grow-0" contentContainerClassName="gap-3 px-5 pb-3">
+    <View
+      className="max-h-[45%] rounded-t-3xl bg-surface pt-4"
+      style={[FLOATING_SHADOW, {paddingBottom: insets.bottom}]}>
+      <ScrollView
+        className="grow-0"
+        contentContainerClassName="gap-3 px-5 pb-3">
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
             <Text variant="title">
               {formatDuration(remainingS)} · {ROUTE_LABELS[route.kind]}
             </Text>
             <Text variant="caption">
-              {formatDistance(route.distanceM - traveledM)} · arrive {formatTime(nowMs + remainingS * 1000)} in typical traffic
+              {formatDistance(route.distanceM - traveledM)} · arrive{' '}
+              {formatTime(nowMs + remainingS * 1000)} in typical traffic
             </Text>
           </View>
-          <Button label="End" variant="destructive" isCompact onPress={confirmEnd} />
+          <Button
+            label="End"
+            variant="destructive"
+            isCompact
+            onPress={confirmEnd}
+          />
         </View>
-        <View role="progressbar" aria-label="Trip progress" aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className="h-1.5 overflow-hidden rounded-full bg-border">
-          <View className="h-full rounded-full bg-primary" style={{width: `${percent}%`}} />
+        <View
+          role="progressbar"
+          aria-label="Trip progress"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          className="h-1.5 overflow-hidden rounded-full bg-border">
+          <View
+            className="h-full rounded-full bg-primary"
+            style={{width: `${percent}%`}}
+          />
         </View>
         <RouteAlertBanner segments={segments} />
         <DriveNotice segments={segments} />
         <View className="flex-row gap-2">
-          {!trip.ignoresCrime && <PanelAction icon={SplitIcon} label="Switch route" onPress={() => setSheet('switcher')} />}
-          <PanelAction icon={ListIcon} label="Turns" onPress={() => setSheet('turns')} />
-          <PanelAction icon={CloudSunRainIcon} label="Along the way" onPress={() => setSheet('conditions')} />
+          {!trip.ignoresCrime && (
+            <PanelAction
+              icon={SplitIcon}
+              label="Switch route"
+              onPress={() => setSheet('switcher')}
+            />
+          )}
+          <PanelAction
+            icon={ListIcon}
+            label="Turns"
+            onPress={() => setSheet('turns')}
+          />
+          <PanelAction
+            icon={CloudSunRainIcon}
+            label="Along the way"
+            onPress={() => setSheet('conditions')}
+          />
         </View>
       </ScrollView>
-      {sheet === 'switcher' && <RouteSwitcherSheet trip={trip} route={route} onClose={closeSheet} />}
-      {sheet === 'turns' && <TurnListSheet route={route} traveledM={traveledM} onClose={closeSheet} />}
+      {sheet === 'switcher' && (
+        <RouteSwitcherSheet trip={trip} route={route} onClose={closeSheet} />
+      )}
+      {sheet === 'turns' && (
+        <TurnListSheet
+          route={route}
+          traveledM={traveledM}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === 'conditions' && (
-        <ConditionsSheet route={route} sources={trip.sources} plannedAt={trip.plannedAt} traveledM={traveledM} onClose={closeSheet} />
+        <ConditionsSheet
+          route={route}
+          sources={trip.sources}
+          plannedAt={trip.plannedAt}
+          traveledM={traveledM}
+          onClose={closeSheet}
+        />
       )}
     </View>
   );

@@ -24,13 +24,16 @@ function useGuidance(route: Route) {
     return {
       icon: RouteOffIcon,
       headline: 'Off route',
-      instruction: replanFailure ? 'Head back to the route' : 'Finding a new route…',
+      instruction: replanFailure
+        ? 'Head back to the route'
+        : 'Finding a new route…',
       note: replanFailure,
     };
   }
   return {
     icon: MANEUVER_ICONS[step.maneuver],
-    headline: step.startM > traveledM ? formatDistance(step.startM - traveledM) : null,
+    headline:
+      step.startM > traveledM ? formatDistance(step.startM - traveledM) : null,
     instruction: step.instruction,
     note: followingStep && `Then ${toClause(followingStep)}`,
   };
@@ -39,22 +42,33 @@ function useGuidance(route: Route) {
 export default function NextStepCard({route}: {route: Route}) {
   const {icon, headline, instruction, note} = useGuidance(route);
   return (
-    <View accessible style={FLOATING_SHADOW} className="gap-2 rounded-3xl bg-navy px-4 py-3">
+    <View
+      accessible
+      style={FLOATING_SHADOW}
+      className="gap-2 rounded-3xl bg-navy px-4 py-3">
       <View className="min-h-16 flex-row items-center gap-4">
         <Icon icon={icon} color="white" size={40} />
         <View className="flex-1">
           {headline ? (
-            <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className="font-bold text-2xl text-white">
+            <Text
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="font-bold text-2xl text-white">
               {headline}
             </Text>
           ) : null}
-          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={3} className="font-semibold text-lg text-white">
+          <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={3}
+            className="font-semibold text-lg text-white">
             {instruction}
           </Text>
         </View>
       </View>
       {note ? (
-        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2} className="text-sm text-white opacity-80">
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={2}
+          className="text-sm text-white opacity-80">
           {note}
         </Text>
       ) : null}

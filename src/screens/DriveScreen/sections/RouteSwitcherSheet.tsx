@@ -16,9 +16,16 @@ export default function RouteSwitcherSheet({trip, route, onClose}: Props) {
   return (
     <Sheet title="Switch route" onClose={onClose}>
       {origin ? (
-        <RouteSwitcher trip={trip} currentKind={route.kind} origin={origin} onSwitched={onClose} />
+        <RouteSwitcher
+          trip={trip}
+          currentKind={route.kind}
+          origin={origin}
+          onSwitched={onClose}
+        />
       ) : (
-        <Text className="text-muted">Other routes will show once your phone finds its location.</Text>
+        <Text className="text-muted">
+          Other routes will show once your phone finds its location.
+        </Text>
       )}
     </Sheet>
   );

@@ -20,14 +20,19 @@ export default function TurnListSheet({route, traveledM, onClose}: Props) {
     <Sheet title="Turns" onClose={onClose}>
       <View>
         {steps.map((step, index) => {
-          const distanceM = step.startM - (steps[index - 1]?.startM ?? traveledM);
+          const distanceM =
+            step.startM - (steps[index - 1]?.startM ?? traveledM);
           return (
             <ListRow
               key={route.steps.indexOf(step)}
               icon={MANEUVER_ICONS[step.maneuver]}
               tone={index === 0 ? 'primary' : 'muted'}
               title={step.instruction}
-              subtitle={distanceM > 0 ? `${index === 0 ? 'In' : 'After'} ${formatDistance(distanceM)}` : undefined}
+              subtitle={
+                distanceM > 0
+                  ? `${index === 0 ? 'In' : 'After'} ${formatDistance(distanceM)}`
+                  : undefined
+              }
             />
           );
         })}

@@ -6,7 +6,7 @@ import NavigationIcon from 'lucide-react-native/icons/navigation';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {v4 as generateUuid} from 'uuid';
+import {v4 as createUuid} from 'uuid';
 
 import {createRoutePlanQuery} from '@/api/routes';
 import {preferredRouteKindAtom} from '@/atoms/trip';
@@ -27,30 +27,61 @@ import {useSession} from '@/runtime/SessionProvider';
 
 import PlannerMap from './PlannerMap';
 
-type Props = RoutingParams['RoutePlanner'] & {origin: Origin; originName?: string};
+type Props = RoutingParams['RoutePlanner'] & {
+  origin: Origin;
+  originName?: string;
+};
 
-export default function Planner({origin, originName, destination, departAt, isEvacuation}: Props) {
+export default function Planner({
+  origin,
+  originName,
+  destination,
+  departAt,
+  isEvacuation,
+}: Props) {
   const session = useSession();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [preferredKind, setPreferredKind] = useAtom(preferredRouteKindAtom);
   const [areConditionsOpen, setAreConditionsOpen] = useState(false);
-  const request = {...toOriginFields(origin), destLat: destination.lat, destLng: destination.lng, ignoresCrime: isEvacuation};
+  const request = {
+    ...toOriginFields(origin),
+    destLat: destination.lat,
+    destLng: destination.lng,
+    ignoresCrime: isEvacuation,
+  };
   const query = useQuery(createRoutePlanQuery(session, {...request, departAt}));
-  const routes = query.data?.routes.slice(0, isEvacuation ? 1 : undefined) ?? [];
+  const routes =
+    query.data?.routes.slice(0, isEvacuation ? 1 : undefined) ?? [];
   const kind = isEvacuation ? 'fastest' : preferredKind;
   const selectedRoute = routes.find(route => route.kind === kind);
 
   const start = useMutation({
-    mutationFn: () => startTrip(session, {...request, id: generateUuid(), kind, destName: destination.name}),
+    mutationFn: () =>
+      startTrip(session, {
+        ...request,
+        id: createUuid(),
+        kind,
+        destName: destination.name,
+      }),
   });
   const openDrive = () => navigation.dispatch(StackActions.replace('Drive'));
 
   return (
     <View className="flex-1 bg-fill">
-      <PlannerMap origin={origin} destination={destination} routes={routes} selectedKind={kind} onSelect={setPreferredKind} />
-      <View className="max-h-[68%] rounded-t-3xl bg-surface pt-4" style={[FLOATING_SHADOW, {paddingBottom: insets.bottom + 12}]}>
-        <ScrollView className="grow-0" contentContainerClassName="gap-2 px-5 pb-3">
+      <PlannerMap
+        origin={origin}
+        destination={destination}
+        routes={routes}
+        selectedKind={kind}
+        onSelect={setPreferredKind}
+      />
+      <View
+        className="max-h-[68%] rounded-t-3xl bg-surface pt-4"
+        style={[FLOATING_SHADOW, {paddingBottom: insets.bottom + 12}]}>
+        <ScrollView
+          className="grow-0"
+          contentContainerClassName="gap-2 px-5 pb-3">
           <View className="-mr-2 mb-1 flex-row items-center">
             <View className="flex-1">
               <Text variant="heading" numberOfLines={2} className="text-xl">
@@ -61,13 +92,27 @@ export default function Planner({origin, originName, destination, departAt, isEv
                 {originName ? ` from ${originName}` : ''} · typical traffic
               </Text>
             </View>
-            {selectedRoute && <IconButton icon={CloudSunRainIcon} color="primary" label="Along the way" onPress={() => setAreConditionsOpen(true)} />}
+            {selectedRoute && (
+              <IconButton
+                icon={CloudSunRainIcon}
+                color="primary"
+                label="Along the way"
+                onPress={() => setAreConditionsOpen(true)}
+              />
+            )}
           </View>
           <RouteAlertBanner segments={selectedRoute?.segments ?? []} />
           <RoutePlanView query={query}>
-            <RouteOptions routes={routes} selectedKind={kind} onSelect={setPreferredKind} />
+            <RouteOptions
+              routes={routes}
+              selectedKind={kind}
+              onSelect={setPreferredKind}
+            />
             {isEvacuation && (
-              <Text variant="caption">Evacuation traffic can be much slower. Follow officials and road signs.</Text>
+              <Text variant="caption">
+                Evacuation traffic can be much slower. Follow officials and road
+                signs.
+              </Text>
             )}
           </RoutePlanView>
         </ScrollView>

@@ -25,11 +25,18 @@ interface Props {
   onSelect(kind: RouteKind): void;
 }
 
-export default function PlannerMap({origin, destination, routes, selectedKind, onSelect}: Props) {
+export default function PlannerMap({
+  origin,
+  destination,
+  routes,
+  selectedKind,
+  onSelect,
+}: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
-  const drawnKind = routes.find(route => route.kind === selectedKind)?.sameAs ?? selectedKind;
+  const drawnKind =
+    routes.find(route => route.kind === selectedKind)?.sameAs ?? selectedKind;
   const lines = routes
     .filter(route => !route.sameAs)
     .map(({kind, polyline}) => ({kind, points: decodePolyline(polyline)}));
@@ -41,13 +48,31 @@ export default function PlannerMap({origin, destination, routes, selectedKind, o
         points={[origin, destination, ...lines.flatMap(line => line.points)]}
         padding={{top: insets.top, right: 0, bottom: PANEL_OVERLAP, left: 0}}>
         {lines.map(({kind, points}) => (
-          <RouteLine key={kind} points={points} isSelected={kind === drawnKind} onPress={() => onSelect(kind)} />
+          <RouteLine
+            key={kind}
+            points={points}
+            isSelected={kind === drawnKind}
+            onPress={() => onSelect(kind)}
+          />
         ))}
-        <PersonMarker people={[{userId: user.id, name: user.displayName}]} position={origin} accessibilityLabel="Starting point" />
-        <IconMarker icon={FlagIcon} position={destination} accessibilityLabel={destination.name} />
+        <PersonMarker
+          people={[{userId: user.id, name: user.displayName}]}
+          position={origin}
+          accessibilityLabel="Starting point"
+        />
+        <IconMarker
+          icon={FlagIcon}
+          position={destination}
+          accessibilityLabel={destination.name}
+        />
       </FittedMap>
       <View className="absolute left-4 pt-2" style={{top: insets.top}}>
-        <IconButton variant="floating" icon={ChevronLeftIcon} label="Back" onPress={navigation.goBack} />
+        <IconButton
+          variant="floating"
+          icon={ChevronLeftIcon}
+          label="Back"
+          onPress={navigation.goBack}
+        />
       </View>
     </View>
   );
