@@ -16,7 +16,7 @@ func listCircleMemberIDs(ctx context.Context, db *database.DB, userIDs []uuid.UU
 	err := db.WithContext(ctx).Raw(`
 		SELECT user_id, circle_id FROM memberships
 		WHERE circle_id IN (SELECT circle_id FROM memberships WHERE user_id = ANY (?::uuid[]))`,
-		database.NewArray(userIDs)).Scan(&rows).Error
+		database.NewUUIDArray(userIDs)).Scan(&rows).Error
 	memberIDsByCircle := lo.GroupByMap(rows, func(row membership) (uuid.UUID, uuid.UUID) { return row.CircleID, row.UserID })
 	return lo.Associate(rows, func(row membership) (uuid.UUID, []uuid.UUID) { return row.UserID, memberIDsByCircle[row.CircleID] }), err
 }

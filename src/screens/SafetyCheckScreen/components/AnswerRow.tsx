@@ -5,10 +5,8 @@ import Avatar from '@/components/Avatar';
 import IconButton from '@/components/IconButton';
 import ListRow from '@/components/ListRow';
 import SafetyAnswerBadge from '@/components/storms/SafetyAnswerBadge';
-import {buildCallUrl} from '@/domain/emergencyLinks';
 import {formatAge} from '@/domain/formatTime';
-import {useServices} from '@/services/ServicesProvider';
-import {showErrorToast} from '@/utils/toast';
+import {useDialer} from '@/hooks/useDialer';
 
 interface Props {
   member: CircleMember;
@@ -16,7 +14,7 @@ interface Props {
 }
 
 export default function AnswerRow({member, check}: Props) {
-  const {linking} = useServices();
+  const openDialer = useDialer();
   const {userId, displayName, phone} = member;
   return (
     <ListRow
@@ -31,9 +29,7 @@ export default function AnswerRow({member, check}: Props) {
               icon={PhoneIcon}
               color="primary"
               label={`Call ${displayName}`}
-              onPress={() =>
-                linking.openUrl(buildCallUrl(phone)).catch(showErrorToast)
-              }
+              onPress={() => openDialer(phone)}
             />
           )}
         </>
