@@ -1,3 +1,5 @@
 import type {BackgroundModule} from '@/runtime/Session';
 
-export const trackersModule: BackgroundModule = {};
+import {scanForTrackers} from './scanner';
+
+export const trackersModule: BackgroundModule = {tasks: [scanForTrackers]};

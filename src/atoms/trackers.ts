@@ -1,0 +1,22 @@
+import {atom} from 'jotai';
+
+import type {DeviceTrack, ScanSample} from '@/domain/trackers/sample';
+import type {BluetoothState} from '@/services/sensors';
+
+import {createPersistedAtom} from './createPersistedAtom';
+
+/** Oldest first. They never leave the phone. */
+export const scanSamplesAtom = atom<ScanSample[]>([]);
+
+/** Includes dismissed devices. */
+export const suspectTrackersAtom = atom<DeviceTrack[]>([]);
+
+export const dismissedDeviceKeysAtom = createPersistedAtom<string[]>(
+  'dismissedDeviceKeys',
+  [],
+);
+
+/** Null until the plan and the permission allow scanning. */
+export const bluetoothStateAtom = atom<BluetoothState | null>(null);
+
+export const isFollowCheckRunningAtom = atom(false);
