@@ -132,3 +132,19 @@ test('a pin on the map gets its threat report', async ({server, openPhone}) => {
 
   await expect(phone.page.getByText('What gets reported')).toBeVisible();
 });
+
+test('the crime layer shows its legend over the town', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await server.createUser('Dana'), {
+    position: server.landmarks.downtown,
+  });
+  await phone.pressButton('Map layers');
+
+  await phone.page.getByRole('switch', {name: 'Crime heat'}).click();
+  await phone.pressButton('Close');
+
+  await expect(phone.page.getByText('More crime reports')).toBeVisible();
+  await phone.saveScreenshots('crime-heat');
+});

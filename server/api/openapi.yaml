@@ -1962,7 +1962,7 @@ components:
       type: object
       required: [level, polyline]
       properties:
-        level: {type: integer, minimum: 1, maximum: 4}
+        level: {type: integer, minimum: 1, maximum: 5}
         polyline:
           description: The hexagon's vertices as an encoded polyline of precision 5.
           type: string

@@ -1,6 +1,7 @@
 import {keepPreviousData, queryOptions, skipToken} from '@tanstack/react-query';
 
 import {isPausedAtom, latestFixAtom} from '@/atoms/location';
+import {STALE_AGE_MS} from '@/domain/memberStatus';
 import type {Session} from '@/runtime/Session';
 import type {MapBounds} from '@/services/map';
 
@@ -9,7 +10,6 @@ import {TRANSIENT_QUERY_OPTIONS} from './queryCache';
 
 /** The server refreshes its alerts at the same rate. */
 const REFETCH_INTERVAL_MS = 60_000;
-const MAX_FIX_AGE_MS = 15 * 60_000;
 
 /** Without `at` it scores the present. */
 export function createScoreQuery(
@@ -33,7 +33,7 @@ export function createOwnScoreQuery(session: Session) {
     queryKey: ['ownScore'],
     queryFn: ({signal}) => {
       const fix = session.store.get(latestFixAtom);
-      const isRecent = fix && Date.now() - fix.timestampMs <= MAX_FIX_AGE_MS;
+      const isRecent = fix && Date.now() - fix.timestampMs <= STALE_AGE_MS;
       if (!isRecent || session.store.get(isPausedAtom)) {
         return null;
       }

@@ -58,10 +58,11 @@ export const AVATAR_COLORS = [
 
 /** The crime map's levels, fewest reports first. Opacity rises too, so they differ without hue. */
 export const HEAT_COLORS = [
-  '#F2CB5B40',
-  '#F79A3E59',
-  '#E8542B70',
-  '#C8102E8C',
+  '#F2CB5B2E',
+  '#F7A83E3D',
+  '#F0772F47',
+  '#E0402B52',
+  '#C8102E66',
 ] as const;
 
 export const FONTS = {

@@ -12,7 +12,11 @@ paths:
           in: query
           description: With `lng`, puts the nearest of similar matches first.
           schema: {$ref: '#/components/schemas/Latitude'}
-        - {name: lng, in: query, schema: {$ref: '#/components/schemas/Longitude'}}
+        - {
+            name: lng,
+            in: query,
+            schema: {$ref: '#/components/schemas/Longitude'},
+          }
       responses:
         '200':
           description: Up to ten results, best first.

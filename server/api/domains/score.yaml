@@ -34,10 +34,30 @@ paths:
       operationId: getCrimeHeat
       summary: Returns the incident density in a map viewport.
       parameters:
-        - {name: south, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
-        - {name: west, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
-        - {name: north, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
-        - {name: east, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+        - {
+            name: south,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Latitude'},
+          }
+        - {
+            name: west,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Longitude'},
+          }
+        - {
+            name: north,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Latitude'},
+          }
+        - {
+            name: east,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Longitude'},
+          }
       responses:
         '200':
           description: The cells that have incidents.
@@ -47,8 +67,20 @@ paths:
         default: {$ref: '#/components/responses/Failure'}
 components:
   parameters:
-    PointLat: {name: lat, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
-    PointLng: {name: lng, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+    PointLat:
+      {
+        name: lat,
+        in: query,
+        required: true,
+        schema: {$ref: '#/components/schemas/Latitude'},
+      }
+    PointLng:
+      {
+        name: lng,
+        in: query,
+        required: true,
+        schema: {$ref: '#/components/schemas/Longitude'},
+      }
     ScoreTime:
       name: at
       in: query
@@ -57,7 +89,23 @@ components:
   schemas:
     ScoreResult:
       type: object
-      required: [lat, lng, at, score, crimeComponent, hourComponent, alertComponent, incidentCount, newestIncidentAt, placeName, advice, adviceItems, alerts, alertFeed]
+      required:
+        [
+          lat,
+          lng,
+          at,
+          score,
+          crimeComponent,
+          hourComponent,
+          alertComponent,
+          incidentCount,
+          newestIncidentAt,
+          placeName,
+          advice,
+          adviceItems,
+          alerts,
+          alertFeed,
+        ]
       properties:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
@@ -151,7 +199,7 @@ components:
       type: object
       required: [level, polyline]
       properties:
-        level: {type: integer, minimum: 1, maximum: 4}
+        level: {type: integer, minimum: 1, maximum: 5}
         polyline:
           description: The hexagon's vertices as an encoded polyline of precision 5.
           type: string

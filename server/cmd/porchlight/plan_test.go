@@ -1,8 +1,6 @@
 package main
 
 import (
-	"io"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -11,17 +9,6 @@ import (
 	"porchlight.app/server/internal/plan"
 	"porchlight.app/server/internal/testserver"
 )
-
-func runPlanSet(t *testing.T, server *testserver.Server, email, planID string) (string, error) {
-	t.Setenv("DATABASE_URL", server.Config.DatabaseURL)
-	var output strings.Builder
-	command := newRootCommand()
-	command.SetOut(&output)
-	command.SetErr(io.Discard)
-	command.SetArgs([]string{"plan", "set", email, planID})
-	err := command.ExecuteContext(t.Context())
-	return output.String(), err
-}
 
 func TestPlanSetAssignsEachKindOfPlan(t *testing.T) {
 	server := testserver.Start(t)
@@ -32,7 +19,7 @@ func TestPlanSetAssignsEachKindOfPlan(t *testing.T) {
 		{"family_core", "dana@example.com: tier plus, circle plan family_core, effective tier plus\n"},
 		{"free", "dana@example.com: tier free, circle plan none, effective tier free\n"},
 	} {
-		actualOutput, err := runPlanSet(t, server, " Dana@Example.com", step.planID)
+		actualOutput, err := runCommand(t, server, "plan", "set", " Dana@Example.com", step.planID)
 
 		require.NoError(t, err)
 		require.Equal(t, step.expectedOutput, actualOutput)
@@ -48,7 +35,7 @@ func TestPlanSetNamesTheCauseOfARefusal(t *testing.T) {
 		{"dana@example.com", "family_core"}: plan.ErrNeedsCircle,
 		{"unknown@example.com", "core"}:     account.ErrUserNotFound,
 	} {
-		_, err := runPlanSet(t, server, arguments[0], arguments[1])
+		_, err := runCommand(t, server, "plan", "set", arguments[0], arguments[1])
 
 		require.ErrorIs(t, err, expectedError)
 	}

@@ -2,13 +2,13 @@ package risk
 
 import (
 	"math"
+	"sort"
 
 	"porchlight.app/server/internal/crime"
 	"porchlight.app/server/internal/geo"
 )
 
 const (
-	heatLevelCount = 4
 	// Portals round positions to a block, so smaller cells would show the rounding.
 	minCellRadiusM = 150
 	maxCellRadiusM = 5_000
@@ -16,6 +16,9 @@ const (
 	maxViewportRadiusCount = 40
 	maxMapLatDeg           = 85 // Where a Mercator map ends.
 )
+
+// The density at which each level starts, as a count within crime.NearbyRadiusM.
+var levelDensities = []float64{0, 33, 100, 300, 900}
 
 // HeatCoverage says whether the absence of cells means anything.
 type HeatCoverage string
@@ -30,7 +33,7 @@ const (
 // HeatCell is a hexagon with incidents.
 type HeatCell struct {
 	Outline []geo.Point
-	Level   int // 1 to 4: the quarter of the crime component's range that this density would give.
+	Level   int // 1 to 5.
 }
 
 // HeatMap is the incident density in a viewport.
@@ -56,8 +59,9 @@ func (s *Service) BuildHeatMap(viewport geo.Bounds) HeatMap {
 			}
 		}
 		if incidentCount > 0 {
-			component := computeCrimeComponent(float64(incidentCount) * crime.NearbyRadiusM * crime.NearbyRadiusM / (grid.radiusM * grid.radiusM))
-			heatMap.Cells = append(heatMap.Cells, HeatCell{Outline: grid.buildOutline(center), Level: 1 + int(component*heatLevelCount)})
+			density := float64(incidentCount) * crime.NearbyRadiusM * crime.NearbyRadiusM / (grid.radiusM * grid.radiusM)
+			level := sort.SearchFloat64s(levelDensities, density)
+			heatMap.Cells = append(heatMap.Cells, HeatCell{Outline: grid.buildOutline(center), Level: level})
 		}
 	}
 	return heatMap

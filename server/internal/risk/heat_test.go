@@ -40,7 +40,7 @@ func TestHeatLevelRisesWithDensity(t *testing.T) {
 	server := testserver.Start(t)
 	user := server.CreateUser("Dana")
 
-	for incidentCount, expectedLevel := range map[int]int{3: 2, 5: 3, 5_000: 4} {
+	for incidentCount, expectedLevel := range map[int]int{3: 2, 5: 3, 20: 4, 5_000: 5} {
 		server.ImportIncidents(testserver.NewIncidents(point, incidentCount, 12))
 
 		assert.Equal(t, expectedLevel, getHeat(user, viewportQuery).Cells[0].Level)

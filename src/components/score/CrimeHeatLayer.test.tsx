@@ -22,14 +22,14 @@ function LayerWithLegend() {
 
 it('draws a cell in the color of its level', async () => {
   const phone = new TestPhone();
-  const cells = [{level: 4, polyline: '_p~iF~ps|U'}];
+  const cells = [{level: 5, polyline: '_p~iF~ps|U'}];
   phone.api.respond('GET /crime/heat', {coverage: 'covered', cells});
 
   await renderScreen(phone, LayerWithLegend);
 
   expect(screen.getByTestId('polygon').props).toMatchObject({
     points: [{lat: 38.5, lng: -120.2}],
-    fillColor: '#C8102E8C',
+    fillColor: '#C8102E66',
   });
 });
 

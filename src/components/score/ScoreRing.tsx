@@ -1,13 +1,8 @@
 import {View} from 'react-native';
-import Svg, {Circle} from 'react-native-svg';
 
+import ProgressRing from '@/components/ProgressRing';
 import Text from '@/components/Text';
 import type {Tone} from '@/constants/tones';
-import {useColors} from '@/hooks/useColors';
-
-const RADIUS = 45;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const RING_PROPS = {cx: 50, cy: 50, r: RADIUS, strokeWidth: 9, fill: 'none'};
 
 interface Props {
   score: number | null;
@@ -16,9 +11,6 @@ interface Props {
 }
 
 export default function ScoreRing({score, tone, isCompact}: Props) {
-  const colors = useColors();
-  const size = isCompact ? 72 : 164;
-  const trackColor = tone === 'muted' ? colors.border : colors[`${tone}-tint`];
   return (
     <View
       accessible
@@ -26,18 +18,11 @@ export default function ScoreRing({score, tone, isCompact}: Props) {
       aria-label={
         score === null ? 'No Worry Score' : `Worry Score ${score} out of 10`
       }>
-      <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Circle {...RING_PROPS} stroke={trackColor} />
-        {score !== null && (
-          <Circle
-            {...RING_PROPS}
-            stroke={colors[tone]}
-            strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * score) / 10, CIRCUMFERENCE]}
-            transform="rotate(-90 50 50)"
-          />
-        )}
-      </Svg>
+      <ProgressRing
+        fraction={(score ?? 0) / 10}
+        size={isCompact ? 72 : 164}
+        tone={tone}
+      />
       <View className="absolute inset-0 items-center justify-center">
         <Text
           allowFontScaling={false}

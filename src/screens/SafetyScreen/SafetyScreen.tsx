@@ -9,6 +9,7 @@ import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import ListRow from '@/components/ListRow';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
+import SosContactsBanner from '@/components/sos/SosContactsBanner';
 import {useStormSummary} from '@/hooks/useStorms';
 
 import LockedBadge from './components/LockedBadge';
@@ -21,6 +22,7 @@ export default function SafetyScreen() {
   return (
     <Screen title="Safety">
       <OwnScoreCard />
+      <SosContactsBanner />
       <Section title="Before you go">
         <ListRow
           icon={CloudLightningIcon}
