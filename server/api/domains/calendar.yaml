@@ -5,8 +5,18 @@ paths:
       summary: Returns the circle's occurrences that overlap a range of up to 100 days, by start.
       description: The first 25 upcoming ones that the caller attends and that have a place carry a leave-by status.
       parameters:
-        - {name: from, in: query, required: true, schema: {type: string, format: date-time}}
-        - {name: to, in: query, required: true, schema: {type: string, format: date-time}}
+        - {
+            name: from,
+            in: query,
+            required: true,
+            schema: {type: string, format: date-time},
+          }
+        - {
+            name: to,
+            in: query,
+            required: true,
+            schema: {type: string, format: date-time},
+          }
       responses:
         '200':
           description: The occurrences.
@@ -17,7 +27,11 @@ paths:
   /events/{id}:
     parameters:
       - $ref: '#/components/parameters/PathId'
-      - {name: occurrenceIndex, in: query, schema: {$ref: '#/components/schemas/OccurrenceIndex'}}
+      - {
+          name: occurrenceIndex,
+          in: query,
+          schema: {$ref: '#/components/schemas/OccurrenceIndex'},
+        }
     get:
       operationId: getEvent
       summary: Returns one occurrence, by default the first.

@@ -63,7 +63,12 @@ components:
       properties:
         title: {$ref: '#/components/schemas/TaskTitle'}
         assigneeId: {type: string, format: uuid}
-        due: {type: string, format: date, description: The same date in every time zone.}
+        due:
+          {
+            type: string,
+            format: date,
+            description: The same date in every time zone.,
+          }
     Task:
       allOf:
         - $ref: '#/components/schemas/TaskDraft'

@@ -48,7 +48,7 @@ func (s *Service) SaveEvent(ctx context.Context, editorID uuid.UUID, draft Draft
 		}
 		var previous *Occurrence
 		if stored != nil {
-			previous = stored.findNextOccurrence(now)
+			previous = stored.findAffectedOccurrence(now)
 			event.DeletedIndexes = lo.Ternary(event.RepeatsWeekly, stored.DeletedIndexes, nil)
 		} else if draft.Replaces != nil {
 			if previous, err = s.deleteOccurrence(ctx, editorID, *draft.Replaces, now); err != nil {
@@ -58,7 +58,7 @@ func (s *Service) SaveEvent(ctx context.Context, editorID uuid.UUID, draft Draft
 		if err := s.store.saveEvent(ctx, event, now); err != nil {
 			return change{}, err
 		}
-		return change{previous: previous, current: event.findNextOccurrence(now), isSeries: event.RepeatsWeekly}, s.checkLimits(ctx, family.ID)
+		return change{previous: previous, current: event.findAffectedOccurrence(now), isSeries: event.RepeatsWeekly}, s.checkLimits(ctx, family.ID)
 	})
 }
 
@@ -69,7 +69,7 @@ func (s *Service) DeleteEvent(ctx context.Context, editorID, eventID uuid.UUID) 
 		if event == nil || err != nil {
 			return change{}, err
 		}
-		return change{previous: event.findNextOccurrence(now), isSeries: event.RepeatsWeekly}, s.store.deleteEvent(ctx, eventID)
+		return change{previous: event.findAffectedOccurrence(now), isSeries: event.RepeatsWeekly}, s.store.deleteEvent(ctx, eventID)
 	})
 }
 

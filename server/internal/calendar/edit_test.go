@@ -96,6 +96,16 @@ func TestAttendeeIsToldOfChangesToTheirPlans(t *testing.T) {
 	}
 }
 
+func TestMovingAnEventIntoThePastIsNoCancellation(t *testing.T) {
+	t.Parallel()
+	f := startFamily(t)
+	f.saveEvent(nil)
+
+	f.saveEvent(object{"start": "2026-06-10T15:55:00Z"})
+
+	require.Equal(t, []string{"Dana moved Soccer: Wed, Jun 10, 11:55 AM EDT"}, f.listPushTexts(f.teen, "event_change")[1:])
+}
+
 func TestInvalidEventIsRefused(t *testing.T) {
 	t.Parallel()
 	f := startFamily(t)

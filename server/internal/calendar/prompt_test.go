@@ -4,6 +4,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
@@ -210,7 +211,12 @@ func TestSeriesPromptsAgainTheNextWeek(t *testing.T) {
 	f.runPromptJobAt(0)
 	f.runPromptJobAt(6 * time.Minute)
 
-	f.runPromptJobAt(7 * 24 * time.Hour)
+	// Advancing the server's own clock by a week would fire its tickers 600,000 times.
+	nextWeekService := calendar.NewService(calendar.Dependencies{
+		DB: f.App.DB, Locations: f.App.Locations, Notifications: f.App.Notifications,
+		Clock: clockwork.NewFakeClockAt(testserver.StartTime.AddDate(0, 0, 7)),
+	})
+	require.NoError(t, nextWeekService.SendPrompts(t.Context()))
 
 	reminders := f.ListPushes(f.teen, "event_reminder")
 	require.Len(t, reminders, 2)

@@ -17,14 +17,24 @@ type change struct {
 	isSeries          bool
 }
 
+// findAffectedOccurrence returns nil for a series that has ended.
+func (e *Event) findAffectedOccurrence(now time.Time) *Occurrence {
+	if e.RepeatsWeekly {
+		return e.findNextOccurrence(now)
+	}
+	return new(e.computeOccurrence(0))
+}
+
 // buildPushes addresses the attendees whose plans the change affects. Other edits cause no push.
 func (c change) buildPushes(editorID uuid.UUID, editorName string, now time.Time) (pushes []notification.Request) {
 	previousIDs, currentIDs := listUpcomingAttendees(c.previous, now), listUpcomingAttendees(c.current, now)
 	for _, attendeeID := range lo.Without(lo.Union(previousIDs, currentIDs), editorID) {
 		action, occurrence := "", c.current
 		switch {
-		case len(currentIDs) == 0:
+		case c.current == nil:
 			action, occurrence = "canceled", c.previous
+		case !c.current.End.After(now):
+			action = "moved"
 		case !slices.Contains(currentIDs, attendeeID):
 			action, occurrence = "removed you from", c.previous
 		case !slices.Contains(previousIDs, attendeeID):

@@ -60,7 +60,8 @@ func (s *devServer) seedEvents(ctx context.Context, family *demofamily.Family) e
 	}{
 		{
 			calendar.Event{Title: "Soccer practice", RepeatsWeekly: true, Notes: "Field 3. Bring cleats and a water bottle."},
-			0, 17, 30, 90 * time.Minute, demotown.SoccerField, members{family.Dana, family.Maya},
+			0, 17, 30, 90 * time.Minute, demotown.SoccerField,
+			members{family.Dana, family.Maya},
 		},
 		{calendar.Event{Title: "Piano lesson", RepeatsWeekly: true}, 0, 16, 0, 45 * time.Minute, demotown.Downtown, members{family.Leo}},
 		{calendar.Event{Title: "Eye exam"}, 1, 10, 15, time.Hour, demotown.Office, members{family.Sam, family.Rosa}},
@@ -86,7 +87,9 @@ func (s *devServer) seedEvents(ctx context.Context, family *demofamily.Family) e
 
 func (s *devServer) seedTasks(ctx context.Context, family *demofamily.Family) error {
 	year, month, today := s.app.Clock.Now().In(family.TimeZone).Date()
-	computeDate := func(dayOffset int) *time.Time { return new(time.Date(year, month, today+dayOffset, 0, 0, 0, 0, time.UTC)) }
+	computeDate := func(dayOffset int) *time.Time {
+		return new(time.Date(year, month, today+dayOffset, 0, 0, 0, 0, time.UTC))
+	}
 	doneTaskID := uuid.New()
 	for _, seed := range []task.Task{
 		{ID: uuid.New(), Title: "Return the library books", AssigneeID: &family.Maya.ID, Due: computeDate(-1)},
