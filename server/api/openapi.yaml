@@ -170,6 +170,64 @@ paths:
       responses:
         '204': {description: The session is revoked.}
         default: {$ref: '#/components/responses/Failure'}
+  /events:
+    get:
+      operationId: listEvents
+      summary: Returns the circle's occurrences that overlap a range of up to 100 days, by start.
+      description: The first 25 upcoming ones that the caller attends and that have a place carry a leave-by status.
+      parameters:
+        - {name: from, in: query, required: true, schema: {type: string, format: date-time}}
+        - {name: to, in: query, required: true, schema: {type: string, format: date-time}}
+      responses:
+        '200':
+          description: The occurrences.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CalendarEventList'}
+        default: {$ref: '#/components/responses/Failure'}
+  /events/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+      - {name: occurrenceIndex, in: query, schema: {$ref: '#/components/schemas/OccurrenceIndex'}}
+    get:
+      operationId: getEvent
+      summary: Returns one occurrence, by default the first.
+      responses:
+        '200':
+          description: The occurrence.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CalendarEvent'}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: saveEvent
+      summary: Creates or replaces the event with a client-generated ID. Idempotent.
+      description: In a series, `start` and `end` are those of `occurrenceIndex`, and every other week moves with it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EventDraft'}
+      responses:
+        '204': {description: The event is stored.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteEvent
+      summary: Deletes one occurrence, or without `occurrenceIndex` all of them. Idempotent.
+      responses:
+        '204': {description: The event or the occurrence no longer exists.}
+        default: {$ref: '#/components/responses/Failure'}
+  /circle/next-events:
+    get:
+      operationId: listNextEvents
+      summary: Returns each member's next occurrence that starts within 7 days.
+      responses:
+        '200':
+          description: One entry per member who has such an occurrence.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NextEventList'}
+        default: {$ref: '#/components/responses/Failure'}
   /cameras:
     get:
       operationId: listCameras
@@ -901,6 +959,55 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/EvacuationResult'}
         default: {$ref: '#/components/responses/Failure'}
+  /tasks:
+    get:
+      operationId: listTasks
+      summary: Returns the circle's open tasks by due date, then the done ones, latest first.
+      responses:
+        '200':
+          description: The tasks.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TaskList'}
+        default: {$ref: '#/components/responses/Failure'}
+  /tasks/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: saveTask
+      summary: Creates or replaces the task with a client-generated ID, and keeps its `done`. Idempotent.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TaskDraft'}
+      responses:
+        '204': {description: The task is stored.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteTask
+      summary: Deletes a task. Idempotent.
+      responses:
+        '204': {description: The task no longer exists.}
+        default: {$ref: '#/components/responses/Failure'}
+  /tasks/{id}/done:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: setTaskDone
+      summary: Completes or reopens a task. Idempotent.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [done]
+              properties:
+                done: {type: boolean}
+      responses:
+        '204': {description: The state is stored.}
+        default: {$ref: '#/components/responses/Failure'}
   /trips:
     post:
       operationId: startTrip
@@ -1033,7 +1140,7 @@ components:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
     ResourceName:
-      enum: [currentUser, threads, checkIns, circle, circleMap, plans, safetyCheck, sessions, grants, accessLog, sos, sosContacts, storms, activeTrip]
+      enum: [currentUser, events, threads, checkIns, circle, circleMap, plans, safetyCheck, sessions, grants, accessLog, sos, sosContacts, storms, tasks, activeTrip]
       description: The first element of the app's query keys for that resource.
       type: string
     Email:
@@ -1172,6 +1279,97 @@ components:
       required: [token]
       properties:
         token: {type: string}
+    EventTitle:
+      type: string
+      maxLength: 100
+      pattern: '\S'
+      x-message: Enter a title of up to 100 characters.
+    EventNotes:
+      type: string
+      maxLength: 2000
+      x-message: Notes can be up to 2,000 characters.
+    OccurrenceIndex:
+      description: The number of weeks since the first occurrence.
+      type: integer
+      minimum: 0
+      maximum: 1039
+    OccurrenceKey:
+      type: object
+      required: [id, occurrenceIndex]
+      properties:
+        id: {type: string, format: uuid}
+        occurrenceIndex: {$ref: '#/components/schemas/OccurrenceIndex'}
+    EventFields:
+      description: '`lat` and `lng` go together.'
+      type: object
+      required: [title, start, end, timeZone, attendeeIds]
+      properties:
+        title: {$ref: '#/components/schemas/EventTitle'}
+        notes: {$ref: '#/components/schemas/EventNotes'}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time, description: Exclusive.}
+        timeZone:
+          description: The IANA zone in which a series keeps its time of day.
+          type: string
+          maxLength: 64
+        isAllDay:
+          description: Widens `start` and `end` to whole days of `timeZone`.
+          type: boolean
+        repeatsWeekly: {type: boolean}
+        repeatsUntil:
+          description: The last date on which an occurrence may start.
+          type: string
+          format: date
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        placeName: {type: string, maxLength: 300}
+        placeAddress: {type: string, maxLength: 300}
+        attendeeIds:
+          type: array
+          minItems: 1
+          maxItems: 5
+          items: {type: string, format: uuid}
+          x-message: Choose who's going.
+    EventDraft:
+      allOf:
+        - $ref: '#/components/schemas/EventFields'
+        - type: object
+          description: Saving deletes the occurrence in `replaces`, which is how one week of a series is edited.
+          properties:
+            replaces: {$ref: '#/components/schemas/OccurrenceKey'}
+    CalendarEvent:
+      description: One occurrence of an event.
+      allOf:
+        - $ref: '#/components/schemas/OccurrenceKey'
+        - $ref: '#/components/schemas/EventFields'
+        - $ref: '#/components/schemas/LeaveByFields'
+        - type: object
+          description: The dates are inclusive and in `timeZone`. An all-day event shows on them in every zone.
+          required: [circleId, startDate, endDate]
+          properties:
+            circleId: {type: string, format: uuid}
+            startDate: {type: string, format: date}
+            endDate: {type: string, format: date}
+    CalendarEventList:
+      type: object
+      required: [events]
+      properties:
+        events:
+          type: array
+          items: {$ref: '#/components/schemas/CalendarEvent'}
+    NextEventList:
+      type: object
+      required: [members]
+      properties:
+        members:
+          type: array
+          items: {$ref: '#/components/schemas/MemberNextEvent'}
+    MemberNextEvent:
+      type: object
+      required: [userId, event]
+      properties:
+        userId: {type: string, format: uuid}
+        event: {$ref: '#/components/schemas/CalendarEvent'}
     RoadCamera:
       type: object
       required: [id, name, lat, lng, viewNames]
@@ -2314,6 +2512,34 @@ components:
           enum: [shelter, road, no_road, outside_zones, no_zone_data, no_map_data]
         destination: {$ref: '#/components/schemas/Coordinate'}
         shelterName: {type: string}
+    TaskTitle:
+      type: string
+      maxLength: 200
+      pattern: '\S'
+      x-message: Describe the task in up to 200 characters.
+    TaskDraft:
+      type: object
+      required: [title]
+      properties:
+        title: {$ref: '#/components/schemas/TaskTitle'}
+        assigneeId: {type: string, format: uuid}
+        due: {type: string, format: date, description: The same date in every time zone.}
+    Task:
+      allOf:
+        - $ref: '#/components/schemas/TaskDraft'
+        - type: object
+          required: [id, circleId, done]
+          properties:
+            id: {type: string, format: uuid}
+            circleId: {type: string, format: uuid}
+            done: {type: boolean}
+    TaskList:
+      type: object
+      required: [tasks]
+      properties:
+        tasks:
+          type: array
+          items: {$ref: '#/components/schemas/Task'}
     TripDestinationName:
       type: string
       maxLength: 200

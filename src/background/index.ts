@@ -9,6 +9,7 @@ import {locationModule} from './location';
 import {scoreModule} from './score';
 import {sosModule} from './sos';
 import {stormsModule} from './storms';
+import {tasksModule} from './tasks';
 import {trackersModule} from './trackers';
 import {tripModule} from './trip';
 
@@ -22,6 +23,7 @@ export const BACKGROUND_MODULES: BackgroundModule[] = [
   stormsModule,
   tripModule,
   chatModule,
+  tasksModule,
   trackersModule,
   hikesModule,
   companionsModule,

@@ -1,3 +1,8 @@
+/** An IANA name. It changes when the phone travels. */
+export function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 /** The phone's ISO 3166 region, such as `US`, or undefined if its locale has none. */
 export const DEVICE_REGION = Intl.DateTimeFormat()
   .resolvedOptions()

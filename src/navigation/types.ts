@@ -3,7 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 
 import type {AccountParams, SignedOutParams} from './routes/account';
-import type {CalendarParams} from './routes/calendar';
+import type {CalendarParams, CalendarView} from './routes/calendar';
 import type {ChatParams} from './routes/chat';
 import type {HistoryParams} from './routes/history';
 import type {LocationParams} from './routes/location';
@@ -21,7 +21,7 @@ export type TabParams = {
   Routes: undefined;
   Safety: undefined;
   Chats: undefined;
-  Calendar: undefined;
+  Calendar: {view?: CalendarView} | undefined;
 };
 
 export type StackParams = {

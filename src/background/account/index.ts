@@ -1,5 +1,6 @@
 import {getCurrentUser} from '@/api/currentUser';
 import {updateProfile} from '@/api/profile';
+import {getDeviceTimeZone} from '@/domain/locale';
 import type {BackgroundModule, Session, SessionTask} from '@/runtime/Session';
 import {combineSubscriptions} from '@/utils/Emitter';
 
@@ -44,7 +45,7 @@ async function renewToken(
 }
 
 async function synchronizeTimeZone(session: Session): Promise<void> {
-  const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = getDeviceTimeZone();
   if (timeZone !== getCurrentUser(session).timeZone) {
     await updateProfile(session, {timeZone});
   }

@@ -11,6 +11,7 @@ import {useGrants} from '@/hooks/useGrants';
 
 import MemberFacts from '../components/MemberFacts';
 import MemberSummary from '../components/MemberSummary';
+import NextEventRow from '../components/NextEventRow';
 import SheetContent from '../components/SheetContent';
 import {useOtherPeople} from '../hooks/usePeople';
 
@@ -35,6 +36,7 @@ export default function MemberDetails({userId}: {userId: string}) {
     <SheetContent title={name} header={<MemberSummary person={person} />}>
       {explanation ? <Text variant="caption">{explanation}</Text> : null}
       {location && <MemberFacts location={location} />}
+      <NextEventRow userId={userId} />
       <View className="flex-row flex-wrap gap-2">
         {location && (
           <Button

@@ -1,0 +1,69 @@
+import {expect, test} from './support/fixtures';
+
+test('shows a new event live and prompts its attendee to leave', async ({
+  server,
+  openPhone,
+  advanceTime,
+}) => {
+  const {parent, teen} = await server.createFamily();
+  const {home} = server.landmarks;
+  await teen.setGrant(parent, true);
+  // A new event starts at the next full hour, which is then 55 minutes away.
+  await advanceTime(65 * 60_000 - (server.getTimeMs() % (60 * 60_000)));
+  const teenPhone = await openPhone(teen, {position: home});
+  const parentPhone = await openPhone(parent);
+  await teenPhone.openLink('porchlight://calendar');
+  await parentPhone.openLink('porchlight://calendar');
+
+  await parentPhone.pressButton('New event');
+  await parentPhone.fillField('Title', 'Soccer practice');
+  await parentPhone.pressButton('Place (optional): Choose a place');
+  await parentPhone.page.getByRole('searchbox').fill('Egret Soccer');
+  await parentPhone.page
+    .getByRole('button', {name: /^Egret Soccer Complex/})
+    .click();
+  await parentPhone.page.getByRole('checkbox', {name: 'Maya'}).click();
+  await parentPhone.page
+    .getByRole('switch', {name: 'Repeat every week'})
+    .click();
+  await parentPhone.saveScreenshots('event-form');
+  await parentPhone.pressButton('Save');
+
+  await expect(teenPhone.page.getByText(/^Leave by/).first()).toBeVisible();
+  await expect(
+    parentPhone.page.getByText('No leave-by time').first(),
+  ).toBeVisible();
+  await parentPhone.openLink('porchlight://map');
+  await expect(
+    parentPhone.page.getByTestId(`memberCard-${teen.id}`),
+  ).toContainText('Soccer practice');
+
+  await advanceTime(43 * 60_000);
+  await teen.sendPing(home);
+  await server.runJob('calendar:send-prompts');
+
+  await expect
+    .poll(async () => (await server.listPushes(teen)).map(push => push.title))
+    .toContain('Time to leave for Soccer practice');
+});
+
+test('assigns a task and shows it done on the other phone', async ({
+  server,
+  openPhone,
+}) => {
+  const {parent, teen} = await server.createFamily();
+  const parentPhone = await openPhone(parent);
+  const teenPhone = await openPhone(teen);
+  await parentPhone.openLink('porchlight://calendar?view=tasks');
+  await teenPhone.openLink('porchlight://calendar?view=tasks');
+
+  await parentPhone.pressButton('Add a task');
+  await parentPhone.fillField('Task', 'Walk the dog');
+  await parentPhone.page.getByRole('radio', {name: 'Maya'}).click();
+  await parentPhone.pressButton('Save');
+  await teenPhone.page.getByRole('checkbox', {name: 'Walk the dog'}).click();
+
+  await expect(
+    parentPhone.page.getByRole('checkbox', {name: 'Walk the dog'}),
+  ).toBeChecked();
+});

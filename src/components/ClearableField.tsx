@@ -1,0 +1,35 @@
+import XIcon from 'lucide-react-native/icons/x';
+import type {PropsWithChildren} from 'react';
+import {View} from 'react-native';
+
+import IconButton from './IconButton';
+
+interface Props {
+  hasValue: boolean;
+  clearLabel: string;
+  onClear(): void;
+}
+
+/** Puts a clear button beside an optional PickerField or DateTimeField. */
+export default function ClearableField({
+  hasValue,
+  clearLabel,
+  onClear,
+  children,
+}: PropsWithChildren<Props>) {
+  return (
+    <View className="flex-row gap-1">
+      <View className="flex-1">{children}</View>
+      {hasValue && (
+        <View className="-mr-2 pt-8">
+          <IconButton
+            icon={XIcon}
+            color="muted"
+            label={clearLabel}
+            onPress={onClear}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
