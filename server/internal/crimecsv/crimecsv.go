@@ -46,6 +46,21 @@ func Read(source io.Reader, options Options) (*Export, error) {
 	if len(rows) == 0 {
 		return nil, errors.New("the file has a header but no data rows")
 	}
+	export, err := parseRows(header, rows, options)
+	if err != nil || options.SourceTimeZone != nil || hasPlausibleHours(export.Incidents) {
+		return export, err
+	}
+	// Some portals, Washington's in 2021 among them, mark local times as UTC.
+	options.SourceTimeZone = options.TimeZone
+	if local, err := parseRows(header, rows, options); err == nil && isQuieterBeforeDawn(local.Incidents, export.Incidents) {
+		local.Warnings = append(local.Warnings, "the times fit the region's day and not their offset, so they were read as local; pass --source-time-zone to override")
+		return local, nil
+	}
+	export.Warnings = append(export.Warnings, "unusually many incidents fall just before dawn; if the file's time zone is wrong, pass --source-time-zone")
+	return export, nil
+}
+
+func parseRows(header *header, rows []row, options Options) (*Export, error) {
 	export := &Export{PortalName: header.portalName, ColumnNames: header.listUsedNames(), RowCount: len(rows)}
 	parser, err := export.createRowParser(rows, options)
 	if err != nil {
@@ -65,7 +80,6 @@ func Read(source io.Reader, options Options) (*Export, error) {
 	if !parser.hasTimeOfDay {
 		return nil, errors.New("no time of day: every incident is at midnight; pass --time-column if another column has the time")
 	}
-	export.checkQuietestHour()
 	return export, nil
 }
 
@@ -111,21 +125,4 @@ func (e *Export) checkSkips() error {
 		causes = e.Skips
 	}
 	return fmt.Errorf("%s in %d of %d rows (first at %s)", causes[0].Reason, causes[0].RowCount, e.RowCount, causes[0].Example)
-}
-
-// Reports are fewest shortly before dawn, so another quietest hour suggests a wrong offset.
-func (e *Export) checkQuietestHour() {
-	const minIncidentCount, firstExpectedHour, lastExpectedHour = 500, 3, 8
-	if len(e.Incidents) < minIncidentCount {
-		return
-	}
-	threeHourCounts := make([]int, crime.HoursPerDay)
-	for _, incident := range e.Incidents {
-		for offset := -1; offset <= 1; offset++ {
-			threeHourCounts[(incident.OccurredAt.Hour()+offset+crime.HoursPerDay)%crime.HoursPerDay]++
-		}
-	}
-	if hour := slices.Index(threeHourCounts, slices.Min(threeHourCounts)); hour < firstExpectedHour || hour > lastExpectedHour {
-		e.Warnings = append(e.Warnings, fmt.Sprintf("incidents are fewest at %02d:00, not before dawn; if the file's time zone is wrong, pass --source-time-zone", hour))
-	}
 }
