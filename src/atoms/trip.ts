@@ -23,6 +23,9 @@ export const traveledMAtom = atom(0);
 /** The distance driven on the trip's earlier routes, so that a replan keeps the progress. */
 export const earlierTraveledMAtom = createPersistedAtom('earlierTraveledM', 0);
 
+/** The car's last known heading, since a fix has none at a red light. */
+export const carHeadingAtom = atom<number | undefined>(undefined);
+
 export const isOffRouteAtom = atom(false);
 
 /** Why the last automatic replan failed, in the user's words. */

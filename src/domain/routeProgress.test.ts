@@ -60,6 +60,12 @@ it('arrives within 30 m of the end', () => {
   ).toBe(true);
 });
 
+it('arrives when approaching from the other side', () => {
+  const fix = createCarFix(1010, 1000, {heading: 270});
+
+  expect(locateOnTrack(track, fix, 500).hasArrived).toBe(true);
+});
+
 it('does not arrive while passing the destination across a median', () => {
   const polyline = encodePoints(
     getPoint(0, 0),

@@ -7,11 +7,11 @@ import {getHeading} from './routes';
 
 /** A less accurate fix cannot tell one street from the next. */
 export const MAX_GUIDANCE_ACCURACY_M = 100;
+export const ARRIVAL_DISTANCE_M = 30;
 
 const METERS_PER_DEGREE = 111_195;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const MIN_OFF_ROUTE_DISTANCE_M = 40;
-const ARRIVAL_DISTANCE_M = 30;
 // Where a route passes itself, these favor the part that runs the car's way and that it reaches next.
 const WRONG_WAY_PENALTY_M = 30;
 const JUMP_PENALTY_PER_M = 0.1;
@@ -84,14 +84,13 @@ export function locateOnTrack(
       bestScore = score;
     }
   }
-  const isOffRoute =
-    best.isWrongWay ||
-    best.distanceM > Math.max(MIN_OFF_ROUTE_DISTANCE_M, 2 * fix.accuracyM);
+  const isNearRoute =
+    best.distanceM <= Math.max(MIN_OFF_ROUTE_DISTANCE_M, 2 * fix.accuracyM);
   const remainingM = track.route.distanceM - best.traveledM;
   return {
     traveledM: best.traveledM,
-    isOffRoute,
-    hasArrived: !isOffRoute && remainingM <= ARRIVAL_DISTANCE_M,
+    isOffRoute: !isNearRoute || best.isWrongWay,
+    hasArrived: isNearRoute && remainingM <= ARRIVAL_DISTANCE_M,
   };
 }
 

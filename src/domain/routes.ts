@@ -11,6 +11,7 @@ import {formatCount} from './formatText';
 
 // A receiver's heading is noise at walking speed.
 const MIN_HEADING_SPEED_MPS = 3;
+const NO_BREAK_SPACE = '\u00a0';
 const FULL_COVERAGE_PERCENT = 90;
 
 export const ROUTE_LABELS: Record<RouteKind, string> = {
@@ -63,7 +64,8 @@ export function listRouteTraits(route: Route): string[] {
     traits.push(`${route.exposureReductionPercent}% less exposure to crime`);
   }
   if (route.laneClosureCount > 0) {
-    traits.push(formatCount(route.laneClosureCount, 'lane closure'));
+    const text = formatCount(route.laneClosureCount, 'lane closure');
+    traits.push(text.replaceAll(' ', NO_BREAK_SPACE));
   }
   if (
     route.safetyScore !== null &&

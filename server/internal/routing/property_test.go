@@ -95,14 +95,14 @@ func TestSearchCostEqualsPlainDijkstra(t *testing.T) {
 func TestAnyTwoSnappedPointsConnect(t *testing.T) {
 	t.Parallel()
 	visitQueries(t, nil, func(t *testing.T, _ *town, q *query) {
-		require.Len(t, q.selectCandidates(false), 3)
+		require.Len(t, q.selectCandidates(Request{}), 3)
 	})
 }
 
 func TestNoRouteDrivesAgainstAOneWay(t *testing.T) {
 	t.Parallel()
 	visitQueries(t, nil, func(t *testing.T, current *town, q *query) {
-		for _, item := range q.selectCandidates(false) {
+		for _, item := range q.selectCandidates(Request{}) {
 			traced := q.traceCourse(item.path)
 			for index := 1; index < len(item.path); index++ {
 				if way := current.Ways[traced.getRoad(index).WayID-1]; way.Tags["oneway"] == "yes" {
@@ -116,7 +116,7 @@ func TestNoRouteDrivesAgainstAOneWay(t *testing.T) {
 func TestNoRouteBreaksATurnRestriction(t *testing.T) {
 	t.Parallel()
 	visitQueries(t, nil, func(t *testing.T, current *town, q *query) {
-		for _, item := range q.selectCandidates(false) {
+		for _, item := range q.selectCandidates(Request{}) {
 			traced := q.traceCourse(item.path)
 			wayIDs := lo.Times(len(item.path), func(index int) int64 { return traced.getRoad(index).WayID })
 			for index := 1; index < len(wayIDs); index++ {
@@ -136,7 +136,7 @@ func TestNoRouteBreaksATurnRestriction(t *testing.T) {
 func TestNoRouteUsesARoadWhileItIsClosed(t *testing.T) {
 	t.Parallel()
 	visitQueries(t, (*town).createBriefClosures, func(t *testing.T, current *town, q *query) {
-		for _, item := range q.selectCandidates(false) {
+		for _, item := range q.selectCandidates(Request{}) {
 			for _, driven := range item.path {
 				points := current.Ways[q.graph.GetRoad(driven.edge).WayID-1].Points
 				require.False(t, slices.ContainsFunc(current.closures, func(other closure.Closure) bool {
@@ -151,7 +151,7 @@ func TestNoRouteUsesARoadWhileItIsClosed(t *testing.T) {
 func TestRoutesAreOrderedBySafetyWithinTheirDetourLimits(t *testing.T) {
 	t.Parallel()
 	visitQueries(t, (*town).createBriefClosures, func(t *testing.T, _ *town, q *query) {
-		selected := q.selectCandidates(false)
+		selected := q.selectCandidates(Request{})
 		for index := 1; index < len(selected); index++ {
 			require.GreaterOrEqual(t, *selected[index].computeSafetyScore(), *selected[index-1].computeSafetyScore())
 			require.GreaterOrEqual(t, selected[index].etaS, selected[0].etaS)

@@ -4,6 +4,8 @@ package routing_test
 
 import (
 	"math"
+	"net/http"
+	"net/http/httptest"
 	"slices"
 	"strconv"
 	"testing"
@@ -13,6 +15,9 @@ import (
 	"github.com/twpayne/go-polyline"
 
 	"porchlight.app/server/api"
+	"porchlight.app/server/internal/app"
+	"porchlight.app/server/internal/closure"
+	"porchlight.app/server/internal/config"
 	"porchlight.app/server/internal/crime"
 	"porchlight.app/server/internal/geo"
 	"porchlight.app/server/internal/realdata"
@@ -58,6 +63,23 @@ func TestRealDataFastestAgreesWithReferenceRoutes(t *testing.T) {
 			assert.GreaterOrEqual(t, closeShare, 0.9)
 		})
 	}
+}
+
+func TestRealDataArizonaClosureBlocksOneDirectionInTucson(t *testing.T) {
+	agency := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		writer.Header().Set("Content-Encoding", "gzip")
+		http.ServeFile(writer, request, realdata.ResolvePath(t, "wzdx", "arizona-2026-11-05.geojson.gz"))
+	}))
+	t.Cleanup(agency.Close)
+	server := testserver.Start(t, func(settings *config.Config, _ *app.Dependencies) { settings.ClosuresURL = agency.URL })
+	server.ImportRealRoads("tucson")
+	server.RunJob(closure.RefreshJob)
+	user, north, south := server.CreateUser("Dana"), geo.Point{Lat: 32.17, Lng: -110.9263}, geo.Point{Lat: 32.165, Lng: -110.9263}
+	whileClosed, afterwards := testserver.JSON{"departAt": "2026-11-05T19:00:00Z"}, testserver.JSON{"departAt": "2026-11-12T19:00:00Z"}
+
+	assert.Greater(t, planFastest(user, north, south, whileClosed).DistanceM, 700)
+	assert.InDelta(t, 556, planFastest(user, north, south, afterwards).DistanceM, 10)
+	assert.InDelta(t, 556, planFastest(user, south, north, whileClosed).DistanceM, 10)
 }
 
 // measureExposure uses only the response and the whole day's counts, not the router's own costs.

@@ -37,6 +37,9 @@ type Request struct {
 	HeadingDeg  *float64  // The direction of a moving car, which a route prefers to turning around.
 	// IgnoresCrime makes all three routes the fastest one, as an evacuation needs.
 	IgnoresCrime bool
+	// AcceptedDetoursS lets a kind take this much longer than Fastest, whatever its detour limit.
+	// Late in a trip the limit would otherwise rule out the detour that the driver chose.
+	AcceptedDetoursS map[Kind]int
 }
 
 // Plan answers a Request.

@@ -10,12 +10,13 @@ import (
 )
 
 const (
-	safeDetourLimit   = 1.2
-	safestDetourLimit = 1.5
 	// A detour is offered only if it cuts the exposure to crime by at least this share.
 	minExposureReduction = 0.01
 	minCoverageForScore  = 0.5
 )
+
+// The most time that a route may take, as a multiple of Fastest's.
+var detourLimits = map[Kind]float64{Safe: 1.2, Safest: 1.5}
 
 // query is a request located on one region's graph.
 type query struct {
@@ -35,10 +36,10 @@ type candidate struct {
 
 // selectCandidates returns Fastest, Safe and Safest, which are the same pointer where identical,
 // or nil if closures block every path.
-func (q *query) selectCandidates(ignoresCrime bool) []*candidate {
+func (q *query) selectCandidates(request Request) []*candidate {
 	var found [weightLevelCount]*candidate
 	var searches sync.WaitGroup
-	if q.risks.hasCoverage && !ignoresCrime {
+	if q.risks.hasCoverage && !request.IgnoresCrime {
 		searches.Go(func() { found[safestLevel] = q.findCandidate(safestLevel) })
 		searches.Go(func() { found[safeLevel] = q.findCandidate(safeLevel) })
 	}
@@ -47,7 +48,7 @@ func (q *query) selectCandidates(ignoresCrime bool) []*candidate {
 	if found[fastestLevel] == nil {
 		return nil
 	}
-	if found[safeLevel] != nil && !found[safeLevel].isWithinLimit(found[fastestLevel], safeDetourLimit) {
+	if found[safeLevel] != nil && !found[safeLevel].isWithinLimit(found[fastestLevel], Safe, request) {
 		found[mildLevel] = q.findCandidate(mildLevel)
 	}
 
@@ -55,10 +56,10 @@ func (q *query) selectCandidates(ignoresCrime bool) []*candidate {
 	// A search keeps one arrival per edge, so a slower start that meets a reopened road can win.
 	fastest := slices.MinFunc(candidates, func(first, second *candidate) int { return cmp.Compare(first.etaS, second.etaS) })
 	selected := []*candidate{fastest}
-	for _, detourLimit := range []float64{safeDetourLimit, safestDetourLimit} {
+	for _, kind := range []Kind{Safe, Safest} {
 		best := selected[len(selected)-1]
 		for _, item := range candidates {
-			if item.isWithinLimit(fastest, detourLimit) && item.isSaferThan(best) {
+			if item.isWithinLimit(fastest, kind, request) && item.isSaferThan(best) {
 				best = item
 			}
 		}
@@ -89,8 +90,8 @@ func (q *query) getEdge(current leg) *roadgraph.Edge {
 	return &q.graph.Edges[current.edge]
 }
 
-func (c *candidate) isWithinLimit(fastest *candidate, detourLimit float64) bool {
-	return float64(c.etaS) <= detourLimit*float64(fastest.etaS)
+func (c *candidate) isWithinLimit(fastest *candidate, kind Kind, request Request) bool {
+	return float64(c.etaS) <= detourLimits[kind]*float64(fastest.etaS) || c.etaS <= fastest.etaS+request.AcceptedDetoursS[kind]
 }
 
 // Only two routes with scores can be compared.

@@ -22,8 +22,8 @@ import (
 )
 
 const (
-	tableRefreshInterval = 10 * time.Second
-	minTripDistanceM     = 10
+	refreshInterval  = 10 * time.Second
+	minTripDistanceM = 10
 )
 
 // Dependencies are the sources of the conditions along a route.
@@ -50,9 +50,9 @@ func NewService(registry *region.Registry, dependencies Dependencies) *Service {
 	return service
 }
 
-// Run rebuilds the landmark tables whenever the hour changes, until ctx is canceled.
+// Run prepares for each new hour and feed snapshot ahead of the requests, until ctx is canceled.
 func (s *Service) Run(ctx context.Context) error {
-	ticker := s.dependencies.Clock.NewTicker(tableRefreshInterval)
+	ticker := s.dependencies.Clock.NewTicker(refreshInterval)
 	defer ticker.Stop()
 	for {
 		select {
@@ -60,8 +60,12 @@ func (s *Service) Run(ctx context.Context) error {
 			return nil
 		case <-ticker.Chan():
 		}
+		closures, _ := s.dependencies.Closures.Get()
+		cameras, _ := s.dependencies.Cameras.GetSnapshot()
 		for _, current := range s.listRouters() {
 			current.refreshTables(s.dependencies.Clock.Now())
+			current.closures.getIndex(current.graph, closures, matchClosures)
+			current.cameras.getIndex(current.graph, cameras, matchCameras)
 		}
 	}
 }
@@ -95,7 +99,7 @@ func (s *Service) PlanRoutes(ctx context.Context, request Request) (Plan, error)
 	if err != nil {
 		return Plan{}, err
 	}
-	selected := located.selectCandidates(request.IgnoresCrime)
+	selected := located.selectCandidates(request)
 	if selected == nil {
 		return Plan{}, located.describeBlockage()
 	}

@@ -107,10 +107,11 @@ func (s *Service) ExpireTrips(ctx context.Context) error {
 
 func (s *Service) planRoutes(ctx context.Context, trip *Trip, departure Departure) error {
 	plan, err := s.routes.PlanRoutes(ctx, routing.Request{
-		Origin:       departure.Origin,
-		Destination:  trip.Destination,
-		HeadingDeg:   departure.HeadingDeg,
-		IgnoresCrime: trip.IgnoresCrime,
+		Origin:           departure.Origin,
+		Destination:      trip.Destination,
+		HeadingDeg:       departure.HeadingDeg,
+		IgnoresCrime:     trip.IgnoresCrime,
+		AcceptedDetoursS: map[routing.Kind]int{departure.Kind: trip.getAcceptedDetourS(departure.Kind)},
 	})
 	if err != nil {
 		return err

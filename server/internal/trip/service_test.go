@@ -113,6 +113,20 @@ func TestSwitchingReplansFromTheCarAndKeepsTheTripActive(t *testing.T) {
 	assert.Equal(t, 1200, active.Routes[2].DistanceM)
 }
 
+func TestReplanNearTheEndKeepsTheChosenDetour(t *testing.T) {
+	t.Parallel()
+	server, user := startServer(t)
+	server.ImportIncidents(testserver.NewIncidents(getPoint(8.5, 4.6), 100, 12), testserver.NewIncidents(getPoint(3, 3), 3, 12))
+	tripID := startTrip(user).ID
+	chosen := testserver.Decode[api.Trip](switchToSafest(user, tripID, getPoint(0, 5)))
+	require.Equal(t, 400, chosen.Routes[2].DistanceM-chosen.Routes[0].DistanceM)
+
+	replanned := testserver.Decode[api.Trip](switchToSafest(user, tripID, getPoint(7, 5)))
+
+	assert.Equal(t, 600, replanned.Routes[0].DistanceM)
+	assert.Equal(t, 1000, replanned.Routes[2].DistanceM)
+}
+
 func TestFailedReplanKeepsTheRoutes(t *testing.T) {
 	t.Parallel()
 	_, user := startServer(t)

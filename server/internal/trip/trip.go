@@ -35,6 +35,19 @@ type Trip struct {
 	Routes        []Route   `gorm:"-"`
 }
 
+// Both ETAs of a detour are rounded, in each plan.
+const detourRoundingS = 2
+
+// getAcceptedDetourS returns the active route's extra time over Fastest, or 0 if it is not of kind.
+func (t *Trip) getAcceptedDetourS(kind routing.Kind) int {
+	for _, route := range t.Routes {
+		if route.ID == t.ActiveRouteID && route.Kind == kind {
+			return route.EtaS - t.Routes[0].EtaS + detourRoundingS
+		}
+	}
+	return 0
+}
+
 // Route is a row of routes. It has a Polyline but no Points.
 type Route struct {
 	ID     uuid.UUID

@@ -4,6 +4,7 @@ import {latestFixAtom} from '@/atoms/location';
 import {
   activeTripAtom,
   arrivalNameAtom,
+  carHeadingAtom,
   isGuidanceMutedAtom,
   isOffRouteAtom,
   replanFailureAtom,
@@ -12,7 +13,13 @@ import {
 } from '@/atoms/trip';
 import {computeDistanceM} from '@/domain/geo';
 import {createAnnouncement} from '@/domain/routeGuidance';
-import {locateOnTrack, MAX_GUIDANCE_ACCURACY_M} from '@/domain/routeProgress';
+import {
+  ARRIVAL_DISTANCE_M,
+  listRemainingSteps,
+  locateOnTrack,
+  MAX_GUIDANCE_ACCURACY_M,
+} from '@/domain/routeProgress';
+import {getDestination, getHeading} from '@/domain/routes';
 import type {Session} from '@/runtime/Session';
 import type {Fix} from '@/services/location';
 
@@ -23,6 +30,8 @@ const MIN_REPLAN_INTERVAL_MS = 10_000;
 // A car that is parked away from the road would otherwise get the same route again and again.
 const MIN_REPLAN_DISTANCE_M = 30;
 const REFRESH_INTERVAL_MS = 5 * 60_000;
+// A refresh must not change an instruction that the driver is about to follow.
+const MIN_REFRESH_CLEARANCE_M = 250;
 const UTTERANCE_DURATION_MS = 5000;
 
 /** Follows one trip from fix to fix: progress, speech, replanning and arrival. */
@@ -49,7 +58,12 @@ export class TripNavigator {
       return;
     }
     const position = locateOnTrack(track, fix, store.get(traveledMAtom));
-    if (position.hasArrived) {
+    // A driveway or a parking lot can lead to the destination before the route's end.
+    const isAtDestination =
+      position.isOffRoute &&
+      computeDistanceM(fix, getDestination(trip)) <= ARRIVAL_DISTANCE_M;
+    store.set(carHeadingAtom, heading => getHeading(fix) ?? heading);
+    if (position.hasArrived || isAtDestination) {
       this.finishTrip(trip);
     } else if (position.isOffRoute) {
       this.handleDeviation(fix);
@@ -58,7 +72,14 @@ export class TripNavigator {
       store.set(isOffRouteAtom, false);
       store.set(traveledMAtom, position.traveledM);
       this.announceStep(track.route, position.traveledM, fix.speedMps ?? 0);
-      // Closures, alerts and weather change during a drive.
+      this.refreshRoute(track.route, position.traveledM, fix);
+    }
+  }
+
+  // Closures, alerts and weather change during a drive.
+  private refreshRoute(route: Route, traveledM: number, fix: Fix): void {
+    const [nextStep] = listRemainingSteps(route, traveledM);
+    if (nextStep && nextStep.startM - traveledM >= MIN_REFRESH_CLEARANCE_M) {
       void this.replanIfDue(fix, REFRESH_INTERVAL_MS);
     }
   }

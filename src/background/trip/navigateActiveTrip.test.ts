@@ -117,6 +117,17 @@ it('ends the trip on arrival', async () => {
   expect(countEnds(phone)).toBe(1);
 });
 
+it('switches with the last heading while the car waits at a light', async () => {
+  const phone = await startTestTrip();
+  await moveCar(phone, createCarFix(200, 1000, {heading: 90}));
+  const stoppedFix = createCarFix(210, 1000, {speedMps: 0, heading: null});
+  await moveCar(phone, stoppedFix);
+
+  await replanTrip(phone.session, stoppedFix, 'safest');
+
+  expect(listReplans(phone)).toMatchObject([{heading: 90}]);
+});
+
 it('delivers an offline end on reconnection', async () => {
   const phone = await startTestTrip();
   await phone.setOnline(false);

@@ -6,6 +6,7 @@ import {createActiveTripQuery} from '@/api/routes';
 import {
   activeTripAtom,
   arrivalNameAtom,
+  carHeadingAtom,
   earlierTraveledMAtom,
   isOffRouteAtom,
   replanFailureAtom,
@@ -41,6 +42,7 @@ export async function startTrip(session: Session, body: TripStart) {
 export function resumeTrip(session: Session, trip: Trip): void {
   session.store.set(tripMovedAtMsAtom, Date.now());
   session.store.set(arrivalNameAtom, null);
+  session.store.set(carHeadingAtom, undefined);
   setActiveTrip(session, trip);
   session.store.set(earlierTraveledMAtom, 0);
 }
@@ -82,6 +84,7 @@ async function requestRoutes(
   }
   const body = {
     ...toOriginFields(origin),
+    heading: session.store.get(carHeadingAtom),
     kind: kind ?? getActiveRoute(trip).kind,
   };
   const replannedTrip = await session.api

@@ -108,6 +108,17 @@ it('offers one route that ignores crime for an evacuation', async () => {
   expect(screen.getAllByRole('radio')).toHaveLength(1);
 });
 
+it('sends no position while paused until the user agrees', async () => {
+  const phone = createRoutingPhone();
+  phone.api.respond('GET /me', {...phone.user, paused: true});
+  await renderPlanner(phone);
+  expect(phone.api.listRequests('POST /routes')).toEqual([]);
+
+  await pressButton('Use my location for this trip');
+
+  expect(phone.api.listRequests('POST /routes')).toHaveLength(1);
+});
+
 it('plans from a chosen starting point when the phone has no position', async () => {
   const phone = createRoutingPhone();
   phone.services.geolocation.setPosition(null);

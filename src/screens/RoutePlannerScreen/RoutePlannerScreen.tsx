@@ -1,6 +1,10 @@
+import {useAtomValue} from 'jotai';
 import LocateIcon from 'lucide-react-native/icons/locate';
+import PauseIcon from 'lucide-react-native/icons/pause';
 import {useState} from 'react';
 
+import {isPausedAtom} from '@/atoms/location';
+import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import PermissionBanner from '@/components/PermissionBanner';
 import Screen from '@/components/Screen';
@@ -19,7 +23,13 @@ export default function RoutePlannerScreen({
   const permission = usePermission('location');
   const fix = useRouteOrigin();
   const [chosenOrigin, setChosenOrigin] = useState<NamedPlace | null>(null);
-  const origin = chosenOrigin ?? fix;
+  const [hasConsent, setHasConsent] = useState(false);
+  const needsConsent = useAtomValue(isPausedAtom) && !hasConsent;
+  const origin = chosenOrigin ?? (needsConsent ? null : fix);
+
+  async function chooseOrigin() {
+    setChosenOrigin(await pickPlace({title: 'Starting point'}));
+  }
 
   if (origin) {
     // The key keeps the routes to a previous destination from showing under this one's name.
@@ -33,25 +43,40 @@ export default function RoutePlannerScreen({
     );
   }
   return (
-    <Screen title={params.destination.name}>
+    <Screen
+      title={params.destination.name}
+      footer={
+        <Button
+          label="Choose a starting point"
+          variant="secondary"
+          onPress={chooseOrigin}
+        />
+      }>
       <PermissionBanner
         name="location"
         message="Allow location to get directions from where you are."
       />
-      <EmptyState
-        icon={LocateIcon}
-        title={
-          permission.isMissing
-            ? 'Where are you starting?'
-            : 'Finding your location…'
-        }
-        message="You can also plan from an address or a pin."
-        action={{
-          label: 'Choose a starting point',
-          onPress: async () =>
-            setChosenOrigin(await pickPlace({title: 'Starting point'})),
-        }}
-      />
+      {needsConsent ? (
+        <EmptyState
+          icon={PauseIcon}
+          title="Your location is paused"
+          message="Directions need to send it to Porchlight. Your circle still won't see it."
+          action={{
+            label: 'Use my location for this trip',
+            onPress: () => setHasConsent(true),
+          }}
+        />
+      ) : (
+        <EmptyState
+          icon={LocateIcon}
+          title={
+            permission.isMissing
+              ? 'Where are you starting?'
+              : 'Finding your location…'
+          }
+          message="You can also plan from an address or a pin."
+        />
+      )}
     </Screen>
   );
 }

@@ -61,7 +61,7 @@ func (s *roadSimulator) serveFeed(c echo.Context) error {
 			}
 		}
 		points := plan.Routes[0].Points
-		closures = append(closures, s.createClosure("Paving, expect delays", "some-lanes-closed", points[len(points)-2:]))
+		closures = append(closures, s.createClosure("Paving, expect delays", "some-lanes-closed", points[len(points)/3:][:2]))
 	}
 	if s.closedRoad != nil {
 		closures = append(closures, s.createClosure("Water main repair", "all-lanes-closed", s.closedRoad))

@@ -16,6 +16,7 @@ import CameraDetails from '@/components/cameras/CameraDetails';
 import CameraMarkers from '@/components/cameras/CameraMarkers';
 import IconButton from '@/components/IconButton';
 import IconMarker from '@/components/map/IconMarker';
+import {PANEL_OVERLAP} from '@/components/routes/MapPanel';
 import RouteLine from '@/components/routes/RouteLine';
 import SosButton from '@/components/sos/SosButton';
 import type {Track} from '@/domain/routeProgress';
@@ -27,8 +28,6 @@ import {useServices} from '@/services/ServicesProvider';
 import CarMarker from '../components/CarMarker';
 
 const DRIVING_ZOOM = 16;
-// The map continues behind the rounded corners of the panel below it.
-const PANEL_OVERLAP = 20;
 
 interface Props {
   trip: Trip;
@@ -55,7 +54,7 @@ export default function DriveMap({trip, track, header}: Props) {
   }
 
   return (
-    <View className="flex-1" style={{marginBottom: -PANEL_OVERLAP}}>
+    <View className="flex-1">
       <MapView
         ref={mapRef}
         accessibilityLabel={`Route to ${trip.destName}`}

@@ -20,7 +20,7 @@ export default function DriveNotice({segments}: {segments: RouteSegment[]}) {
   const fix = useAtomValue(latestFixAtom);
   const isOnline = useAtomValue(isOnlineAtom);
   const nowMs = useNow(5000);
-  const hasRoadWork = segments.some(segment => segment.closures.length > 0);
+  const workSegment = segments.find(segment => segment.closures.length > 0);
 
   if (permission.isMissing) {
     return (
@@ -52,11 +52,15 @@ export default function DriveNotice({segments}: {segments: RouteSegment[]}) {
       />
     );
   }
-  return hasRoadWork ? (
+  return workSegment ? (
     <Banner
       tone="moderate"
       icon={ConstructionIcon}
-      message="Road work on this route"
+      message={
+        workSegment.streetName
+          ? `Road work near ${workSegment.streetName}`
+          : 'Road work on this route'
+      }
     />
   ) : null;
 }

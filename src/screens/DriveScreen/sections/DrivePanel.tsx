@@ -4,17 +4,16 @@ import CloudSunRainIcon from 'lucide-react-native/icons/cloud-sun-rain';
 import ListIcon from 'lucide-react-native/icons/list';
 import SplitIcon from 'lucide-react-native/icons/split';
 import {useState} from 'react';
-import {ScrollView, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {View} from 'react-native';
 
 import type {Route, Trip} from '@/api/generated';
 import {earlierTraveledMAtom, traveledMAtom} from '@/atoms/trip';
 import {endTrip} from '@/background/trip/tripActions';
 import Button from '@/components/Button';
 import ConditionsSheet from '@/components/routes/ConditionsSheet';
+import MapPanel from '@/components/routes/MapPanel';
 import RouteAlertBanner from '@/components/routes/RouteAlertBanner';
 import Text from '@/components/Text';
-import {FLOATING_SHADOW} from '@/constants/theme';
 import {formatDuration, formatTime} from '@/domain/formatTime';
 import {formatDistance} from '@/domain/formatUnits';
 import {computeElapsedS, listRemainingSegments} from '@/domain/routeProgress';
@@ -37,7 +36,6 @@ export default function DrivePanel({trip, route}: Props) {
   const session = useSession();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const insets = useSafeAreaInsets();
   const nowMs = useNow();
   const traveledM = useAtomValue(traveledMAtom);
   const earlierM = useAtomValue(earlierTraveledMAtom);
@@ -66,63 +64,57 @@ export default function DrivePanel({trip, route}: Props) {
   }
 
   return (
-    <View
-      className="max-h-[45%] rounded-t-3xl bg-surface pt-4"
-      style={[FLOATING_SHADOW, {paddingBottom: insets.bottom}]}>
-      <ScrollView
-        className="grow-0"
-        contentContainerClassName="gap-3 px-5 pb-3">
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
-            <Text variant="title">
-              {formatDuration(remainingS)} · {ROUTE_LABELS[route.kind]}
-            </Text>
-            <Text variant="caption">
-              {formatDistance(route.distanceM - traveledM)} · arrive{' '}
-              {formatTime(nowMs + remainingS * 1000)} in typical traffic
-            </Text>
-          </View>
-          <Button
-            label="End"
-            variant="destructive"
-            isCompact
-            onPress={confirmEnd}
-          />
+    <MapPanel maxHeight="45%">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="title">
+            {formatDuration(remainingS)} · {ROUTE_LABELS[route.kind]}
+          </Text>
+          <Text variant="caption">
+            {formatDistance(route.distanceM - traveledM)} · arrive{' '}
+            {formatTime(nowMs + remainingS * 1000)} in typical traffic
+          </Text>
         </View>
+        <Button
+          label="End"
+          variant="destructive"
+          isCompact
+          onPress={confirmEnd}
+        />
+      </View>
+      <View
+        role="progressbar"
+        aria-label="Trip progress"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-1.5 overflow-hidden rounded-full bg-border">
         <View
-          role="progressbar"
-          aria-label="Trip progress"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          className="h-1.5 overflow-hidden rounded-full bg-border">
-          <View
-            className="h-full rounded-full bg-primary"
-            style={{width: `${percent}%`}}
-          />
-        </View>
-        <RouteAlertBanner segments={segments} />
-        <DriveNotice segments={segments} />
-        <View className="flex-row gap-2">
-          {!trip.ignoresCrime && (
-            <PanelAction
-              icon={SplitIcon}
-              label="Switch route"
-              onPress={() => setSheet('switcher')}
-            />
-          )}
+          className="h-full rounded-full bg-primary"
+          style={{width: `${percent}%`}}
+        />
+      </View>
+      <RouteAlertBanner segments={segments} />
+      <DriveNotice segments={segments} />
+      <View className="flex-row gap-2">
+        {!trip.ignoresCrime && (
           <PanelAction
-            icon={ListIcon}
-            label="Turns"
-            onPress={() => setSheet('turns')}
+            icon={SplitIcon}
+            label="Switch route"
+            onPress={() => setSheet('switcher')}
           />
-          <PanelAction
-            icon={CloudSunRainIcon}
-            label="Along the way"
-            onPress={() => setSheet('conditions')}
-          />
-        </View>
-      </ScrollView>
+        )}
+        <PanelAction
+          icon={ListIcon}
+          label="Turns"
+          onPress={() => setSheet('turns')}
+        />
+        <PanelAction
+          icon={CloudSunRainIcon}
+          label="Along the way"
+          onPress={() => setSheet('conditions')}
+        />
+      </View>
       {sheet === 'switcher' && (
         <RouteSwitcherSheet trip={trip} route={route} onClose={closeSheet} />
       )}
@@ -142,6 +134,6 @@ export default function DrivePanel({trip, route}: Props) {
           onClose={closeSheet}
         />
       )}
-    </View>
+    </MapPanel>
   );
 }

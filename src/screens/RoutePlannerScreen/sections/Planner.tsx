@@ -4,8 +4,7 @@ import {useAtom} from 'jotai';
 import CloudSunRainIcon from 'lucide-react-native/icons/cloud-sun-rain';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import {useState} from 'react';
-import {ScrollView, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {View} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 
 import {createRoutePlanQuery} from '@/api/routes';
@@ -15,11 +14,11 @@ import Button from '@/components/Button';
 import ErrorBanner from '@/components/ErrorBanner';
 import IconButton from '@/components/IconButton';
 import ConditionsSheet from '@/components/routes/ConditionsSheet';
+import MapPanel from '@/components/routes/MapPanel';
 import RouteAlertBanner from '@/components/routes/RouteAlertBanner';
 import RouteOptions from '@/components/routes/RouteOptions';
 import RoutePlanView from '@/components/routes/RoutePlanView';
 import Text from '@/components/Text';
-import {FLOATING_SHADOW} from '@/constants/theme';
 import {formatDayAndTime} from '@/domain/formatTime';
 import {type Origin, toOriginFields} from '@/domain/routes';
 import type {RoutingParams} from '@/navigation/routes/routing';
@@ -41,7 +40,6 @@ export default function Planner({
 }: Props) {
   const session = useSession();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const [preferredKind, setPreferredKind] = useAtom(preferredRouteKindAtom);
   const [areConditionsOpen, setAreConditionsOpen] = useState(false);
   const request = {
@@ -66,6 +64,17 @@ export default function Planner({
       }),
   });
   const openDrive = () => navigation.dispatch(StackActions.replace('Drive'));
+  const startControls = (
+    <>
+      <ErrorBanner error={start.error} />
+      <Button
+        label={departAt ? 'Start now' : 'Start'}
+        icon={NavigationIcon}
+        isLoading={start.isPending}
+        onPress={() => start.mutate(undefined, {onSuccess: openDrive})}
+      />
+    </>
+  );
 
   return (
     <View className="flex-1 bg-fill">
@@ -76,58 +85,41 @@ export default function Planner({
         selectedKind={kind}
         onSelect={setPreferredKind}
       />
-      <View
-        className="max-h-[68%] rounded-t-3xl bg-surface pt-4"
-        style={[FLOATING_SHADOW, {paddingBottom: insets.bottom + 12}]}>
-        <ScrollView
-          className="grow-0"
-          contentContainerClassName="gap-2 px-5 pb-3">
-          <View className="-mr-2 mb-1 flex-row items-center">
-            <View className="flex-1">
-              <Text variant="heading" numberOfLines={2} className="text-xl">
-                {destination.name}
-              </Text>
-              <Text variant="caption">
-                {departAt ? formatDayAndTime(departAt) : 'Leaving now'}
-                {originName ? ` from ${originName}` : ''} · typical traffic
-              </Text>
-            </View>
-            {selectedRoute && (
-              <IconButton
-                icon={CloudSunRainIcon}
-                color="primary"
-                label="Along the way"
-                onPress={() => setAreConditionsOpen(true)}
-              />
-            )}
+      <MapPanel maxHeight="70%" footer={selectedRoute && startControls}>
+        <View className="-mr-2 flex-row items-center">
+          <View className="flex-1">
+            <Text variant="heading" numberOfLines={2} className="text-xl">
+              {destination.name}
+            </Text>
+            <Text variant="caption">
+              {departAt ? formatDayAndTime(departAt) : 'Leaving now'}
+              {originName ? ` from ${originName}` : ''} · typical traffic
+            </Text>
           </View>
-          <RouteAlertBanner segments={selectedRoute?.segments ?? []} />
-          <RoutePlanView query={query}>
-            <RouteOptions
-              routes={routes}
-              selectedKind={kind}
-              onSelect={setPreferredKind}
+          {selectedRoute && (
+            <IconButton
+              icon={CloudSunRainIcon}
+              color="primary"
+              label="Along the way"
+              onPress={() => setAreConditionsOpen(true)}
             />
-            {isEvacuation && (
-              <Text variant="caption">
-                Evacuation traffic can be much slower. Follow officials and road
-                signs.
-              </Text>
-            )}
-          </RoutePlanView>
-        </ScrollView>
-        {selectedRoute && (
-          <View className="gap-2 px-5">
-            <ErrorBanner error={start.error} />
-            <Button
-              label={departAt ? 'Start now' : 'Start'}
-              icon={NavigationIcon}
-              isLoading={start.isPending}
-              onPress={() => start.mutate(undefined, {onSuccess: openDrive})}
-            />
-          </View>
-        )}
-      </View>
+          )}
+        </View>
+        <RouteAlertBanner segments={selectedRoute?.segments ?? []} />
+        <RoutePlanView query={query}>
+          <RouteOptions
+            routes={routes}
+            selectedKind={kind}
+            onSelect={setPreferredKind}
+          />
+          {isEvacuation && (
+            <Text variant="caption">
+              Evacuation traffic can be much slower. Follow officials and road
+              signs.
+            </Text>
+          )}
+        </RoutePlanView>
+      </MapPanel>
       {areConditionsOpen && query.data && selectedRoute && (
         <ConditionsSheet
           route={selectedRoute}

@@ -9,13 +9,11 @@ import IconButton from '@/components/IconButton';
 import FittedMap from '@/components/map/FittedMap';
 import IconMarker from '@/components/map/IconMarker';
 import PersonMarker from '@/components/map/PersonMarker';
+import {PANEL_OVERLAP} from '@/components/routes/MapPanel';
 import RouteLine from '@/components/routes/RouteLine';
 import type {NamedPlace} from '@/domain/geo';
 import {decodePolyline} from '@/domain/polyline';
 import {useCurrentUser} from '@/hooks/useCurrentUser';
-
-// The map continues behind the rounded corners of the panel below it.
-const PANEL_OVERLAP = 20;
 
 interface Props {
   origin: Coordinate;
@@ -42,7 +40,7 @@ export default function PlannerMap({
     .map(({kind, polyline}) => ({kind, points: decodePolyline(polyline)}));
 
   return (
-    <View className="flex-1" style={{marginBottom: -PANEL_OVERLAP}}>
+    <View className="flex-1">
       <FittedMap
         accessibilityLabel={`Routes to ${destination.name}`}
         points={[origin, destination, ...lines.flatMap(line => line.points)]}
