@@ -68,3 +68,21 @@ test('an answer to "Ask who\'s safe" appears live without location sharing', asy
   await expect(teenRow).toContainText("I'm safe");
   await parentPhone.saveScreenshots('storms-tornado');
 });
+
+test('"Route out" plans a drive to an open shelter', async ({
+  server,
+  openPhone,
+}) => {
+  await server.devApi.post('/storms/shelters');
+  const phone = await openPhone(await server.createUser('Dana'), {
+    position: server.landmarks.home,
+  });
+  await phone.openLink('porchlight://storms');
+
+  await phone.pressButton('Route out');
+
+  await expect(phone.page.getByText(/^Fastest/)).toBeVisible();
+  await expect(
+    phone.page.getByRole('heading', {name: /Community Field House/}),
+  ).toBeVisible();
+});
