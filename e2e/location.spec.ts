@@ -11,7 +11,7 @@ async function createSharingFamily(server: DevServer) {
   return {parent, teen};
 }
 
-test('a user without a circle is invited to create one and can send an SOS', async ({
+test('a user without a circle sees "Create or join a circle" and the SOS button', async ({
   server,
   openPhone,
 }) => {

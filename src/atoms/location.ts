@@ -17,5 +17,8 @@ export const isSosActiveAtom = atom(false);
 /** While true, a pause does not stop pings, so that a missed check-in has a position. */
 export const hasPendingCheckInAtom = atom(false);
 
+/** The server refused the latest pings as dated in the future. */
+export const isClockAheadAtom = atom(false);
+
 /** Changed by `requestPreciseFixes`. */
 export const preciseFixRequestCountAtom = atom(0);

@@ -3,6 +3,7 @@ import {atom} from 'jotai';
 import type {Ping} from '@/api/generated';
 import {
   hasPendingCheckInAtom,
+  isClockAheadAtom,
   isPausedAtom,
   isSosActiveAtom,
   latestFixAtom,
@@ -26,7 +27,13 @@ const UNKNOWN_MEASUREMENT = -1;
 
 export const PING_QUEUE: QueueDefinition<Ping> = {
   name: 'pings',
-  send: (pings, {api}) => api.post('/pings', {body: {pings}}),
+  async send(pings, {api, store}) {
+    const {rejected} = await api.post('/pings', {body: {pings}});
+    store.set(
+      isClockAheadAtom,
+      rejected.some(({code}) => code === 'in_future'),
+    );
+  },
   batchSize: 100,
   isNewestFirst: true,
   // Over eight hours of driving without a signal.

@@ -1,10 +1,11 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {useReducer} from 'react';
-import {useColorScheme, View} from 'react-native';
+import {View} from 'react-native';
 
 import Avatar from '@/components/Avatar';
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
+import {useColors} from '@/hooks/useColors';
 import type {MarkerProps} from '@/services/map';
 import {useServices} from '@/services/ServicesProvider';
 import {mergeClasses} from '@/utils/mergeClasses';
@@ -34,10 +35,10 @@ export default function PersonMarker({
   ...markerProps
 }: Props) {
   const {Marker} = useServices().map;
-  const colorScheme = useColorScheme();
+  const {surface} = useColors();
   const [photoCount, countPhoto] = useReducer((count: number) => count + 1, 0);
   const names = people.map(person => person.name);
-  const content = [names, label, isDimmed, colorScheme, photoCount];
+  const content = [names, label, isDimmed, surface, photoCount];
 
   return (
     <Marker

@@ -218,6 +218,16 @@ it('offers the location permission when it is missing', async () => {
   expect(screen.queryByText(/Location is off/)).toBeNull();
 });
 
+it('explains pings that are refused because the clock is ahead', async () => {
+  const phone = new TestPhone();
+  phone.services.geolocation.position = HOME;
+  phone.api.respond('POST /pings', {rejected: [{index: 0, code: 'in_future'}]});
+
+  await renderMap([], phone);
+
+  expect(screen.getByText(/clock is ahead/)).toBeOnTheScreen();
+});
+
 it('opens the Worry Score of a long-pressed point', async () => {
   const {navigations} = await renderMap([]);
 

@@ -15,18 +15,33 @@ import SelectionDetails from './sections/SelectionDetails';
 
 // On a shorter screen, a column of controls would reach the banners.
 const MIN_COLUMN_LAYOUT_HEIGHT = 780;
+// With several banners, the map must still have an area in which to fit the pins.
+const MAX_TOP_PADDING_FRACTION = 0.33;
+const CONTROLS_PADDING = 60;
+const EDGE_PADDING = 12;
 
 export default function MapScreen() {
   const selection = useAtomValue(selectionAtom);
+  const {height: windowHeight} = useWindowDimensions();
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [carouselHeight, setCarouselHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const isShort = useWindowDimensions().height < MIN_COLUMN_LAYOUT_HEIGHT;
-  const bottom = selection ? sheetHeight : carouselHeight;
+  const isRowLayout = !selection && windowHeight < MIN_COLUMN_LAYOUT_HEIGHT;
+  const bottom = selection && sheetHeight > 0 ? sheetHeight : carouselHeight;
+  const padding = {
+    top: Math.min(headerHeight, windowHeight * MAX_TOP_PADDING_FRACTION),
+    right: isRowLayout ? EDGE_PADDING : CONTROLS_PADDING,
+    bottom: isRowLayout ? bottom + CONTROLS_PADDING : bottom,
+    left: EDGE_PADDING,
+  };
 
   return (
     <View className="flex-1 overflow-hidden bg-fill">
-      <FamilyMap bottomInset={bottom} />
-      <MapHeader isCompact={selection !== null} />
+      <FamilyMap padding={padding} />
+      <MapHeader
+        isCompact={selection !== null}
+        onHeightChange={setHeaderHeight}
+      />
       <CardCarousel
         isHidden={selection !== null}
         onHeightChange={setCarouselHeight}
@@ -41,7 +56,7 @@ export default function MapScreen() {
         pointerEvents="box-none"
         className={mergeClasses(
           'absolute right-5 gap-2 pb-3',
-          isShort ? 'flex-row items-center' : 'flex-col items-end',
+          isRowLayout ? 'flex-row items-center' : 'flex-col items-end',
         )}
         style={{bottom}}>
         {!selection && <MapControls />}

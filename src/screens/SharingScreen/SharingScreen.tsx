@@ -5,6 +5,7 @@ import Button from '@/components/Button';
 import Screen from '@/components/Screen';
 import GrantToggleList from '@/components/sharing/GrantToggleList';
 import PauseBanner from '@/components/sharing/PauseBanner';
+import SosContactsBanner from '@/components/sos/SosContactsBanner';
 import StaleDataBanner from '@/components/StaleDataBanner';
 import Text from '@/components/Text';
 import {useHasFeature} from '@/hooks/useCurrentUser';
@@ -42,6 +43,7 @@ export default function SharingScreen({
         If you send an SOS, your SOS contacts see where you are until it ends,
         whatever you choose here.
       </Text>
+      <SosContactsBanner />
     </Screen>
   );
 }

@@ -2,18 +2,18 @@ import {useAtomValue} from 'jotai';
 import {type RefObject, useEffect, useEffectEvent} from 'react';
 import {match} from 'ts-pattern';
 
-import type {MapHandle} from '@/services/map';
+import type {MapHandle, MapPadding} from '@/services/map';
 
 import {focusAtom, STREET_ZOOM} from '../atoms';
 import {useLocatedPeople} from '../hooks/usePeople';
 
 interface Props {
   mapRef: RefObject<MapHandle | null>;
-  bottomInset: number;
+  padding: MapPadding;
 }
 
 /** Moves the map to the focus. It is a component so that a new position does not render the map. */
-export default function FocusController({mapRef, bottomInset}: Props) {
+export default function FocusController({mapRef, padding}: Props) {
   const focus = useAtomValue(focusAtom);
   const people = useLocatedPeople();
   const followed = people.find(
@@ -43,6 +43,6 @@ export default function FocusController({mapRef, bottomInset}: Props) {
   });
 
   useEffect(() => followMember(), [followed?.lat, followed?.lng]);
-  useEffect(() => showFocus(), [focus, userIds, bottomInset]);
+  useEffect(() => showFocus(), [focus, userIds, padding.top, padding.bottom]);
   return null;
 }

@@ -3,12 +3,11 @@ import {useAtom, useSetAtom} from 'jotai';
 import HouseIcon from 'lucide-react-native/icons/house';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import {useRef} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import IconMarker from '@/components/map/IconMarker';
 import {getHome} from '@/domain/geo';
 import {useCurrentUser} from '@/hooks/useCurrentUser';
-import type {MapHandle} from '@/services/map';
+import type {MapHandle, MapPadding} from '@/services/map';
 import {useServices} from '@/services/ServicesProvider';
 
 import {focusAtom, selectionAtom, STREET_ZOOM, viewportAtom} from '../atoms';
@@ -18,13 +17,10 @@ import PeoplePins from '../components/PeoplePins';
 
 // The contiguous United States, shown until there is a position or a Home.
 const OVERVIEW = {center: {lat: 39.8, lng: -98.6}, zoom: 3};
-const HEADER_HEIGHT = 108;
-const CONTROLS_WIDTH = 56;
 
-export default function FamilyMap({bottomInset}: {bottomInset: number}) {
+export default function FamilyMap({padding}: {padding: MapPadding}) {
   const {MapView} = useServices().map;
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
   const home = getHome(useCurrentUser());
   const [selection, setSelection] = useAtom(selectionAtom);
@@ -38,12 +34,7 @@ export default function FamilyMap({bottomInset}: {bottomInset: number}) {
         accessibilityLabel="Family map"
         initialCenter={home ?? OVERVIEW.center}
         initialZoom={home ? STREET_ZOOM : OVERVIEW.zoom}
-        padding={{
-          top: insets.top + HEADER_HEIGHT,
-          right: CONTROLS_WIDTH,
-          bottom: bottomInset,
-          left: 12,
-        }}
+        padding={padding}
         onPress={() => setSelection(null)}
         onLongPress={point => navigation.navigate('WorryScore', {point})}
         onDrag={() => setFocus(null)}
@@ -70,7 +61,7 @@ export default function FamilyMap({bottomInset}: {bottomInset: number}) {
         )}
         <PeoplePins />
       </MapView>
-      <FocusController mapRef={mapRef} bottomInset={bottomInset} />
+      <FocusController mapRef={mapRef} padding={padding} />
     </>
   );
 }

@@ -18,9 +18,10 @@ import MapNotices from './MapNotices';
 interface Props {
   /** Leaves the space above a sheet to the map. */
   isCompact: boolean;
+  onHeightChange(height: number): void;
 }
 
-export default function MapHeader({isCompact}: Props) {
+export default function MapHeader({isCompact, onHeightChange}: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
@@ -37,8 +38,9 @@ export default function MapHeader({isCompact}: Props) {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-5 gap-2 pt-2"
-      style={{top: insets.top}}>
+      className="absolute inset-x-5 top-0 gap-2"
+      onLayout={({nativeEvent}) => onHeightChange(nativeEvent.layout.height)}
+      style={{paddingTop: insets.top + 8}}>
       <View pointerEvents="box-none" className="flex-row items-center gap-3">
         <Touchable
           onPress={searchPlace}

@@ -1,10 +1,13 @@
 import {useAtomValue} from 'jotai';
 import {View} from 'react-native';
 
+import {isClockAheadAtom} from '@/atoms/location';
+import Banner from '@/components/Banner';
 import PermissionBanner from '@/components/PermissionBanner';
 import CrimeHeatLegend from '@/components/score/CrimeHeatLegend';
 import OwnScoreChip from '@/components/score/OwnScoreChip';
 import PauseBanner from '@/components/sharing/PauseBanner';
+import SosChips from '@/components/sos/SosChips';
 import StaleDataBanner from '@/components/StaleDataBanner';
 import StormChips from '@/components/storms/StormChips';
 import {useGrants} from '@/hooks/useGrants';
@@ -19,9 +22,11 @@ export default function MapNotices() {
   const viewport = useAtomValue(viewportAtom);
   const hasLocation = usePermission('location').status === 'granted';
   const isSharing = useGrants().grants.some(grant => grant.canViewNow);
+  const isClockAhead = useAtomValue(isClockAheadAtom);
   return (
     <>
       <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
+        <SosChips />
         <OwnScoreChip />
         <StormChips />
       </View>
@@ -35,6 +40,12 @@ export default function MapNotices() {
         <PermissionBanner
           name="backgroundLocation"
           message="Your pin can stop updating when Porchlight is closed."
+        />
+      )}
+      {isClockAhead && (
+        <Banner
+          tone="moderate"
+          message="Your phone's clock is ahead, so your location can't update. Set it to automatic."
         />
       )}
       {layers.crime && <CrimeHeatLegend viewport={viewport} />}
