@@ -91,3 +91,23 @@ test('the SOS button stays reachable beside a sheet on a small phone', async ({
   await page.getByRole('button', {name: 'Close'}).click({trial: true});
   await page.getByRole('button', {name: /^SOS/}).click({trial: true});
 });
+
+test('the camera layer stays on after a restart and opens a live view', async ({
+  server,
+  openPhone,
+}) => {
+  const {parent, teen} = await createSharingFamily(server);
+  await teen.sendPing(server.landmarks.downtown);
+  const phone = await openPhone(parent, {position: server.landmarks.home});
+  await phone.pressButton('Map layers');
+  await phone.page.getByRole('switch', {name: 'Road cameras'}).click();
+
+  await phone.restart();
+  await getPin(phone, /camera/i)
+    .first()
+    .dispatchEvent('click');
+
+  await expect(
+    phone.page.getByRole('dialog').getByText(/latest picture/),
+  ).toBeVisible();
+});

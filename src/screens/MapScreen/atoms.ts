@@ -1,6 +1,6 @@
 import {atom} from 'jotai';
 
-import type {Coordinate} from '@/api/generated';
+import type {Coordinate, RoadCamera} from '@/api/generated';
 import {createPersistedAtom} from '@/atoms/createPersistedAtom';
 import type {NamedPlace} from '@/domain/geo';
 import type {MapViewport} from '@/services/map';
@@ -11,6 +11,7 @@ export type MapSelection =
   | {kind: 'member'; userId: string}
   | {kind: 'group'; userIds: string[]}
   | {kind: 'place'; place: NamedPlace}
+  | {kind: 'camera'; camera: RoadCamera}
   | {kind: 'layers'};
 
 export type MapFocus =

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {isClockAheadAtom} from '@/atoms/location';
 import Banner from '@/components/Banner';
+import CameraLayerNotice from '@/components/cameras/CameraLayerNotice';
 import PermissionBanner from '@/components/PermissionBanner';
 import CrimeHeatLegend from '@/components/score/CrimeHeatLegend';
 import OwnScoreChip from '@/components/score/OwnScoreChip';
@@ -47,6 +48,9 @@ export default function MapNotices() {
           tone="moderate"
           message="Your phone's clock is ahead, so your location can't update. Set it to automatic."
         />
+      )}
+      {layers.cameras && viewport && (
+        <CameraLayerNotice bounds={viewport.bounds} />
       )}
       {layers.crime && <CrimeHeatLegend viewport={viewport} />}
     </>

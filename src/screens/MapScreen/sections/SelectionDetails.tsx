@@ -1,6 +1,9 @@
 import {match} from 'ts-pattern';
 
+import CameraDetails from '@/components/cameras/CameraDetails';
+
 import type {MapSelection} from '../atoms';
+import SheetContent from '../components/SheetContent';
 import GroupDetails from './GroupDetails';
 import LayerOptions from './LayerOptions';
 import MemberDetails from './MemberDetails';
@@ -15,6 +18,11 @@ export default function SelectionDetails({
     .with({kind: 'member'}, ({userId}) => <MemberDetails userId={userId} />)
     .with({kind: 'group'}, ({userIds}) => <GroupDetails userIds={userIds} />)
     .with({kind: 'place'}, ({place}) => <PlaceDetails place={place} />)
+    .with({kind: 'camera'}, ({camera}) => (
+      <SheetContent title={camera.name}>
+        <CameraDetails key={camera.id} camera={camera} />
+      </SheetContent>
+    ))
     .with({kind: 'layers'}, () => <LayerOptions />)
     .exhaustive();
 }
