@@ -14,8 +14,12 @@ import (
 	"porchlight.app/server/internal/sharing"
 )
 
-// One DELETE covers this many users, so that none holds its locks or a connection for long.
-const retentionPageSize = 200
+const (
+	// Above the 259,200 pings of 30 days at 10 s.
+	maxListedPingCount = 300_000
+	// One DELETE covers this many users, so that none holds its locks or a connection for long.
+	retentionPageSize = 200
+)
 
 // Service records pings and reads locations. Only ListVisibleMembers and ListAudiences authorize:
 // whoever shows another method's result to a second user must ask sharing.Service first.
@@ -74,7 +78,7 @@ func (s *Service) ListSnapshots(ctx context.Context, afterUserID uuid.UUID, limi
 	return s.store.listSnapshotPage(ctx, afterUserID, limit)
 }
 
-// ListPings returns userID's history from from to to, both inclusive, in time order.
+// ListPings returns userID's first maxListedPingCount fixes in [from, to], in time order.
 func (s *Service) ListPings(ctx context.Context, userID uuid.UUID, from, to time.Time) ([]Fix, error) {
 	return s.store.listPings(ctx, userID, from, to)
 }

@@ -149,8 +149,8 @@ func toColumn[Row, Value any](rows []Row, getValue func(*Row) Value) any {
 func (s store) listPings(ctx context.Context, userID uuid.UUID, from, to time.Time) ([]Fix, error) {
 	var fixes []Fix
 	err := s.db.WithContext(ctx).Raw(
-		"SELECT "+fixColumns+" FROM pings WHERE user_id = ? AND at BETWEEN ? AND ? ORDER BY at",
-		userID, from, to).Scan(&fixes).Error
+		"SELECT "+fixColumns+" FROM pings WHERE user_id = ? AND at BETWEEN ? AND ? ORDER BY at LIMIT ?",
+		userID, from, to, maxListedPingCount).Scan(&fixes).Error
 	for index := range fixes {
 		fixes[index].At = fixes[index].At.UTC()
 	}
