@@ -23,6 +23,8 @@ export type SosDelivery = 'queued' | 'failed' | 'sent' | 'acknowledged';
 export interface OwnSos {
   delivery: SosDelivery;
   startedAt: string;
+  /** When it was queued or, once sent, when the contacts were alerted. */
+  waitingSinceMs: number;
   /** Null until the server has confirmed one. */
   event: SosEvent | null;
 }
@@ -48,13 +50,23 @@ export function deriveOwnSos(
     .at(-1);
   if (raiseItem?.payload.action === 'raise') {
     const delivery = raiseItem.failure ? 'failed' : 'queued';
-    return {delivery, startedAt: raiseItem.payload.startedAt, event};
+    return {
+      delivery,
+      startedAt: raiseItem.payload.startedAt,
+      waitingSinceMs: raiseItem.enqueuedAtMs,
+      event,
+    };
   }
   if (!event) {
     return null;
   }
   const delivery = event.state === 'acknowledged' ? 'acknowledged' : 'sent';
-  return {delivery, startedAt: event.startedAt, event};
+  return {
+    delivery,
+    startedAt: event.startedAt,
+    waitingSinceMs: Date.parse(event.alertedAt),
+    event,
+  };
 }
 
 export function isActionQueued(
@@ -91,9 +103,10 @@ export function hasReachedNoOne(event: SosEvent): boolean {
 
 /** Returns the reason to offer a text message, if there is one. */
 export function findDeliveryProblem(
-  {delivery, event}: OwnSos,
-  elapsedS: number,
+  {delivery, event, waitingSinceMs}: OwnSos,
+  nowMs: number,
 ): 'failed' | 'unconfirmed' | 'noContacts' | 'unanswered' | null {
+  const elapsedS = (nowMs - waitingSinceMs) / 1000;
   if (delivery === 'failed') {
     return 'failed';
   }

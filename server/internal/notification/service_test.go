@@ -59,6 +59,18 @@ func TestDeviceTokenMovesToTheUserWhoRegisteredItLast(t *testing.T) {
 	require.Empty(t, server.WaitForPush(previousUser, "test").Devices)
 }
 
+func TestSignOutRemovesTheDeviceToken(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	user := server.CreateUser("Dana")
+	registerDevice(user, "token")
+	user.Post("/auth/logout", nil).RequireSuccess()
+
+	notify(t, server, buildRequest(user))
+
+	require.Empty(t, server.WaitForPush(user, "test").Devices)
+}
+
 func TestNotificationReachesTheSocket(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
@@ -107,7 +119,7 @@ func TestDeduplicationKeyExpiresAfterThirtyDays(t *testing.T) {
 	notify(t, server, request)
 	server.WaitForDeliveries()
 
-	server.AdvanceTime(31 * 24 * time.Hour)
+	server.BackdateNotifications(31 * 24 * time.Hour)
 	server.RunJob("notification:delete-expired")
 	notify(t, server, request)
 

@@ -146,7 +146,7 @@ func TestEmailLimitEndsAfterADay(t *testing.T) {
 	server, user := startWithSoloUser(t)
 	exhaustEmailLimit(server, user)
 
-	server.AdvanceTime(24 * time.Hour)
+	server.BackdateNotifications(24 * time.Hour)
 
 	require.Equal(t, api.SosRecipientChannelEmail, user.RaiseSOS(nil).Recipients[0].Channel)
 }

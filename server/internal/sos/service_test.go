@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -208,8 +207,9 @@ func TestEndedEventIsDeletedAfterThirtyDays(t *testing.T) {
 	server, sender, _ := startWithFamily(t)
 	endedEvent := sender.StopSOS(sender.RaiseSOS(nil).ID)
 	sender.RaiseSOS(nil)
+	require.NoError(t, server.App.DB.WithContext(t.Context()).Exec(`
+		UPDATE sos_events SET started_at = started_at - interval '31 days', ended_at = ended_at - interval '31 days'`).Error)
 
-	server.AdvanceTime(30*24*time.Hour + time.Second)
 	server.RunJob("sos:delete-expired")
 
 	sender.Get("/sos/"+endedEvent.ID.String()).RequireError(http.StatusNotFound, "sos_not_found")

@@ -3,6 +3,7 @@ package testserver
 import (
 	"bytes"
 	"slices"
+	"time"
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
@@ -19,6 +20,13 @@ func (s *Server) WaitForDeliveries() {
 		require.NoError(s.t, query.Count(&pendingCount).Error)
 		return pendingCount == 0
 	})
+}
+
+// BackdateNotifications makes every stored notification as old as age. Advancing the clock that
+// far would fire each ticker once per second.
+func (s *Server) BackdateNotifications(age time.Duration) {
+	s.t.Helper()
+	require.NoError(s.t, s.App.DB.WithContext(s.t.Context()).Exec("UPDATE notifications SET created_at = ?", s.Clock.Now().Add(-age)).Error)
 }
 
 // ListPushes returns user's pushes whose data has pushType, in the order of their creation. It

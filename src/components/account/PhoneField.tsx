@@ -6,6 +6,8 @@ interface Props<Values extends {phone: string}> {
   control: Control<Values>;
   label: string;
   hint?: string;
+  /** `off` for another person's number. */
+  autoComplete?: 'tel' | 'off';
 }
 
 // A number copied from Contacts carries invisible direction marks and non-breaking separators.

@@ -54,14 +54,17 @@ it('opens an active SOS on a tap', async () => {
   expect(phone.listBodies('POST /sos')).toHaveLength(1);
 });
 
-it("asks before sending on a screen reader's action", async () => {
-  await renderScreen(phone, SosButton);
+it.each(['accessibilityAction', 'accessibilityTap'])(
+  'asks before sending on %s',
+  async eventName => {
+    await renderScreen(phone, SosButton);
 
-  fireEvent(screen.getByRole('button', {name: 'SOS'}), 'accessibilityAction');
-  await advanceTime();
-  expect(phone.listBodies('POST /sos')).toHaveLength(0);
-  fireEvent.press(screen.getByRole('button', {name: 'Send SOS'}));
-  await advanceTime();
+    fireEvent(screen.getByRole('button', {name: 'SOS'}), eventName);
+    await advanceTime();
+    expect(phone.listBodies('POST /sos')).toHaveLength(0);
+    fireEvent.press(screen.getByRole('button', {name: 'Send SOS'}));
+    await advanceTime();
 
-  expect(phone.listBodies('POST /sos')).toHaveLength(1);
-});
+    expect(phone.listBodies('POST /sos')).toHaveLength(1);
+  },
+);

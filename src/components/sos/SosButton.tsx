@@ -58,6 +58,8 @@ export default function SosButton({size = 64}: {size?: number}) {
         accessibilityHint={isActive ? 'Opens it' : 'Alerts your SOS contacts'}
         accessibilityActions={[{name: 'activate'}]}
         onAccessibilityAction={isActive ? openSos : confirmSos}
+        // VoiceOver's double tap raises only this event.
+        onAccessibilityTap={isActive ? openSos : confirmSos}
         className="select-none items-center justify-center rounded-full border-[3px] border-white bg-sos"
         style={[FLOATING_SHADOW, {width: size, height: size}]}>
         {isHolding && <HoldRing size={size + 2 * RING_MARGIN} />}

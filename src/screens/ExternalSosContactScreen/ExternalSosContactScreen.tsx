@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {v4 as generateUuid} from 'uuid';
 
 import {setSosContacts} from '@/api/sos';
+import PhoneField from '@/components/account/PhoneField';
 import Button from '@/components/Button';
 import ErrorBanner from '@/components/ErrorBanner';
 import Screen from '@/components/Screen';
@@ -74,13 +75,11 @@ export default function ExternalSosContactScreen({
         autoCorrect={false}
         autoComplete="off"
       />
-      <TextField
+      <PhoneField
         control={form.control}
-        name="phone"
         label="Phone"
         hint="For a text from your phone when there's no data connection."
-        schema="PhoneNumber"
-        inputMode="tel"
+
         autoComplete="off"
       />
       <ErrorBanner error={error} />

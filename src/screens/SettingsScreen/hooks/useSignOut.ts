@@ -1,4 +1,4 @@
-import {isSosActiveAtom} from '@/atoms/location';
+import {hasPendingCheckInAtom, isSosActiveAtom} from '@/atoms/location';
 import {formatCount} from '@/domain/formatText';
 import {useConfirm} from '@/modals/ConfirmProvider';
 import {useRuntime} from '@/runtime/RuntimeProvider';
@@ -42,6 +42,11 @@ function listWarnings({outbox, store}: Session): string[] {
   if (store.get(isSosActiveAtom)) {
     warnings.push(
       'Your SOS is active. Your contacts will stop getting your location.',
+    );
+  }
+  if (store.get(hasPendingCheckInAtom)) {
+    warnings.push(
+      "You haven't checked in yet. Your SOS contacts will still be alerted when the time is up.",
     );
   }
   const unsentCount = Object.values(outbox.countUnsentItems()).reduce(

@@ -19,13 +19,13 @@ const MESSAGES = {
 
 interface Props {
   ownSos: OwnSos;
-  elapsedS: number;
+  nowMs: number;
 }
 
-export default function DeliveryProblem({ownSos, elapsedS}: Props) {
+export default function DeliveryProblem({ownSos, nowMs}: Props) {
   const session = useSession();
   const navigation = useNavigation();
-  const problem = findDeliveryProblem(ownSos, elapsedS);
+  const problem = findDeliveryProblem(ownSos, nowMs);
   if (!problem) {
     return null;
   }

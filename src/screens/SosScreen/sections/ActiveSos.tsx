@@ -26,7 +26,8 @@ const TITLES: Record<SosDelivery, string> = {
 export default function ActiveSos({ownSos}: {ownSos: OwnSos}) {
   const user = useCurrentUser();
   const fix = useAtomValue(latestFixAtom);
-  const elapsedS = (useNow(1000) - Date.parse(ownSos.startedAt)) / 1000;
+  const now = useNow(1000);
+  const elapsedS = (now - Date.parse(ownSos.startedAt)) / 1000;
   const sharingStatus = useSharingStatus(ownSos);
   return (
     <EmergencyScreen
@@ -38,7 +39,7 @@ export default function ActiveSos({ownSos}: {ownSos: OwnSos}) {
           <StopButton wasSent={ownSos.event !== null} />
         </>
       }>
-      <DeliveryProblem ownSos={ownSos} elapsedS={elapsedS} />
+      <DeliveryProblem ownSos={ownSos} nowMs={now} />
       {fix && (
         <SosMap userId={user.id} name={user.displayName} position={fix} />
       )}
