@@ -97,6 +97,21 @@ export function formatSosHeadline(event: SosEvent): string {
   return `${event.displayName} ${HEADLINE_SUFFIXES[event.cause]}`;
 }
 
+export function formatOwnSosTitle({delivery, event}: OwnSos): string {
+  const responders =
+    event?.recipients.filter(({contactId}) => isResponding(event, contactId)) ??
+    [];
+  return {
+    queued: 'Sending your SOS',
+    failed: "Your SOS didn't send",
+    sent: 'SOS is active',
+    acknowledged:
+      responders.length === 1
+        ? `${responders[0]?.name} is responding`
+        : `${responders.length} people are responding`,
+  }[delivery];
+}
+
 export function hasReachedNoOne(event: SosEvent): boolean {
   return event.recipients.every(recipient => recipient.channel === 'none');
 }

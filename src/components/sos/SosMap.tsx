@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {Coordinate} from '@/api/generated';
 import FittedMap from '@/components/map/FittedMap';
@@ -17,8 +17,9 @@ interface Props {
 
 export default function SosMap({userId, name, position}: Props) {
   const {Circle} = useServices().map;
+  const window = useWindowDimensions();
   return (
-    <View className="h-52 bg-fill">
+    <View className="bg-fill" style={{height: window.height / 4}}>
       <FittedMap
         accessibilityLabel={`Map around ${name}`}
         points={[position]}

@@ -39,7 +39,7 @@ it('shows queued, sent and acknowledged as different states', async () => {
       acks: [{sosId: SOS_ID, contactId: LEO_ID, at: START_TIME}],
     }),
   );
-  expect(screen.getByText('Responding')).toBeOnTheScreen();
+  expect(screen.getByText('Leo is responding')).toBeOnTheScreen();
 });
 
 it('offers a text with cached numbers and a map link after 10 s without confirmation', async () => {

@@ -7,7 +7,7 @@ import EmergencyCallButton from '@/components/sos/EmergencyCallButton';
 import EmergencyScreen from '@/components/sos/EmergencyScreen';
 import SosMap from '@/components/sos/SosMap';
 import {formatTimer} from '@/domain/formatTime';
-import type {OwnSos, SosDelivery} from '@/domain/sos';
+import {formatOwnSosTitle, type OwnSos} from '@/domain/sos';
 import {useCurrentUser} from '@/hooks/useCurrentUser';
 import {useNow} from '@/hooks/useNow';
 
@@ -15,13 +15,6 @@ import ContactList from '../components/ContactList';
 import DeliveryProblem from '../components/DeliveryProblem';
 import StopButton from '../components/StopButton';
 import {useSharingStatus} from '../hooks/useSharingStatus';
-
-const TITLES: Record<SosDelivery, string> = {
-  queued: 'Sending your SOS',
-  failed: "Your SOS didn't send",
-  sent: 'SOS is active',
-  acknowledged: 'A contact is responding',
-};
 
 export default function ActiveSos({ownSos}: {ownSos: OwnSos}) {
   const user = useCurrentUser();
@@ -31,7 +24,7 @@ export default function ActiveSos({ownSos}: {ownSos: OwnSos}) {
   const sharingStatus = useSharingStatus(ownSos);
   return (
     <EmergencyScreen
-      title={TITLES[ownSos.delivery]}
+      title={formatOwnSosTitle(ownSos)}
       subtitle={`${sharingStatus} · ${formatTimer(elapsedS)}`}
       footer={
         <>
