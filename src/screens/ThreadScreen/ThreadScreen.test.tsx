@@ -143,3 +143,12 @@ it('saves a photo from its long-press sheet', async () => {
     {uri: 'https://porchlight.test/messages/message-1/photo'},
   ]);
 });
+
+it('raises no notification for the open thread', async () => {
+  const phone = await openThread();
+  const data = {url: `porchlight://threads/${threadId}`};
+
+  await phone.receiveFrame({type: 'notification:new', data: {id: '1', data}});
+
+  expect(phone.services.notifications.displayed).toEqual([]);
+});

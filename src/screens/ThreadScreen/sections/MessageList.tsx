@@ -16,6 +16,7 @@ import MessageItem from '../components/MessageItem';
 import MessageSheet from '../components/MessageSheet';
 import {useMarkRead} from '../hooks/useMarkRead';
 import {useMessageRows} from '../hooks/useMessageRows';
+import {useMutedNotifications} from '../hooks/useMutedNotifications';
 
 const FOLLOW_LATEST = {
   startRenderingFromBottom: true,
@@ -47,6 +48,7 @@ export default function MessageList({
   const lastSendingId = rows.filter(row => row.state === 'sending').at(-1)?.id;
 
   useMarkRead(thread.id, query.data);
+  useMutedNotifications(thread.id);
   useEffect(() => {
     if (lastSendingId) {
       listRef.current?.scrollToEnd();
