@@ -1,3 +1,7 @@
+import {randomUUID} from 'node:crypto';
+
+import dayjs from 'dayjs';
+
 import {expect, test} from './support/fixtures';
 
 test('shows a new event live and prompts its attendee to leave', async ({
@@ -45,6 +49,44 @@ test('shows a new event live and prompts its attendee to leave', async ({
   await expect
     .poll(async () => (await server.listPushes(teen)).map(push => push.title))
     .toContain('Time to leave for Soccer practice');
+});
+
+test('opens an invitation and edits one week of its series', async ({
+  server,
+  openPhone,
+}) => {
+  const {parent, teen} = await server.createFamily();
+  const start = dayjs(server.getTimeMs()).startOf('hour').add(1, 'day');
+  await parent.api.put('/events/{id}', {
+    path: {id: randomUUID()},
+    body: {
+      title: 'Practice',
+      start: start.toISOString(),
+      end: start.add(10, 'minute').toISOString(),
+      timeZone: 'America/New_York',
+      repeatsWeekly: true,
+      attendeeIds: [teen.id],
+    },
+  });
+  const phone = await openPhone(teen);
+  await expect.poll(() => server.listPushes(teen)).toHaveLength(1);
+  const [invitation] = await server.listPushes(teen);
+  await phone.openLink(String(invitation?.data.url));
+
+  await phone.pressButton('Edit event');
+  await phone.pressButton('Edit only this one');
+  await phone.fillField('Title', 'Team photo');
+  await phone.pressButton('Save');
+
+  await expect(
+    phone.page.getByRole('heading', {name: 'Team photo'}),
+  ).toBeVisible();
+  await phone.openLink('porchlight://calendar');
+  const cards = phone.page.getByRole('button', {
+    name: /^(Team photo|Practice),/,
+  });
+  await expect(cards.nth(0)).toContainText('Team photo');
+  await expect(cards.nth(1)).toContainText('Practice');
 });
 
 test('assigns a task and shows it done on the other phone', async ({

@@ -28,7 +28,7 @@ export default function LeaveByCard({estimate}: {estimate: LeaveByFields}) {
         icon: CarIcon,
         tone,
         title: label,
-        subtitle: `${formatDuration(etaS)} drive from where you are, in typical traffic. Only you see this.`,
+        subtitle: `${formatDuration(etaS)} drive from here in typical traffic, plus 10 min to spare. Only you see this.`,
       };
     })
     .with({leaveByStatus: 'arrived'}, () => ({

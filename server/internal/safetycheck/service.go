@@ -90,7 +90,7 @@ func (s *Service) RequestCheck(ctx context.Context, requesterID uuid.UUID) (*Che
 		}
 		push := notification.Request{
 			Title:    "Are you safe?",
-			Body:     getDisplayName(family, requesterID) + " is checking on everyone. Tap to answer.",
+			Body:     family.GetDisplayName(requesterID) + " is checking on everyone. Tap to answer.",
 			Priority: notification.PriorityHigh,
 		}
 		return s.notifyMembers(ctx, family, check.ID, push, lo.Without(family.MemberIDs(), requesterID))
@@ -128,7 +128,7 @@ func (s *Service) SaveAnswer(ctx context.Context, answer Answer) error {
 // "Safe" goes to the requester. A call for help, and its withdrawal, go to the whole circle.
 func (s *Service) notifyOfAnswer(ctx context.Context, family circle.Circle, check Check, answer Answer) error {
 	previous, _ := lo.Find(check.Answers, func(other Answer) bool { return other.UserID == answer.UserID })
-	name := getDisplayName(family, answer.UserID)
+	name := family.GetDisplayName(answer.UserID)
 	push := notification.Request{
 		Title:            name + " is safe",
 		Body:             "Tap to see everyone's answers.",
@@ -153,9 +153,4 @@ func (s *Service) notifyMembers(ctx context.Context, family circle.Circle, check
 		push.UserID = recipientID
 		return push
 	})...)
-}
-
-func getDisplayName(family circle.Circle, userID uuid.UUID) string {
-	member, _ := lo.Find(family.Members, func(member circle.Member) bool { return member.UserID == userID })
-	return member.DisplayName
 }

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 
+import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import ErrorBanner from '@/components/ErrorBanner';
 import Screen from '@/components/Screen';
@@ -34,6 +35,9 @@ export default function EventFormScreen({
       : createEmptyValues(params.date, session.userId),
   });
   const {control} = form;
+  const {errors} = form.formState;
+  // A picker cannot take the focus, so its own message may be scrolled out of view.
+  const dateMessage = (errors.end ?? errors.repeatsUntil)?.message;
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const {submit, isSubmitting, error} = useFormSubmit(form, async values => {
     await saveEvent(session, params, newId, values);
@@ -53,6 +57,7 @@ export default function EventFormScreen({
       footer={
         <>
           <ErrorBanner error={error} />
+          {dateMessage ? <Banner tone="danger" message={dateMessage} /> : null}
           <Button label="Save" isLoading={isSubmitting} onPress={submit} />
         </>
       }>

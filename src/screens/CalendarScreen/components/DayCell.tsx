@@ -38,10 +38,10 @@ export default function DayCell({
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="h-12 flex-1 items-center gap-0.5">
+      className="flex-1 items-center">
       <View
         className={mergeClasses(
-          'size-9 items-center justify-center rounded-full bg-surface',
+          'size-11 items-center justify-center rounded-full bg-surface',
           isToday && 'bg-primary-tint',
           isSelected && 'bg-primary',
         )}>
@@ -53,14 +53,20 @@ export default function DayCell({
           )}>
           {day.date()}
         </Text>
-      </View>
-      <View className="flex-row gap-0.5">
-        {Array.from(
-          {length: Math.min(eventCount, MAX_DOT_COUNT)},
-          (_, index) => (
-            <View key={index} className="size-[5px] rounded-full bg-primary" />
-          ),
-        )}
+        <View className="absolute bottom-1.5 flex-row gap-0.5">
+          {Array.from(
+            {length: Math.min(eventCount, MAX_DOT_COUNT)},
+            (_, index) => (
+              <View
+                key={index}
+                className={mergeClasses(
+                  'size-[5px] rounded-full',
+                  isSelected ? 'bg-surface' : 'bg-primary',
+                )}
+              />
+            ),
+          )}
+        </View>
       </View>
     </Touchable>
   );

@@ -2,9 +2,9 @@ import dayjs from 'dayjs';
 import {type Control, useController} from 'react-hook-form';
 import {View} from 'react-native';
 
+import InstantFields from '@/components/InstantFields';
 import ToggleRow from '@/components/ToggleRow';
 
-import InstantFields from '../components/InstantFields';
 import type {EventFormValues} from '../formValues';
 
 export default function PeriodFields({

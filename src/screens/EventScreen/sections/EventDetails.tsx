@@ -4,16 +4,17 @@ import type {CalendarEvent} from '@/api/generated';
 import Avatar from '@/components/Avatar';
 import Card from '@/components/Card';
 import LeaveByCard from '@/components/LeaveByCard';
+import PlaceCard from '@/components/map/PlaceCard';
 import Section from '@/components/Section';
 import Text from '@/components/Text';
 import {describePeriod, getEventPlace} from '@/domain/calendar';
 import {formatDay} from '@/domain/formatTime';
 import {useCircleMembers} from '@/hooks/useCircle';
 import {useNow} from '@/hooks/useNow';
-import PlaceCard from '@/screens/ThreadScreen/components/PlaceCard';
 
 export default function EventDetails({event}: {event: CalendarEvent}) {
   const nowMs = useNow();
+  const isUpcoming = Date.parse(event.start) > nowMs;
   const place = getEventPlace(event);
   const attendees = useCircleMembers().filter(({userId}) =>
     event.attendeeIds.includes(userId),
@@ -31,10 +32,15 @@ export default function EventDetails({event}: {event: CalendarEvent}) {
           </Text>
         )}
       </View>
-      {Date.parse(event.start) > nowMs && <LeaveByCard estimate={event} />}
+      {isUpcoming && <LeaveByCard estimate={event} />}
       {place && (
         <Card className="overflow-hidden p-0">
-          <PlaceCard place={place} />
+          <PlaceCard
+            place={place}
+            scoreTime={
+              isUpcoming && !event.isAllDay ? new Date(event.start) : undefined
+            }
+          />
         </Card>
       )}
       <Section title="Who's going">

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
+import PlaceCard from '@/components/map/PlaceCard';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import type {ChatMessage} from '@/domain/chat/messageRows';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 import PhotoCard from './PhotoCard';
-import PlaceCard from './PlaceCard';
 import StormCard from './StormCard';
 
 const ACCESSIBILITY_ACTIONS = [{name: 'longpress', label: 'Message options'}];

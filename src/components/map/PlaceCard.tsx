@@ -11,8 +11,16 @@ import Text from '@/components/Text';
 import {LIGHT_COLORS} from '@/constants/theme';
 import {useSession} from '@/runtime/SessionProvider';
 
-export default function PlaceCard({place}: {place: PlaceAttachment}) {
-  const {data: result} = useQuery(createScoreQuery(useSession(), place));
+interface Props {
+  place: PlaceAttachment;
+  /** Defaults to the present. */
+  scoreTime?: Date;
+}
+
+export default function PlaceCard({place, scoreTime}: Props) {
+  const {data: result} = useQuery(
+    createScoreQuery(useSession(), place, scoreTime),
+  );
   return (
     <>
       <View aria-hidden className="pointer-events-none h-32">

@@ -10,6 +10,7 @@ interface Props {
   onChange(value: Date): void;
 }
 
+/** A date field and a time field for one value. */
 export default function InstantFields({
   label,
   hasTime,
