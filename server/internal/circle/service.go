@@ -93,6 +93,16 @@ func (s *Service) PublishResync(ctx context.Context, userID uuid.UUID) error {
 	return nil
 }
 
+// PublishChange makes the phones of userID and of their circle refetch resource.
+func (s *Service) PublishChange(ctx context.Context, resource string, userID uuid.UUID) error {
+	memberIDs, err := s.ListMemberIDs(ctx, userID)
+	if err != nil {
+		return err
+	}
+	s.hub.PublishChange(ctx, resource, memberIDs...)
+	return nil
+}
+
 // CreateCircle creates a circle with ownerID as its only member.
 func (s *Service) CreateCircle(ctx context.Context, ownerID uuid.UUID, name string) (Circle, error) {
 	inviteCode, err := s.generateUnusedInviteCode(ctx)

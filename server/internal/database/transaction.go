@@ -3,6 +3,7 @@ package database
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
 
@@ -39,6 +40,12 @@ func (db *DB) RunInTransaction(ctx context.Context, operation func(ctx context.C
 		callback(context.WithoutCancel(ctx))
 	}
 	return nil
+}
+
+// LockUserScope makes the transaction in ctx exclude others that lock the same scope and userID.
+// The lock is advisory, because a lock on the users row would stall unrelated writes.
+func (db *DB) LockUserScope(ctx context.Context, scope string, userID uuid.UUID) error {
+	return db.WithContext(ctx).Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", scope+":"+userID.String()).Error
 }
 
 // RunAfterCommit defers callback until the transaction in ctx commits, and drops it on rollback.

@@ -25,6 +25,7 @@ type Handlers struct {
 	CalendarHandler
 	TaskHandler
 	PlaceHandler
+	AlertSettingHandler
 	DoorbellHandler
 	FlightHandler
 	CarHandler

@@ -37,6 +37,11 @@ func (f Fix) IsStale(now time.Time) bool {
 	return now.Sub(f.At) > StaleAge
 }
 
+// IsFast reports whether the fix has a speed above DrivingSpeedMps.
+func (f Fix) IsFast() bool {
+	return f.SpeedMps != nil && *f.SpeedMps > DrivingSpeedMps
+}
+
 // applyFixes returns the state after fixes, which must not be empty, and those of them that
 // belong in the history, in time order. previous is nil before a user's first fix.
 func applyFixes(previous *State, fixes []Fix) (state State, accepted []Fix) {
@@ -76,7 +81,7 @@ func (s State) advanceTo(fix Fix) State {
 		s = State{}
 	}
 	next := State{Fix: fix}
-	if fix.SpeedMps != nil && *fix.SpeedMps > DrivingSpeedMps {
+	if fix.IsFast() {
 		next.FastSince = cmp.Or(s.FastSince, &fix.At)
 		next.IsDriving = s.IsDriving || fix.At.Sub(*next.FastSince) >= DrivingStartDelay
 		return next

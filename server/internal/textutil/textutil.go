@@ -14,6 +14,16 @@ func CollapseSpaces(text string) string {
 	return strings.Join(strings.Fields(text), " ")
 }
 
+// NormalizePairingCode keeps the letters, in upper case, and the digits of a device's pairing code.
+func NormalizePairingCode(code string) string {
+	return strings.Map(func(character rune) rune {
+		if unicode.IsLetter(character) || unicode.IsDigit(character) {
+			return unicode.ToUpper(character)
+		}
+		return -1
+	}, code)
+}
+
 // FoldForSearch removes case and accents, so that "Städtle" matches "stadtle".
 func FoldForSearch(text string) string {
 	return strings.Map(func(character rune) rune {
