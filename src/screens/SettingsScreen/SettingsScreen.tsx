@@ -1,4 +1,5 @@
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
+import BellIcon from 'lucide-react-native/icons/bell';
 import EyeIcon from 'lucide-react-native/icons/eye';
 import HouseIcon from 'lucide-react-native/icons/house';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
@@ -58,6 +59,12 @@ export default function SettingsScreen({
           icon={MapPinIcon}
           title="Spots"
           onPress={() => navigation.navigate('Spots')}
+        />
+        <ListRow
+          icon={BellIcon}
+          title="Alerts"
+          subtitle="Arrivals, departures and battery"
+          onPress={() => navigation.navigate('Alerts')}
         />
       </Section>
       <Section title="Safety and privacy">

@@ -1,24 +1,19 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import HouseIcon from 'lucide-react-native/icons/house';
 import TrashIcon from 'lucide-react-native/icons/trash';
-import {View} from 'react-native';
 
 import type {Coordinate} from '@/api/generated';
 import {createPlaceNameQuery} from '@/api/geocoding';
 import {updateProfile} from '@/api/profile';
 import {refetchResource} from '@/api/queryCache';
-import Chip from '@/components/Chip';
 import IconButton from '@/components/IconButton';
 import ListRow from '@/components/ListRow';
+import RadiusMap from '@/components/map/RadiusMap';
+import RadiusPicker from '@/components/RadiusPicker';
 import Section from '@/components/Section';
-import {formatDistance} from '@/domain/formatUnits';
 import {useDestructiveAction} from '@/hooks/useDestructiveAction';
 import {useSession} from '@/runtime/SessionProvider';
 import {showErrorToast} from '@/utils/toast';
-
-import HomeMap from '../components/HomeMap';
-
-const RADIUS_OPTIONS_M = [75, 150, 300, 500];
 
 interface Props {
   home: Coordinate;
@@ -49,7 +44,7 @@ export default function HomeDetails({home, radiusM}: Props) {
 
   return (
     <>
-      <HomeMap home={home} radiusM={selectedRadiusM} />
+      <RadiusMap name="Home" icon={HouseIcon} center={home} radiusM={selectedRadiusM} />
       <ListRow
         icon={HouseIcon}
         title={address ?? 'Pinned on the map'}
@@ -67,19 +62,7 @@ export default function HomeDetails({home, radiusM}: Props) {
       <Section
         title="Radius"
         description="You count as home inside this circle.">
-        <View
-          role="radiogroup"
-          aria-label="Radius"
-          className="mt-2 flex-row flex-wrap gap-2">
-          {RADIUS_OPTIONS_M.map(optionM => (
-            <Chip
-              key={optionM}
-              label={formatDistance(optionM)}
-              isSelected={optionM === selectedRadiusM}
-              onPress={() => radiusChange.mutate(optionM)}
-            />
-          ))}
-        </View>
+        <RadiusPicker radiusM={selectedRadiusM} onChange={radiusChange.mutate} />
       </Section>
     </>
   );
