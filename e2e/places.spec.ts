@@ -19,7 +19,9 @@ test('a Spot saved in the app alerts the parent when the teen arrives', async ({
   await phone.page.getByRole('searchbox').fill('high school');
   await phone.page.getByRole('button', {name: /Heron Bay High School/}).click();
   await phone.pressButton('Save');
-  await expect(phone.page.getByRole('heading', {name: 'Only you'})).toBeVisible();
+  await expect(
+    phone.page.getByRole('heading', {name: 'Only you'}),
+  ).toBeVisible();
   await advanceTime(60_000);
   await teen.sendPing(server.landmarks.school);
 

@@ -28,14 +28,27 @@ export const WORK: Place = {
 };
 
 /** Serves both Spots, and serves and stores the alert settings. */
-export function respondWithPlaces({api}: TestPhone, initialMutedTopics: AlertTopic[] = []) {
+export function respondWithPlaces(
+  {api}: TestPhone,
+  initialMutedTopics: AlertTopic[] = [],
+) {
   let mutedTopics = initialMutedTopics;
   api.respond('GET /places', {places: [SCHOOL, WORK]});
   api.respond('GET /alert-settings', () => ({mutedTopics}));
-  api.respond('PUT /alert-settings', ({body: {topic, enabled}}: {body: {topic: AlertTopic; enabled: boolean}}) => {
-    mutedTopics = mutedTopics
-      .filter(({kind, targetId}) => kind !== topic.kind || targetId !== topic.targetId)
-      .concat(enabled ? [] : [topic]);
-    return {mutedTopics};
-  });
+  api.respond(
+    'PUT /alert-settings',
+    ({
+      body: {topic, enabled},
+    }: {
+      body: {topic: AlertTopic; enabled: boolean};
+    }) => {
+      mutedTopics = mutedTopics
+        .filter(
+          ({kind, targetId}) =>
+            kind !== topic.kind || targetId !== topic.targetId,
+        )
+        .concat(enabled ? [] : [topic]);
+      return {mutedTopics};
+    },
+  );
 }

@@ -100,6 +100,29 @@ paths:
             image/jpeg:
               schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Failure'}
+  /alert-settings:
+    get:
+      operationId: getAlertSettings
+      summary: Lists the alerts that the caller has switched off. All others are on.
+      responses:
+        '200': {$ref: '#/components/responses/CurrentAlertSettings'}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: setAlertEnabled
+      summary: Switches one alert on or off for the caller.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [topic, enabled]
+              properties:
+                topic: {$ref: '#/components/schemas/AlertTopic'}
+                enabled: {type: boolean}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentAlertSettings'}
+        default: {$ref: '#/components/responses/Failure'}
   /auth/signup:
     post:
       operationId: signUp
@@ -527,6 +550,54 @@ paths:
       responses:
         '204': {description: The user is no longer a member.}
         default: {$ref: '#/components/responses/Failure'}
+  /doorbell:
+    get:
+      operationId: getDoorbellStatus
+      summary: Lists the doorbells of the caller and their circle.
+      responses:
+        '200':
+          description: The doorbells.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DoorbellStatus'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: linkDoorbell
+      summary: Links the doorbell at the caller's Home. A user has one at most.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LinkRequest'}
+      responses:
+        '204': {description: The doorbell is linked.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: unlinkDoorbell
+      summary: Unlinks the caller's doorbell and deletes its rings.
+      responses:
+        '204': {description: The caller has no doorbell.}
+        default: {$ref: '#/components/responses/Failure'}
+  /doorbell/rings:
+    get:
+      operationId: listDoorbellRings
+      summary: Lists the 50 newest rings of the last 30 days, newest first.
+      responses:
+        '200':
+          description: The rings.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DoorbellHistory'}
+        default: {$ref: '#/components/responses/Failure'}
+  /doorbell/webhook:
+    post:
+      operationId: receiveDoorbellRing
+      summary: Receives a ring. The DoorbellProvider defines and authenticates the headers and the body.
+      security: []
+      responses:
+        '204':
+          description: The ring is stored, was stored before, or comes from a doorbell that is not linked.
+        default: {$ref: '#/components/responses/Failure'}
   /places/search:
     get:
       operationId: searchPlaces
@@ -612,6 +683,35 @@ paths:
             schema: {$ref: '#/components/schemas/PushDevice'}
       responses:
         '204': {description: Later pushes list the device.}
+        default: {$ref: '#/components/responses/Failure'}
+  /places:
+    get:
+      operationId: listPlaces
+      summary: Lists the caller's Spots and those shared with their circle, by name.
+      x-feature: spots
+      responses:
+        '200': {$ref: '#/components/responses/CurrentPlaces'}
+        default: {$ref: '#/components/responses/Failure'}
+  /places/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: savePlace
+      summary: Creates or changes one of the caller's Spots, of which there are 30 at most.
+      x-feature: spots
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PlaceFields'}
+      responses:
+        '200': {$ref: '#/components/responses/CurrentPlaces'}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deletePlace
+      summary: Deletes one of the caller's Spots, on any plan.
+      responses:
+        '204': {description: The Spot does not exist any more.}
         default: {$ref: '#/components/responses/Failure'}
   /plans:
     get:
@@ -1077,6 +1177,11 @@ components:
       content:
         application/json:
           schema: {$ref: '#/components/schemas/User'}
+    CurrentAlertSettings:
+      description: The caller's settings.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/AlertSettings'}
     SignedIn:
       description: The session token and its user.
       content:
@@ -1092,6 +1197,11 @@ components:
       content:
         application/json:
           schema: {$ref: '#/components/schemas/Circle'}
+    CurrentPlaces:
+      description: The Spots that the caller can see.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/PlaceList'}
     CurrentSafetyCheck:
       description: The circle's check.
       content:
@@ -1140,7 +1250,7 @@ components:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
     ResourceName:
-      enum: [currentUser, events, threads, checkIns, circle, circleMap, plans, safetyCheck, sessions, grants, accessLog, sos, sosContacts, storms, tasks, activeTrip]
+      enum: [currentUser, alertSettings, events, threads, checkIns, circle, doorbell, circleMap, places, plans, safetyCheck, sessions, grants, accessLog, sos, sosContacts, storms, tasks, activeTrip]
       description: The first element of the app's query keys for that resource.
       type: string
     Email:
@@ -1218,6 +1328,25 @@ components:
       required: [currentPassword]
       properties:
         currentPassword: {$ref: '#/components/schemas/CurrentPassword'}
+    AlertTopic:
+      type: object
+      required: [kind]
+      properties:
+        kind:
+          description: '`member` covers the arrivals, departures and battery of one member.'
+          type: string
+          enum: [arrival, departure, low_battery, member, doorbell_ring]
+        targetId:
+          description: The user for `member`. The Spot for `arrival` and `departure`, which mean Home without it.
+          type: string
+          format: uuid
+    AlertSettings:
+      type: object
+      required: [mutedTopics]
+      properties:
+        mutedTopics:
+          type: array
+          items: {$ref: '#/components/schemas/AlertTopic'}
     Password:
       description: At most 72 bytes in UTF-8, which is bcrypt's limit.
       type: string
@@ -1667,6 +1796,47 @@ components:
         avatarUrl: {type: string, nullable: true}
         role: {type: string, enum: [owner, member]}
         joinedAt: {type: string, format: date-time}
+    Doorbell:
+      type: object
+      required: [ownerId, name]
+      properties:
+        ownerId: {type: string, format: uuid}
+        name: {type: string}
+    DoorbellStatus:
+      type: object
+      required: [isConnected, doorbells]
+      properties:
+        isConnected: {type: boolean, description: Whether the server has a provider.}
+        doorbells:
+          type: array
+          items: {$ref: '#/components/schemas/Doorbell'}
+    DoorbellPresence:
+      type: object
+      required: [userId, status]
+      properties:
+        userId: {type: string, format: uuid}
+        status:
+          description: Is `unknown` unless the caller could see this member and the doorbell's owner at the ring, and still can.
+          type: string
+          enum: [home, nearly_home, away, unknown]
+    DoorbellRing:
+      type: object
+      required: [id, ownerId, rangAt, presences]
+      properties:
+        id: {type: string, format: uuid}
+        ownerId: {type: string, format: uuid}
+        rangAt: {type: string, format: date-time}
+        presences:
+          description: Omits those who have left the circle.
+          type: array
+          items: {$ref: '#/components/schemas/DoorbellPresence'}
+    DoorbellHistory:
+      type: object
+      required: [rings]
+      properties:
+        rings:
+          type: array
+          items: {$ref: '#/components/schemas/DoorbellRing'}
     FeedState:
       description: >-
         `not_connected`: no URL is configured, or the feed does not cover the position. `unavailable`: no read has succeeded. `stale`: the data is over three refresh intervals old. Only `current` supports "nothing is reported".
@@ -1715,6 +1885,17 @@ components:
       required: [name]
       properties:
         name: {type: string, nullable: true}
+    PairingCode:
+      description: As typed from the app of a device's maker. Case, spaces and hyphens are ignored.
+      type: string
+      maxLength: 40
+      pattern: '[A-Za-z0-9]'
+      x-message: Enter the pairing code.
+    LinkRequest:
+      type: object
+      required: [pairingCode]
+      properties:
+        pairingCode: {$ref: '#/components/schemas/PairingCode'}
     LeaveByStatus:
       description: '`known`, or the reason why there is no leave-by time.'
       type: string
@@ -1822,6 +2003,47 @@ components:
             Holds `type`, `priority` (normal, high or sos), the ID of the event, and `url`, the deep link that a tap opens.
           type: object
           additionalProperties: {type: string}
+    PlaceName:
+      type: string
+      maxLength: 50
+      pattern: '\S'
+      x-message: Enter a name of up to 50 characters.
+    PlaceFields:
+      type: object
+      required: [name, lat, lng, radiusM, isShared]
+      properties:
+        name: {$ref: '#/components/schemas/PlaceName'}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        radiusM:
+          type: integer
+          minimum: 50
+          maximum: 2000
+          x-message: Choose a radius of 50 to 2,000 meters.
+        isShared: {type: boolean, description: Whether the circle sees it.}
+    Place:
+      type: object
+      required: [id, ownerId, circleId, name, lat, lng, radiusM, address]
+      properties:
+        id: {type: string, format: uuid}
+        ownerId: {type: string, format: uuid}
+        circleId:
+          description: Null for a private Spot.
+          type: string
+          format: uuid
+          nullable: true
+        name: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        radiusM: {type: integer}
+        address: {type: string, description: Empty without map data.}
+    PlaceList:
+      type: object
+      required: [places]
+      properties:
+        places:
+          type: array
+          items: {$ref: '#/components/schemas/Place'}
     PlanId: {type: string, enum: [free, core, plus, family_core, family_plus]}
     Tier: {type: string, enum: [free, core, plus]}
     CirclePlan: {type: string, enum: [none, family_core, family_plus]}

@@ -17,7 +17,11 @@ export function isAlertEnabled(settings: AlertSettings, topic: AlertTopic) {
   );
 }
 
-export async function setAlertEnabled(session: Session, topic: AlertTopic, enabled: boolean) {
+export async function setAlertEnabled(
+  session: Session,
+  topic: AlertTopic,
+  enabled: boolean,
+) {
   const {queryKey} = createAlertSettingsQuery(session);
   const settings = await session.api.put('/alert-settings', {
     body: {topic, enabled},

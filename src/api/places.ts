@@ -11,14 +11,19 @@ export function createPlacesQuery({api}: Session) {
   });
 }
 
-export async function savePlace(session: Session, id: string, body: PlaceFields) {
+export async function savePlace(
+  session: Session,
+  id: string,
+  body: PlaceFields,
+) {
   const {places} = await session.api.put('/places/{id}', {path: {id}, body});
   session.queryClient.setQueryData(createPlacesQuery(session).queryKey, places);
 }
 
 export async function deletePlace(session: Session, id: string) {
   await session.api.delete('/places/{id}', {path: {id}});
-  session.queryClient.setQueryData(createPlacesQuery(session).queryKey, places =>
-    places?.filter(place => place.id !== id),
+  session.queryClient.setQueryData(
+    createPlacesQuery(session).queryKey,
+    places => places?.filter(place => place.id !== id),
   );
 }

@@ -7,7 +7,10 @@ export function toNamedPlace({name, address, lat, lng}: Place): NamedPlace {
 }
 
 /** Returns the smallest of the places that contain `point`. */
-export function findContainingPlace(places: Place[], point: Coordinate): Place | undefined {
+export function findContainingPlace(
+  places: Place[],
+  point: Coordinate,
+): Place | undefined {
   return places
     .filter(place => computeDistanceM(place, point) <= place.radiusM)
     .sort((first, second) => first.radiusM - second.radiusM)[0];

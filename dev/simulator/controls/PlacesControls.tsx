@@ -5,7 +5,10 @@ import {devApi} from '../devApi';
 export function PlacesControls() {
   return (
     <ControlSection title="Doorbell (pairing code BELL1234)">
-      <ActionButton label="Ring the doorbell" onPress={() => devApi.post('/doorbell/ring')} />
+      <ActionButton
+        label="Ring the doorbell"
+        onPress={() => devApi.post('/doorbell/ring')}
+      />
     </ControlSection>
   );
 }

@@ -18,10 +18,10 @@ const (
 	// maxTimeToHome at 150 km/h. No route is searched beyond it.
 	maxApproachDistanceM = 25_000
 	// A moving phone pings at least once a minute.
-	maxMovingFixAge      = 2 * time.Minute
-	maxApproachAngleDeg  = 80
-	minDisplacementM     = 50
-	minApproachSpeedMps  = 0.5
+	maxMovingFixAge        = 2 * time.Minute
+	maxApproachAngleDeg    = 80
+	minDisplacementM       = 50
+	minApproachSpeedMps    = 0.5
 	typicalRoadDetourRatio = 1.3
 )
 

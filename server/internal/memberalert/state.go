@@ -28,10 +28,10 @@ type state struct {
 	// IsInsideByGeofence lacks a geofence until a fix is conclusive for it.
 	IsInsideByGeofence map[uint64]bool `json:"is_inside_by_geofence" gorm:"serializer:json"`
 	// IsInVehicle starts with one fast fix: stop-and-go traffic never meets the rule for driving.
-	IsInVehicle  bool `json:"is_in_vehicle"`
-	IsBatteryLow bool `json:"is_battery_low"`
+	IsInVehicle  bool      `json:"is_in_vehicle"`
+	IsBatteryLow bool      `json:"is_battery_low"`
 	ChangedAt    time.Time `json:"changed_at"` // The time of the fix that last changed a field above.
-	Version      int64 `json:"version"` // 0 until the state is stored.
+	Version      int64     `json:"version"`    // 0 until the state is stored.
 }
 
 // event is one alert, before it is addressed.

@@ -17,13 +17,16 @@ export default function AlertToggle({settings, topic, ...rowProps}: Props) {
   const change = useMutation({
     // Mutations with one scope run in order, so the last response holds every change.
     scope: {id: 'alertSettings'},
-    mutationFn: (isEnabled: boolean) => setAlertEnabled(session, topic, isEnabled),
+    mutationFn: (isEnabled: boolean) =>
+      setAlertEnabled(session, topic, isEnabled),
     onError: showErrorToast,
   });
   return (
     <ToggleRow
       {...rowProps}
-      value={change.isPending ? change.variables : isAlertEnabled(settings, topic)}
+      value={
+        change.isPending ? change.variables : isAlertEnabled(settings, topic)
+      }
       onChange={change.mutate}
     />
   );

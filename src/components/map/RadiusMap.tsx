@@ -27,7 +27,12 @@ export default function RadiusMap({name, icon, center, radiusM}: Props) {
         points={corners}
         isInteractive={false}>
         <RadiusCircle center={center} radiusM={radiusM} />
-        <IconMarker icon={icon} size={36} position={center} accessibilityLabel={name} />
+        <IconMarker
+          icon={icon}
+          size={36}
+          position={center}
+          accessibilityLabel={name}
+        />
       </FittedMap>
     </View>
   );

@@ -10,7 +10,9 @@ const getSwitch = (name: string) => screen.getByRole('switch', {name});
 
 async function renderAlerts(phone = new TestPhone()) {
   respondWithPlaces(phone, [{kind: 'arrival', targetId: SCHOOL.id}]);
-  phone.api.respond('GET /circle/map', {members: [{userId: MAYA_ID, status: 'paused'}]});
+  phone.api.respond('GET /circle/map', {
+    members: [{userId: MAYA_ID, status: 'paused'}],
+  });
   await renderScreen(phone, AlertsScreen);
   await screen.findByText('School');
   return phone;
@@ -56,5 +58,7 @@ it('says which members cannot cause an alert', async () => {
 it('says that alerts need a Family plan', async () => {
   await renderAlerts(new TestPhone({user: {features: ['spots']}}));
 
-  expect(screen.getByText(/need a circle with a Family plan/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/need a circle with a Family plan/),
+  ).toBeOnTheScreen();
 });

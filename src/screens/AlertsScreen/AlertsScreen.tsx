@@ -19,7 +19,8 @@ export default function AlertsScreen() {
   return (
     <Screen title="Alerts">
       <Text className="text-muted">
-        Choose what you hear about the people who share their location with you. SOS and storm alerts are always on.
+        Choose what you hear about the people who share their location with you.
+        SOS and storm alerts are always on.
       </Text>
       <AlertRequirementBanner />
       <QueryView query={query}>

@@ -20,7 +20,10 @@ const RING: DoorbellRing = {
 
 async function renderDoorbell(ownerId: string) {
   const phone = new TestPhone();
-  phone.api.respond('GET /doorbell', {isConnected: true, doorbells: [{ownerId, name: 'Front door'}]});
+  phone.api.respond('GET /doorbell', {
+    isConnected: true,
+    doorbells: [{ownerId, name: 'Front door'}],
+  });
   phone.api.respond('GET /doorbell/rings', {rings: [RING]});
   await renderScreen(phone, DoorbellScreen);
   await screen.findByText('Today, 12 PM');
@@ -33,14 +36,18 @@ it('says that doorbells are not connected', async () => {
 
   await renderScreen(phone, DoorbellScreen);
 
-  expect(await screen.findByText('Doorbells are not connected')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Doorbells are not connected'),
+  ).toBeOnTheScreen();
   expect(screen.queryByText('Link a doorbell')).toBeNull();
 });
 
 it('lists each member under their presence at a ring', async () => {
   await renderDoorbell(DANA_ID);
 
-  const actual = screen.getAllByText(/^[\w ]+: /).map(line => line.props.children);
+  const actual = screen
+    .getAllByText(/^[\w ]+: /)
+    .map(line => line.props.children);
   expect(actual).toEqual(['Nearly home: Maya', 'Away: you', 'Unknown: Leo']);
 });
 

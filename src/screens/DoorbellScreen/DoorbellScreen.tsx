@@ -12,7 +12,9 @@ import {useSession} from '@/runtime/SessionProvider';
 import LinkedDoorbells from './sections/LinkedDoorbells';
 import RingHistory from './sections/RingHistory';
 
-export default function DoorbellScreen({navigation}: StackScreenProps<'Doorbell'>) {
+export default function DoorbellScreen({
+  navigation,
+}: StackScreenProps<'Doorbell'>) {
   const query = useQuery(createDoorbellStatusQuery(useSession()));
 
   if (query.data?.doorbells.length) {
@@ -32,7 +34,10 @@ export default function DoorbellScreen({navigation}: StackScreenProps<'Doorbell'
               icon={BellRingIcon}
               title="No doorbell yet"
               message="Link yours, and each ring tells your circle who is home and who is nearly home."
-              action={{label: 'Link a doorbell', onPress: () => navigation.navigate('LinkDoorbell')}}
+              action={{
+                label: 'Link a doorbell',
+                onPress: () => navigation.navigate('LinkDoorbell'),
+              }}
             />
           ) : (
             <EmptyState

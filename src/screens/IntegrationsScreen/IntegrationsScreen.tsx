@@ -10,7 +10,9 @@ import {useSession} from '@/runtime/SessionProvider';
 
 import IntegrationCard from './components/IntegrationCard';
 
-export default function IntegrationsScreen({navigation}: StackScreenProps<'Integrations'>) {
+export default function IntegrationsScreen({
+  navigation,
+}: StackScreenProps<'Integrations'>) {
   const session = useSession();
   const doorbell = useQuery(createDoorbellStatusQuery(session)).data;
   const hasCar = useHasFeature('car');
@@ -19,7 +21,10 @@ export default function IntegrationsScreen({navigation}: StackScreenProps<'Integ
       <IntegrationCard
         icon={BellRingIcon}
         title="Doorbell"
-        subtitle={doorbell && describeLink(doorbell.isConnected, doorbell.doorbells.length > 0)}
+        subtitle={
+          doorbell &&
+          describeLink(doorbell.isConnected, doorbell.doorbells.length > 0)
+        }
         description="Each ring tells your circle who is home and who is nearly home."
         onPress={() => navigation.navigate('Doorbell')}
       />

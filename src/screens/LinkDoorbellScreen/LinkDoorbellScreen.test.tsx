@@ -6,13 +6,18 @@ import LinkDoorbellScreen from '.';
 
 it('shows a refused pairing code beside its field', async () => {
   const phone = new TestPhone();
-  phone.api.refuse('POST /doorbell', 404, {message: 'No doorbell has that code.', field: 'pairingCode'});
+  phone.api.refuse('POST /doorbell', 404, {
+    message: 'No doorbell has that code.',
+    field: 'pairingCode',
+  });
   await renderScreen(phone, LinkDoorbellScreen);
 
   fireEvent.changeText(screen.getByLabelText('Pairing code'), 'WRONG');
   fireEvent.press(screen.getByText('Link doorbell'));
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('No doorbell has that code.');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'No doorbell has that code.',
+  );
 });
 
 it('asks for Home before the pairing code', async () => {

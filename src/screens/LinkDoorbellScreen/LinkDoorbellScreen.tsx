@@ -14,7 +14,9 @@ import {useSession} from '@/runtime/SessionProvider';
 
 const TITLE = 'Link a doorbell';
 
-export default function LinkDoorbellScreen({navigation}: StackScreenProps<'LinkDoorbell'>) {
+export default function LinkDoorbellScreen({
+  navigation,
+}: StackScreenProps<'LinkDoorbell'>) {
   const session = useSession();
   const home = getHome(useCurrentUser());
   const homePicker = useHomePicker();

@@ -1,3 +1,4 @@
+import {respondWithPlaces} from '@dev/testing/placeFixtures';
 import {renderScreen} from '@dev/testing/renderScreen';
 import {advanceTime, TestPhone} from '@dev/testing/TestPhone';
 import {fireEvent, screen} from '@testing-library/react-native';
@@ -131,3 +132,17 @@ it.each([
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   },
 );
+
+it('narrows the Spots to the typed text', async () => {
+  const phone = createPhone();
+  respondWithPlaces(phone);
+  const {selection} = await openPicker(phone);
+  await screen.findByText('School');
+
+  await typeText('wor');
+  await screen.findByText('Stead Park');
+
+  expect(screen.queryByText('School')).toBeNull();
+  fireEvent.press(screen.getByText('Work'));
+  expect(await selection).toEqual({name: 'Work', lat: 38.88, lng: -77.01});
+});

@@ -22,7 +22,15 @@ it('saves a shared Spot at the picked position', async () => {
 
   await screen.findByText('Previous screen');
   expect(phone.api.listRequests('PUT /places/{id}')).toMatchObject([
-    {body: {name: 'Practice', lat: 38.91, lng: -77.04, radiusM: 75, isShared: true}},
+    {
+      body: {
+        name: 'Practice',
+        lat: 38.91,
+        lng: -77.04,
+        radiusM: 75,
+        isShared: true,
+      },
+    },
   ]);
 });
 
@@ -31,7 +39,9 @@ it('asks for a name and a location', async () => {
 
   fireEvent.press(screen.getByText('Save'));
 
-  expect(await screen.findByText('Choose where this Spot is.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Choose where this Spot is.'),
+  ).toBeOnTheScreen();
   expect(screen.getByText(/^Enter a name/)).toBeOnTheScreen();
 });
 
@@ -45,7 +55,15 @@ it('keeps the other fields when a Spot is renamed', async () => {
 
   await screen.findByText('Previous screen');
   expect(phone.api.listRequests(`PUT /places/${WORK.id}`)).toMatchObject([
-    {body: {name: 'Office', lat: 38.88, lng: -77.01, radiusM: 150, isShared: false}},
+    {
+      body: {
+        name: 'Office',
+        lat: 38.88,
+        lng: -77.01,
+        radiusM: 150,
+        isShared: false,
+      },
+    },
   ]);
 });
 

@@ -10,9 +10,17 @@ export interface SpotFormValues {
   isShared: boolean;
 }
 
-export function createFormValues({place, position}: StackParams['SpotEditor']): SpotFormValues {
+export function createFormValues({
+  place,
+  position,
+}: StackParams['SpotEditor']): SpotFormValues {
   if (!place) {
-    return {name: '', position: position ?? null, radiusM: DEFAULT_RADIUS_M, isShared: false};
+    return {
+      name: '',
+      position: position ?? null,
+      radiusM: DEFAULT_RADIUS_M,
+      isShared: false,
+    };
   }
   const {name, address, lat, lng, radiusM, circleId} = place;
   return {

@@ -48,7 +48,12 @@ it('stops showing a Spot that its owner made private', async () => {
   const phone = await renderSpot(SCHOOL);
 
   phone.api.respond('GET /places', {places: [WORK]});
-  await phone.receiveFrame({type: 'resource:changed', data: {resource: 'places'}});
+  await phone.receiveFrame({
+    type: 'resource:changed',
+    data: {resource: 'places'},
+  });
 
-  expect(await screen.findByText("This Spot isn't available")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("This Spot isn't available"),
+  ).toBeOnTheScreen();
 });

@@ -13,7 +13,10 @@ import {useSession} from '@/runtime/SessionProvider';
 
 import SpotDetails from './sections/SpotDetails';
 
-export default function SpotScreen({navigation, route}: StackScreenProps<'Spot'>) {
+export default function SpotScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Spot'>) {
   const {userId} = useSession();
   const place = usePlaces().find(({id}) => id === route.params.placeId);
 
@@ -45,7 +48,11 @@ export default function SpotScreen({navigation, route}: StackScreenProps<'Spot'>
         <Button
           icon={NavigationIcon}
           label="Route there"
-          onPress={() => navigation.navigate('RoutePlanner', {destination: toNamedPlace(place)})}
+          onPress={() =>
+            navigation.navigate('RoutePlanner', {
+              destination: toNamedPlace(place),
+            })
+          }
         />
       }>
       <SpotDetails place={place} />

@@ -13,7 +13,9 @@ it('opens the pressed Spot', async () => {
 
   fireEvent.press(await screen.findByText('School'));
 
-  expect(navigations).toMatchObject([{name: 'Spot', params: {placeId: SCHOOL.id}}]);
+  expect(navigations).toMatchObject([
+    {name: 'Spot', params: {placeId: SCHOOL.id}},
+  ]);
 });
 
 it('lists a Spot as soon as a member shares it', async () => {
@@ -23,7 +25,10 @@ it('lists a Spot as soon as a member shares it', async () => {
   await screen.findByText('No Spots yet');
 
   respondWithPlaces(phone);
-  await phone.receiveFrame({type: 'resource:changed', data: {resource: 'places'}});
+  await phone.receiveFrame({
+    type: 'resource:changed',
+    data: {resource: 'places'},
+  });
 
   expect(await screen.findByText('School')).toBeOnTheScreen();
 });

@@ -11,9 +11,13 @@ import {useSession} from '@/runtime/SessionProvider';
 export default function MemberAlerts({settings}: {settings: AlertSettings}) {
   const session = useSession();
   const mapMembers = useQuery(createCircleMapQuery(session)).data;
-  const members = useCircleMembers().filter(({userId}) => userId !== session.userId);
+  const members = useCircleMembers().filter(
+    ({userId}) => userId !== session.userId,
+  );
   return members.length === 0 ? null : (
-    <Section title="People" description="Switch someone off to get none of these alerts about them.">
+    <Section
+      title="People"
+      description="Switch someone off to get none of these alerts about them.">
       {members.map(({userId, displayName}) => (
         <AlertToggle
           key={userId}

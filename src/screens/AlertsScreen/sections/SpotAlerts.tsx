@@ -23,7 +23,11 @@ export default function SpotAlerts({settings}: {settings: AlertSettings}) {
         />
       ))}
       {places.length === 0 && (
-        <ListRow icon={PlusIcon} title="Add a Spot" onPress={() => navigate('SpotEditor', {})} />
+        <ListRow
+          icon={PlusIcon}
+          title="Add a Spot"
+          onPress={() => navigate('SpotEditor', {})}
+        />
       )}
     </Section>
   );

@@ -14,7 +14,8 @@ export default function DoorbellRow({name, ownerId}: Doorbell) {
   const isOwn = ownerId === session.userId;
   const unlinking = useDestructiveAction({
     title: 'Unlink your doorbell?',
-    message: 'Its rings will stop arriving, and their history will be deleted for everyone.',
+    message:
+      'Its rings will stop arriving, and their history will be deleted for everyone.',
     confirmLabel: 'Unlink',
     action: () => unlinkDoorbell(session),
   });

@@ -15,9 +15,19 @@ import {useSession} from '@/runtime/SessionProvider';
 
 const PRESENCE_GROUPS = [
   {status: 'home', label: 'Home', icon: HouseIcon, color: 'low'},
-  {status: 'nearly_home', label: 'Nearly home', icon: NavigationIcon, color: 'primary'},
+  {
+    status: 'nearly_home',
+    label: 'Nearly home',
+    icon: NavigationIcon,
+    color: 'primary',
+  },
   {status: 'away', label: 'Away', icon: MapPinIcon, color: 'muted'},
-  {status: 'unknown', label: 'Unknown', icon: CircleQuestionMarkIcon, color: 'moderate'},
+  {
+    status: 'unknown',
+    label: 'Unknown',
+    icon: CircleQuestionMarkIcon,
+    color: 'moderate',
+  },
 ] as const;
 
 interface Props {
@@ -32,14 +42,20 @@ export default function RingRow({ring, showsOwner}: Props) {
     ...useCircleMembers().filter(member => member.userId !== userId),
     {userId, displayName: 'you'},
   ];
-  const statusByUser = new Map(ring.presences.map(presence => [presence.userId, presence.status]));
+  const statusByUser = new Map(
+    ring.presences.map(presence => [presence.userId, presence.status]),
+  );
 
   return (
     <View accessible className="gap-1.5 border-b border-border py-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="label">{formatDayAndTime(ring.rangAt)}</Text>
         {showsOwner && (
-          <Text variant="caption">{ring.ownerId === userId ? 'Your doorbell' : `${ownerName}'s doorbell`}</Text>
+          <Text variant="caption">
+            {ring.ownerId === userId
+              ? 'Your doorbell'
+              : `${ownerName}'s doorbell`}
+          </Text>
         )}
       </View>
       {PRESENCE_GROUPS.map(({status, label, ...iconProps}) => {

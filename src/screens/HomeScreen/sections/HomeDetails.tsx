@@ -44,7 +44,12 @@ export default function HomeDetails({home, radiusM}: Props) {
 
   return (
     <>
-      <RadiusMap name="Home" icon={HouseIcon} center={home} radiusM={selectedRadiusM} />
+      <RadiusMap
+        name="Home"
+        icon={HouseIcon}
+        center={home}
+        radiusM={selectedRadiusM}
+      />
       <ListRow
         icon={HouseIcon}
         title={address ?? 'Pinned on the map'}
@@ -62,7 +67,10 @@ export default function HomeDetails({home, radiusM}: Props) {
       <Section
         title="Radius"
         description="You count as home inside this circle.">
-        <RadiusPicker radiusM={selectedRadiusM} onChange={radiusChange.mutate} />
+        <RadiusPicker
+          radiusM={selectedRadiusM}
+          onChange={radiusChange.mutate}
+        />
       </Section>
     </>
   );

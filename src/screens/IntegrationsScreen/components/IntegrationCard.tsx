@@ -11,11 +11,18 @@ interface Props extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
   onPress(): void;
 }
 
-export default function IntegrationCard({description, onPress, ...rowProps}: Props) {
+export default function IntegrationCard({
+  description,
+  onPress,
+  ...rowProps
+}: Props) {
   return (
     <Touchable onPress={onPress}>
       <Card className="gap-1 pt-2">
-        <ListRow {...rowProps} trailing={<Icon icon={ChevronRightIcon} color="muted" />} />
+        <ListRow
+          {...rowProps}
+          trailing={<Icon icon={ChevronRightIcon} color="muted" />}
+        />
         <Text className="text-sm">{description}</Text>
       </Card>
     </Touchable>

@@ -7,6 +7,7 @@ import type {NamedPlace} from '@/domain/geo';
 import {useDebouncedValue} from '@/hooks/useDebouncedValue';
 
 import RecentPlaces from '../components/RecentPlaces';
+import SavedPlaces from '../components/SavedPlaces';
 import SearchResults from '../components/SearchResults';
 import Shortcuts from '../components/Shortcuts';
 import {useRecentPlaces} from '../hooks/useRecentPlaces';
@@ -53,14 +54,18 @@ export default function SearchSection({
               onSelect={onSelect}
               onOpenMap={onOpenMap}
             />
+            <SavedPlaces text={searchText} onSelect={onSelect} />
             <RecentPlaces onSelect={selectAndRecordPlace} />
           </>
         ) : (
-          <SearchResults
-            text={searchText}
-            onSelect={selectAndRecordPlace}
-            onOpenMap={onOpenMap}
-          />
+          <>
+            <SavedPlaces text={searchText} onSelect={onSelect} />
+            <SearchResults
+              text={searchText}
+              onSelect={selectAndRecordPlace}
+              onOpenMap={onOpenMap}
+            />
+          </>
         )}
       </ScrollView>
     </Screen>

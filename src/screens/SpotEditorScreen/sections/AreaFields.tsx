@@ -10,7 +10,11 @@ import {usePlacePicker} from '@/hooks/usePlacePicker';
 
 import type {SpotFormValues} from '../formValues';
 
-export default function AreaFields({control}: {control: Control<SpotFormValues>}) {
+export default function AreaFields({
+  control,
+}: {
+  control: Control<SpotFormValues>;
+}) {
   const pickPlace = usePlacePicker();
   const {field: radius} = useController({control, name: 'radiusM'});
   const {field: position, fieldState} = useController({
@@ -42,8 +46,15 @@ export default function AreaFields({control}: {control: Control<SpotFormValues>}
       />
       {position.value && (
         <>
-          <RadiusMap name="this Spot" icon={BookmarkIcon} center={position.value} radiusM={radius.value} />
-          <FieldFrame label="Radius" hint="Include the parking lot. A larger area gives more reliable alerts.">
+          <RadiusMap
+            name="this Spot"
+            icon={BookmarkIcon}
+            center={position.value}
+            radiusM={radius.value}
+          />
+          <FieldFrame
+            label="Radius"
+            hint="Include the parking lot. A larger area gives more reliable alerts.">
             <RadiusPicker radiusM={radius.value} onChange={radius.onChange} />
           </FieldFrame>
         </>

@@ -23,14 +23,26 @@ export default function SpotForm(params: StackParams['SpotEditor']) {
   // A second attempt after a lost response saves the same Spot.
   const [id] = useState(() => params.place?.id ?? generateUuid());
   const form = useForm({defaultValues: createFormValues(params)});
-  const {field: sharing} = useController({control: form.control, name: 'isShared'});
+  const {field: sharing} = useController({
+    control: form.control,
+    name: 'isShared',
+  });
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
-  const {submit, isSubmitting, error} = useFormSubmit(form, async ({name, position, radiusM, isShared}) => {
-    const {lat, lng} = position!;
-    await savePlace(session, id, {name, lat, lng, radiusM, isShared: isShared && canShare});
-    leaveScreen();
-  });
+  const {submit, isSubmitting, error} = useFormSubmit(
+    form,
+    async ({name, position, radiusM, isShared}) => {
+      const {lat, lng} = position!;
+      await savePlace(session, id, {
+        name,
+        lat,
+        lng,
+        radiusM,
+        isShared: isShared && canShare,
+      });
+      leaveScreen();
+    },
+  );
   const footer = (
     <>
       <ErrorBanner error={error} />
@@ -39,7 +51,10 @@ export default function SpotForm(params: StackParams['SpotEditor']) {
   );
 
   return (
-    <Screen title={params.place ? 'Edit Spot' : 'New Spot'} footer={footer} contentClassName="gap-3">
+    <Screen
+      title={params.place ? 'Edit Spot' : 'New Spot'}
+      footer={footer}
+      contentClassName="gap-3">
       <TextField
         control={form.control}
         name="name"
@@ -52,7 +67,11 @@ export default function SpotForm(params: StackParams['SpotEditor']) {
       {canShare && (
         <ToggleRow
           title="Share with your circle"
-          subtitle={sharing.value ? 'Everyone sees it and gets its alerts' : 'Only you see it and get its alerts'}
+          subtitle={
+            sharing.value
+              ? 'Everyone sees it and gets its alerts'
+              : 'Only you see it and get its alerts'
+          }
           value={sharing.value}
           onChange={sharing.onChange}
         />

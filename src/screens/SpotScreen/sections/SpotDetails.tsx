@@ -34,11 +34,18 @@ export default function SpotDetails({place}: {place: Place}) {
     },
   });
   const isOwn = place.ownerId === session.userId;
-  const sharingText = isOwn ? 'Shared with your circle' : `Shared by ${ownerName}`;
+  const sharingText = isOwn
+    ? 'Shared with your circle'
+    : `Shared by ${ownerName}`;
 
   return (
     <>
-      <RadiusMap name={place.name} icon={BookmarkIcon} center={place} radiusM={place.radiusM} />
+      <RadiusMap
+        name={place.name}
+        icon={BookmarkIcon}
+        center={place}
+        radiusM={place.radiusM}
+      />
       <ListRow
         icon={place.circleId ? UsersIcon : LockIcon}
         title={place.address || 'Pinned on the map'}
@@ -58,7 +65,9 @@ export default function SpotDetails({place}: {place: Place}) {
       <Section title="Tell me when">
         <AlertRequirementBanner />
         <QueryView query={settingsQuery}>
-          {settings => <PlaceAlertToggles settings={settings} placeId={place.id} />}
+          {settings => (
+            <PlaceAlertToggles settings={settings} placeId={place.id} />
+          )}
         </QueryView>
       </Section>
     </>

@@ -21,7 +21,11 @@ export default function SpotsOverview() {
   const query = useQuery(createPlacesQuery(useSession()));
   const openPlace = (place: Place) => navigate('Spot', {placeId: place.id});
   const footer = (
-    <Button icon={PlusIcon} label="Add a Spot" onPress={() => navigate('SpotEditor', {})} />
+    <Button
+      icon={PlusIcon}
+      label="Add a Spot"
+      onPress={() => navigate('SpotEditor', {})}
+    />
   );
   return (
     <Screen title="Spots" footer={footer}>
@@ -36,7 +40,10 @@ export default function SpotsOverview() {
           ) : (
             <>
               <View className="h-52 overflow-hidden rounded-xl border border-border">
-                <FittedMap accessibilityLabel="Map of your Spots" points={places} isInteractive={false}>
+                <FittedMap
+                  accessibilityLabel="Map of your Spots"
+                  points={places}
+                  isInteractive={false}>
                   <PlaceLayer onSelect={openPlace} />
                 </FittedMap>
               </View>
