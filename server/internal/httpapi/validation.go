@@ -63,6 +63,10 @@ func newContractValidator(contract *openapi3.T, authService *auth.Service, plans
 	return echomiddleware.OapiRequestValidatorWithOptions(contract, &echomiddleware.Options{
 		Options:      openapi3filter.Options{AuthenticationFunc: authenticate, SkipSettingDefaults: true},
 		ErrorHandler: func(_ echo.Context, err *echo.HTTPError) error { return convertValidatorError(err) },
+		// A violation inside an allOf arrives here. The default handler would echo the whole value.
+		MultiErrorHandler: func(violations openapi3.MultiError) *echo.HTTPError {
+			return echo.ErrBadRequest.WithInternal(&openapi3filter.RequestError{Err: violations[0]})
+		},
 	})
 }
 
