@@ -598,6 +598,23 @@ paths:
         '204':
           description: The ring is stored, was stored before, or comes from a doorbell that is not linked.
         default: {$ref: '#/components/responses/Failure'}
+  /drives:
+    get:
+      operationId: listDrives
+      summary: Lists the caller's drives of the last 30 days, a few days per page.
+      x-feature: trips
+      parameters:
+        - name: before
+          in: query
+          description: The `nextBefore` of the previous page.
+          schema: {type: string, format: date-time}
+      responses:
+        '200':
+          description: Newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PastDrivePage'}
+        default: {$ref: '#/components/responses/Failure'}
   /places/search:
     get:
       operationId: searchPlaces
@@ -632,6 +649,86 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/ReverseGeocodeResult'}
+        default: {$ref: '#/components/responses/Failure'}
+  /hikes:
+    get:
+      operationId: listHikes
+      summary: Lists the caller's hikes without their tracks.
+      x-feature: hikes
+      responses:
+        '200':
+          description: Newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HikeList'}
+        default: {$ref: '#/components/responses/Failure'}
+  /hikes/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getHike
+      summary: Returns one of the caller's hikes.
+      x-feature: hikes
+      responses:
+        '200':
+          description: The hike with its track.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Hike'}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: saveHike
+      summary: Stores one of up to 500 finished hikes. A repeated `id` changes nothing.
+      x-feature: hikes
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/Hike'}
+      responses:
+        '204': {description: Stored.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteHike
+      summary: Deletes one of the caller's hikes, on any plan.
+      responses:
+        '204': {description: The caller has no hike with that ID.}
+        default: {$ref: '#/components/responses/Failure'}
+  /insights:
+    get:
+      operationId: getInsights
+      summary: Returns the caller's frequent places and briefing. Without consent it gives 409.
+      x-feature: insights
+      responses:
+        '200':
+          description: Only what has at least `minSampleCount` samples.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Insights'}
+        default: {$ref: '#/components/responses/Failure'}
+  /insights/consent:
+    get:
+      operationId: getInsightConsent
+      summary: Reports whether the caller has opted in, on any plan.
+      responses:
+        '200':
+          description: The consent.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InsightConsent'}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: enableInsights
+      summary: Opts in and learns from the caller's stored pings.
+      x-feature: insights
+      responses:
+        '204': {description: Enabled.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: disableInsights
+      summary: Opts out and deletes what was learned, on any plan.
+      responses:
+        '204': {description: Disabled.}
         default: {$ref: '#/components/responses/Failure'}
   /pings:
     post:
@@ -1250,7 +1347,7 @@ components:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
     ResourceName:
-      enum: [currentUser, alertSettings, events, threads, checkIns, circle, doorbell, circleMap, places, plans, safetyCheck, sessions, grants, accessLog, sos, sosContacts, storms, tasks, activeTrip]
+      enum: [currentUser, alertSettings, events, threads, checkIns, circle, doorbell, drives, hikes, insights, insightConsent, circleMap, places, plans, safetyCheck, sessions, grants, accessLog, sos, sosContacts, storms, tasks, activeTrip]
       description: The first element of the app's query keys for that resource.
       type: string
     Email:
@@ -1837,6 +1934,32 @@ components:
         rings:
           type: array
           items: {$ref: '#/components/schemas/DoorbellRing'}
+    PastDrivePage:
+      type: object
+      required: [drives, nextBefore]
+      properties:
+        drives:
+          type: array
+          items: {$ref: '#/components/schemas/PastDrive'}
+        nextBefore:
+          description: Null on the last page.
+          type: string
+          format: date-time
+          nullable: true
+    PastDrive:
+      type: object
+      required: [startedAt, endedAt, startName, endName, distanceM, topSpeedMps, polyline]
+      properties:
+        startedAt: {type: string, format: date-time}
+        endedAt: {type: string, format: date-time}
+        startName: {type: string, nullable: true, description: Null without map data.}
+        endName: {type: string, nullable: true, description: Null without map data.}
+        distanceM: {type: number, format: double}
+        topSpeedMps:
+          description: The highest speed on which consecutive pings agree.
+          type: number
+          format: double
+        polyline: {type: string, description: An encoded polyline of precision 5.}
     FeedState:
       description: >-
         `not_connected`: no URL is configured, or the feed does not cover the position. `unavailable`: no read has succeeded. `stale`: the data is over three refresh intervals old. Only `current` supports "nothing is reported".
@@ -1885,6 +2008,112 @@ components:
       required: [name]
       properties:
         name: {type: string, nullable: true}
+    HikeName:
+      description: May be empty.
+      type: string
+      maxLength: 60
+      x-message: Keep the name to 60 characters.
+    HikeFields:
+      type: object
+      required: [name, startedAt, durationS, distanceM, elevationGainM]
+      properties:
+        name: {$ref: '#/components/schemas/HikeName'}
+        startedAt: {type: string, format: date-time}
+        durationS: {type: integer, minimum: 0, maximum: 604800}
+        distanceM: {type: number, format: double, minimum: 0, maximum: 100000000}
+        elevationGainM:
+          description: Null if the phone reported no altitude.
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1000000
+          nullable: true
+    HikePoint:
+      type: object
+      required: [lat, lng, altitudeM, elapsedS]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        altitudeM: {type: number, format: double, minimum: -100000, maximum: 100000, nullable: true}
+        elapsedS: {type: integer, minimum: 0, maximum: 604800}
+    Hike:
+      allOf:
+        - $ref: '#/components/schemas/HikeFields'
+        - type: object
+          required: [points]
+          properties:
+            points:
+              type: array
+              maxItems: 5000
+              x-message: That hike's track is too long to save.
+              items: {$ref: '#/components/schemas/HikePoint'}
+    HikeSummary:
+      allOf:
+        - $ref: '#/components/schemas/HikeFields'
+        - type: object
+          required: [id]
+          properties:
+            id: {type: string, format: uuid}
+    HikeList:
+      type: object
+      required: [hikes]
+      properties:
+        hikes:
+          type: array
+          items: {$ref: '#/components/schemas/HikeSummary'}
+    InsightConsent:
+      type: object
+      required: [enabled]
+      properties:
+        enabled: {type: boolean}
+    Insights:
+      type: object
+      required: [minSampleCount, places, briefing]
+      properties:
+        minSampleCount:
+          description: The days that a place or an arrival time needs.
+          type: integer
+        places:
+          description: Most visited first.
+          type: array
+          items: {$ref: '#/components/schemas/FrequentPlace'}
+        briefing:
+          description: The arrivals expected within 24 hours, earliest first.
+          type: array
+          items: {$ref: '#/components/schemas/ExpectedVisit'}
+    FrequentPlace:
+      type: object
+      required: [name, lat, lng, dayCount, routines]
+      properties:
+        name: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        dayCount: {type: integer, description: Days with a stay.}
+        routines:
+          type: array
+          items: {$ref: '#/components/schemas/ArrivalRoutine'}
+    ArrivalRoutine:
+      type: object
+      required: [minuteOfDay, weekdays, sampleCount]
+      properties:
+        minuteOfDay:
+          description: The median arrival, in the user's time zone.
+          type: integer
+        weekdays:
+          description: Ascending; 0 is Sunday. Empty if the arrival is likely on no particular day.
+          type: array
+          items: {type: integer}
+        sampleCount: {type: integer}
+    ExpectedVisit:
+      type: object
+      required: [name, usualAt, isLate, score]
+      properties:
+        name: {type: string}
+        usualAt: {type: string, format: date-time}
+        isLate:
+          description: Also false while the user's position is unknown.
+          type: boolean
+        score: {$ref: '#/components/schemas/ScoreResult'}
     PairingCode:
       description: As typed from the app of a device's maker. Case, spaces and hyphens are ignored.
       type: string

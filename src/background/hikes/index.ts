@@ -1,3 +1,9 @@
 import type {BackgroundModule} from '@/runtime/Session';
 
-export const hikesModule: BackgroundModule = {};
+import {HIKE_QUEUE} from './hikeActions';
+import {recordHike} from './recorder';
+
+export const hikesModule: BackgroundModule = {
+  queues: [HIKE_QUEUE],
+  tasks: [recordHike],
+};

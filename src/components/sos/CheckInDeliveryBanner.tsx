@@ -8,7 +8,7 @@ import {useNow} from '@/hooks/useNow';
 import {useOutboxItems} from '@/hooks/useOutboxItems';
 
 // A request that is merely in flight shows nothing.
-const MAX_NORMAL_DELAY_MS = 2000;
+export const MAX_NORMAL_DELAY_MS = 2000;
 
 /** Says when the server's deadline differs from the one on this phone. */
 export default function CheckInDeliveryBanner({

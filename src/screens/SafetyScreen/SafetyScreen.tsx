@@ -10,6 +10,7 @@ import ListRow from '@/components/ListRow';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import SosContactsBanner from '@/components/sos/SosContactsBanner';
+import {useHikeStatus} from '@/hooks/useHikeStatus';
 import {useStormSummary} from '@/hooks/useStorms';
 
 import LockedBadge from './components/LockedBadge';
@@ -18,6 +19,7 @@ import SafetyTimerRow from './components/SafetyTimerRow';
 
 export default function SafetyScreen() {
   const navigation = useNavigation();
+  const hikeStatus = useHikeStatus();
   const stormSummary = useStormSummary();
   return (
     <Screen title="Safety">
@@ -57,7 +59,7 @@ export default function SafetyScreen() {
         <ListRow
           icon={MountainIcon}
           title="Hikes"
-          subtitle="Record a trail, set a return time"
+          subtitle={hikeStatus ?? 'Record a trail, set a return time'}
           trailing={<LockedBadge feature="hikes" tierName="Plus" />}
           onPress={() => navigation.navigate('Hikes')}
         />

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {isClockAheadAtom} from '@/atoms/location';
 import Banner from '@/components/Banner';
 import CameraLayerNotice from '@/components/cameras/CameraLayerNotice';
+import HikeChip from '@/components/hikes/HikeChip';
 import PermissionBanner from '@/components/PermissionBanner';
 import CrimeHeatLegend from '@/components/score/CrimeHeatLegend';
 import OwnScoreChip from '@/components/score/OwnScoreChip';
@@ -30,6 +31,7 @@ export default function MapNotices() {
         <SosChips />
         <OwnScoreChip />
         <StormChips />
+        <HikeChip />
       </View>
       <PauseBanner />
       <StaleDataBanner query={query} />
