@@ -73,14 +73,16 @@ func (b *builder) findThroughEdges() []bool {
 // connected edge reaches that network, and is reached from it, within its own zone.
 func (b *builder) assignZones(isThrough []bool) {
 	b.renumberNodes(isThrough)
-	isExit, isEntry := make([]bool, len(b.Edges)), make([]bool, len(b.Edges))
+	isEntry := make([]bool, len(b.Edges))
 	b.visitTurns(func(from, to EdgeID) {
-		isExit[from] = isExit[from] || isThrough[to]
+		if isThrough[to] {
+			b.Edges[from].ThroughTurnCount++
+		}
 		isEntry[to] = isEntry[to] || isThrough[from]
 	})
 	groups := newDisjointSets(len(b.Edges))
 	b.visitTurns(func(from, to EdgeID) {
-		if !isThrough[from] && !isThrough[to] && (!isExit[from] || !isEntry[to]) {
+		if !isThrough[from] && !isThrough[to] && (b.Edges[from].ThroughTurnCount == 0 || !isEntry[to]) {
 			groups.mergeSets(from, to)
 		}
 	})
@@ -99,6 +101,9 @@ func (b *builder) assignZones(isThrough []bool) {
 		if isEntry[edge] {
 			b.zoneEntryNodes[root.Zone] = append(b.zoneEntryNodes[root.Zone], b.Edges[edge].From)
 		}
+	}
+	for index, turn := range b.turns {
+		b.turns[index].Zone = b.Edges[turn.To].Zone
 	}
 }
 

@@ -42,17 +42,19 @@ type Link struct {
 // Edge is a link in one direction. An edge inside a turn restriction with a via way has a copy for
 // the cars that entered from the restricted road; the copy lacks the forbidden turn.
 type Edge struct {
-	Link       LinkID
-	From, To   NodeID
-	Zone       ZoneID
-	FreeFlowS  float32
-	Class      Class
-	IsReversed bool
+	Link             LinkID
+	From, To         NodeID
+	Zone             ZoneID
+	FreeFlowS        float32
+	Class            Class
+	IsReversed       bool
+	ThroughTurnCount uint8 // Turns at its end that lead onto the through network.
 }
 
 // Turn is a permitted movement onto the edge To.
 type Turn struct {
 	To        EdgeID
+	Zone      ZoneID // Of To, so that a search can skip that edge without loading it.
 	DurationS float32
 }
 

@@ -99,15 +99,8 @@ func (s *search) findPath() path {
 		if lowerBound >= s.arrival.cost {
 			break
 		}
-		current := s.labels[index]
-		if current.cost > s.bestCosts[current.edge].cost {
-			continue
-		}
-		currentZone := s.graph.Edges[current.edge].Zone
-		for _, turn := range s.graph.ListTurns(current.edge) {
-			if zone := s.graph.Edges[turn.To].Zone; zone == roadgraph.ThroughZone || zone == currentZone || slices.Contains(s.targetZones, zone) {
-				s.relaxTurn(index, turn, 0)
-			}
+		if current := &s.labels[index]; current.cost == s.bestCosts[current.edge].cost {
+			s.expandLabel(index, current.edge)
 		}
 	}
 	if s.arrival.cost == infiniteCost {
@@ -139,6 +132,15 @@ func (s *search) enqueueDepartures() {
 	}
 }
 
+func (s *search) expandLabel(index int32, edge roadgraph.EdgeID) {
+	currentZone := s.graph.Edges[edge].Zone
+	for _, turn := range s.graph.ListTurns(edge) {
+		if zone := turn.Zone; zone == roadgraph.ThroughZone || zone == currentZone || slices.Contains(s.targetZones, zone) {
+			s.relaxTurn(index, turn, 0)
+		}
+	}
+}
+
 // relaxTurn drives the edge after turn from startFraction to its end, and to the destination if
 // that lies on the way.
 func (s *search) relaxTurn(previousIndex int32, turn roadgraph.Turn, startFraction float32) {
@@ -154,12 +156,16 @@ func (s *search) relaxTurn(previousIndex int32, turn roadgraph.Turn, startFracti
 		return
 	}
 	*best = bestCost{searchID: s.searchID, cost: extended.cost}
-	lowerBound := extended.cost
-	if edge.Zone == roadgraph.ThroughZone {
-		lowerBound += s.landmarks.computeLowerBound(edge.To, &s.target)
-	}
-	s.queue.push(int32(len(s.labels)), lowerBound)
+	index := int32(len(s.labels))
 	s.labels = append(s.labels, extended)
+	switch {
+	case edge.Zone != roadgraph.ThroughZone:
+		s.queue.push(index, extended.cost)
+	case edge.ThroughTurnCount == 1: // Without a choice of turns, as at a driveway, the queue can be skipped.
+		s.expandLabel(index, turn.To)
+	default:
+		s.queue.push(index, extended.cost+s.landmarks.computeLowerBound(edge.To, &s.target))
+	}
 }
 
 func (s *search) extendLabel(previousIndex int32, turn roadgraph.Turn, fraction float32) label {

@@ -1,4 +1,5 @@
 import {answerPlacePicker} from '@dev/testing/answerPlacePicker';
+import {pressButton} from '@dev/testing/pressButton';
 import {renderScreen} from '@dev/testing/renderScreen';
 import {
   createRoutingPhone,
@@ -15,11 +16,6 @@ function renderPlanner(phone: TestPhone, isEvacuation?: boolean) {
     destination: LIBRARY,
     isEvacuation,
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime();
 }
 
 it('shows three cards with what each route offers', async () => {
