@@ -20,9 +20,8 @@ type liveLink struct {
 
 type store struct{ db *database.DB }
 
-// lockUser takes an advisory lock, because a lock on the users row would stall unrelated writes.
 func (s store) lockUser(ctx context.Context, userID uuid.UUID) error {
-	return s.db.WithContext(ctx).Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "sos:"+userID.String()).Error
+	return s.db.LockUserScope(ctx, "sos", userID)
 }
 
 func (s store) getSenderID(ctx context.Context, triggerID uuid.UUID) (uuid.UUID, error) {
