@@ -9,8 +9,6 @@ export interface PlacePickerOptions {
   title: string;
   /** Where the pin starts. Defaults to the user's position, then Home. */
   initialPoint?: Coordinate | null;
-  /** Listed after Home, such as the user's Spots. */
-  suggestions?: NamedPlace[];
   isHomeHidden?: boolean;
 }
 

@@ -35,6 +35,7 @@ export function describeMember(
   status: DisplayStatus,
   member: MapMember | undefined,
   nowMs: number,
+  placeName?: string,
 ): string {
   const age = member?.at && formatAge(member.at, nowMs);
   const shortAge = age === 'just now' ? 'now' : age;
@@ -44,7 +45,9 @@ export function describeMember(
       ['Driving', speed, shortAge].filter(Boolean).join(' · '),
     )
     .with('home', () => `Home · ${shortAge}`)
-    .with('away', () => `Updated ${age}`)
+    .with('away', () =>
+      placeName ? `At ${placeName} · ${shortAge}` : `Updated ${age}`,
+    )
     .with('stale', () => `Last seen ${age}`)
     .with('paused', () => 'Paused')
     .with('unknown', () => 'No location yet')

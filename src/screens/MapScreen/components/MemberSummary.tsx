@@ -4,8 +4,10 @@ import Avatar from '@/components/Avatar';
 import ScoreBadge from '@/components/ScoreBadge';
 import Text from '@/components/Text';
 import {describeMember} from '@/domain/memberStatus';
+import {findContainingPlace} from '@/domain/places';
 import {useHasFeature} from '@/hooks/useCurrentUser';
 import {useNow} from '@/hooks/useNow';
+import {usePlaces} from '@/hooks/usePlaces';
 
 import type {Person} from '../people';
 
@@ -13,6 +15,8 @@ export default function MemberSummary({person}: {person: Person}) {
   const {userId, name, status, location} = person;
   const nowMs = useNow();
   const hasScores = useHasFeature('member_scores');
+  const places = usePlaces();
+  const place = location ? findContainingPlace(places, location) : undefined;
   return (
     <View className="shrink grow flex-row items-center gap-3">
       <Avatar name={name} userId={userId} />
@@ -25,7 +29,9 @@ export default function MemberSummary({person}: {person: Person}) {
             <ScoreBadge score={location.score ?? null} />
           )}
         </View>
-        <Text variant="caption">{describeMember(status, location, nowMs)}</Text>
+        <Text variant="caption">
+          {describeMember(status, location, nowMs, place?.name)}
+        </Text>
       </View>
     </View>
   );

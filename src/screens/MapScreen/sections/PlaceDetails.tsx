@@ -8,6 +8,7 @@ import Text from '@/components/Text';
 import type {NamedPlace} from '@/domain/geo';
 
 import SheetContent from '../components/SheetContent';
+import SpotButton from '../components/SpotButton';
 
 export default function PlaceDetails({place}: {place: NamedPlace}) {
   const {navigate} = useNavigation();
@@ -35,6 +36,7 @@ export default function PlaceDetails({place}: {place: NamedPlace}) {
           className="grow"
           onPress={() => navigate('WorryScore', {point: {lat, lng}, name})}
         />
+        <SpotButton position={place} />
       </View>
     </SheetContent>
   );

@@ -1,4 +1,3 @@
-import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import HouseIcon from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
 import {View} from 'react-native';
@@ -29,15 +28,6 @@ export default function Shortcuts({options, onSelect, onOpenMap}: Props) {
         />
       )}
       <ListRow icon={MapIcon} title="Choose on the map" onPress={onOpenMap} />
-      {options.suggestions?.map((place, index) => (
-        <ListRow
-          key={index}
-          icon={BookmarkIcon}
-          title={place.name}
-          subtitle={place.address}
-          onPress={() => onSelect(place)}
-        />
-      ))}
     </View>
   );
 }

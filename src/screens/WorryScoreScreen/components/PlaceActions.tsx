@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import BookmarkPlusIcon from 'lucide-react-native/icons/bookmark-plus';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import RouteIcon from 'lucide-react-native/icons/route';
@@ -34,6 +35,11 @@ export default function PlaceActions({place, isOwnPosition}: Props) {
             icon={MessageCircleIcon}
             title="Send to a chat"
             onPress={() => navigation.navigate('ShareToChat', {place})}
+          />
+          <ListRow
+            icon={BookmarkPlusIcon}
+            title="Save as a Spot"
+            onPress={() => navigation.navigate('SpotEditor', {position: place})}
           />
         </>
       )}
