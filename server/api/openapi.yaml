@@ -286,6 +286,49 @@ paths:
             image/*:
               schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Failure'}
+  /car:
+    get:
+      operationId: getCarStatus
+      summary: Returns the caller's car, read from the provider unless it was in the last 30 s.
+      x-feature: car
+      responses:
+        '200':
+          description: '`car` is absent without a link.'
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CarStatus'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: linkCar
+      summary: Links a car. A user has one at most.
+      x-feature: car
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LinkRequest'}
+      responses:
+        '204': {description: The car is linked.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: unlinkCar
+      summary: Unlinks the caller's car and deletes its state, on any plan. Idempotent.
+      responses:
+        '204': {description: The caller has no car.}
+        default: {$ref: '#/components/responses/Failure'}
+  /car/destination:
+    post:
+      operationId: sendCarDestination
+      summary: Sends a destination to the car's navigation system.
+      x-feature: car
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/Waypoint'}
+      responses:
+        '204': {description: The provider has accepted the destination.}
+        default: {$ref: '#/components/responses/Failure'}
   /threads:
     get:
       operationId: listThreads
@@ -615,6 +658,40 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/PastDrivePage'}
         default: {$ref: '#/components/responses/Failure'}
+  /flights:
+    get:
+      operationId: listFlights
+      summary: Returns the caller's flights by arrival time, the landed ones last.
+      x-feature: flights
+      responses:
+        '200':
+          description: The flights.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/FlightList'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: addFlight
+      summary: Tracks a flight. Adding it again, in any spelling, changes nothing.
+      x-feature: flights
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/FlightDraft'}
+      responses:
+        '204': {description: The caller tracks the flight.}
+        default: {$ref: '#/components/responses/Failure'}
+  /flights/{id}:
+    delete:
+      operationId: deleteFlight
+      summary: Stops tracking a flight. Idempotent.
+      x-feature: flights
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204': {description: The caller has no flight with this ID.}
+        default: {$ref: '#/components/responses/Failure'}
   /places/search:
     get:
       operationId: searchPlaces
@@ -834,6 +911,57 @@ paths:
             schema: {$ref: '#/components/schemas/PlanPurchase'}
       responses:
         '204': {description: The plan is in effect.}
+        default: {$ref: '#/components/responses/Failure'}
+  /planned-trips:
+    get:
+      operationId: listPlannedTrips
+      summary: Returns the caller's planned trips by departure time.
+      x-feature: trips
+      responses:
+        '200':
+          description: The trips.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PlannedTripList'}
+        default: {$ref: '#/components/responses/Failure'}
+  /planned-trips/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: savePlannedTrip
+      summary: Creates or replaces the trip with a client-generated ID. Idempotent.
+      x-feature: trips
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PlannedTripDraft'}
+      responses:
+        '204': {description: The trip is stored.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deletePlannedTrip
+      summary: Deletes a planned trip. Idempotent.
+      x-feature: trips
+      responses:
+        '204': {description: The caller has no planned trip with this ID.}
+        default: {$ref: '#/components/responses/Failure'}
+  /routes/departures:
+    post:
+      operationId: compareDepartures
+      summary: Plans five departures an hour apart around `departAt`, none in the past. Stores nothing.
+      x-feature: trips
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DepartureComparisonRequest'}
+      responses:
+        '200':
+          description: The departures, earliest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DepartureComparison'}
         default: {$ref: '#/components/responses/Failure'}
   /ws:
     get:
@@ -1347,7 +1475,7 @@ components:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
     ResourceName:
-      enum: [currentUser, alertSettings, events, threads, checkIns, circle, doorbell, drives, hikes, insights, insightConsent, circleMap, places, plans, safetyCheck, sessions, grants, accessLog, sos, sosContacts, storms, tasks, activeTrip]
+      enum: [currentUser, alertSettings, events, car, threads, checkIns, circle, doorbell, drives, flights, hikes, insights, insightConsent, circleMap, places, plans, plannedTrips, safetyCheck, sessions, grants, accessLog, sos, sosContacts, storms, tasks, activeTrip]
       description: The first element of the app's query keys for that resource.
       type: string
     Email:
@@ -1615,6 +1743,31 @@ components:
           type: array
           items: {$ref: '#/components/schemas/RoadCamera'}
         source: {$ref: '#/components/schemas/FeedStatus'}
+    CarState:
+      description: A property that the car does not report is absent.
+      type: object
+      required: [isMoving, reportedAt]
+      properties:
+        isMoving: {type: boolean}
+        parkedPosition: {$ref: '#/components/schemas/Coordinate'}
+        rangeM: {type: integer}
+        isLocked: {type: boolean}
+        reportedAt: {type: string, format: date-time}
+    Car:
+      type: object
+      required: [name, isStale]
+      properties:
+        name: {type: string}
+        state: {$ref: '#/components/schemas/CarState'}
+        isStale:
+          description: The provider failed, so `state` is the last known one, if any.
+          type: boolean
+    CarStatus:
+      type: object
+      required: [isConnected]
+      properties:
+        isConnected: {type: boolean, description: Whether the server has a provider.}
+        car: {$ref: '#/components/schemas/Car'}
     ClientFrame:
       oneOf:
         - $ref: '#/components/schemas/MessageSendFrame'
@@ -1978,6 +2131,67 @@ components:
         isIncomplete:
           description: That read had to leave out some records.
           type: boolean
+    FlightNumber:
+      description: An IATA flight designator. Case, separators and leading zeros are ignored.
+      type: string
+      maxLength: 20
+      pattern: '^\W*([A-Za-z][A-Za-z0-9]|[0-9][A-Za-z])\W*0*[1-9][0-9]{0,3}[A-Za-z]?\W*$'
+      x-message: Enter the airline's two-character code and the number, like UA 123.
+    FlightDraft:
+      type: object
+      required: [number, date]
+      properties:
+        number: {$ref: '#/components/schemas/FlightNumber'}
+        date:
+          description: The scheduled departure date at the origin.
+          type: string
+          format: date
+    FlightStatus:
+      type: string
+      enum: [scheduled, departed, landed, canceled, diverted]
+    Airport:
+      type: object
+      required: [code, name, lat, lng]
+      properties:
+        code: {type: string}
+        name: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+    Flight:
+      allOf:
+        - $ref: '#/components/schemas/FlightDraft'
+        - $ref: '#/components/schemas/LeaveByFields'
+        - type: object
+          required: [id, status, origin, destination, departureAt, scheduledArrivalAt, arrivalAt, isDelayed, updatedAt, isStale]
+          properties:
+            id: {type: string, format: uuid}
+            status: {$ref: '#/components/schemas/FlightStatus'}
+            origin: {$ref: '#/components/schemas/Airport'}
+            destination: {$ref: '#/components/schemas/Airport'}
+            departureAt: {type: string, format: date-time}
+            scheduledArrivalAt: {type: string, format: date-time}
+            arrivalAt:
+              description: The actual time, or else the latest estimate.
+              type: string
+              format: date-time
+            isDelayed:
+              description: The arrival is 15 minutes or more behind schedule.
+              type: boolean
+            terminal: {type: string}
+            baggageClaim: {type: string}
+            updatedAt:
+              description: When the provider last answered.
+              type: string
+              format: date-time
+            isStale: {type: boolean, description: A refresh is overdue.}
+    FlightList:
+      type: object
+      required: [isConnected, flights]
+      properties:
+        isConnected: {type: boolean, description: Whether the server has a provider.}
+        flights:
+          type: array
+          items: {$ref: '#/components/schemas/Flight'}
     PlaceQuery:
       type: string
       maxLength: 200
@@ -2314,6 +2528,67 @@ components:
       required: [planId]
       properties:
         planId: {$ref: '#/components/schemas/PlanId'}
+    Waypoint:
+      type: object
+      required: [name, lat, lng]
+      properties:
+        name: {$ref: '#/components/schemas/TripDestinationName'}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+    PlannedTripDraft:
+      description: Without `origin`, the trip starts wherever the user is.
+      type: object
+      required: [destination, departAt]
+      properties:
+        origin: {$ref: '#/components/schemas/Waypoint'}
+        destination: {$ref: '#/components/schemas/Waypoint'}
+        departAt: {type: string, format: date-time}
+    PlannedTrip:
+      allOf:
+        - $ref: '#/components/schemas/PlannedTripDraft'
+        - type: object
+          required: [id]
+          properties:
+            id: {type: string, format: uuid}
+    PlannedTripList:
+      type: object
+      required: [trips]
+      properties:
+        trips:
+          type: array
+          items: {$ref: '#/components/schemas/PlannedTrip'}
+    DepartureComparisonRequest:
+      type: object
+      required: [originLat, originLng, destLat, destLng, departAt]
+      properties:
+        originLat: {$ref: '#/components/schemas/Latitude'}
+        originLng: {$ref: '#/components/schemas/Longitude'}
+        destLat: {$ref: '#/components/schemas/Latitude'}
+        destLng: {$ref: '#/components/schemas/Longitude'}
+        departAt: {type: string, format: date-time}
+    DepartureRoute:
+      type: object
+      required: [kind, etaS, safetyScore]
+      properties:
+        kind: {$ref: '#/components/schemas/RouteKind'}
+        etaS: {type: integer}
+        safetyScore: {type: integer, nullable: true}
+    DepartureOption:
+      type: object
+      required: [departAt, routes]
+      properties:
+        departAt: {type: string, format: date-time}
+        routes:
+          description: Fastest, Safe and Safest, or none if closures block every route at that time.
+          type: array
+          items: {$ref: '#/components/schemas/DepartureRoute'}
+    DepartureComparison:
+      type: object
+      required: [departures]
+      properties:
+        departures:
+          type: array
+          items: {$ref: '#/components/schemas/DepartureOption'}
     HeartbeatFrame:
       type: object
       required: [type]

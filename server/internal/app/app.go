@@ -52,7 +52,7 @@ type App struct {
 	ChatServices
 	CalendarServices
 	PlaceServices
-	IntegrationServices
+	TravelServices
 	HistoryServices
 
 	Handler http.Handler
@@ -84,7 +84,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		app.wireChat,
 		app.wireCalendar,
 		app.wirePlaces,
-		app.wireIntegrations,
+		app.wireTravel,
 		app.wireHistory,
 		app.wireHTTP,
 	} {

@@ -18,6 +18,7 @@ type Handlers struct {
 	CheckInHandler
 	RouteHandler
 	TripHandler
+	PlannedTripHandler
 	CameraHandler
 	StormHandler
 	SafetyCheckHandler

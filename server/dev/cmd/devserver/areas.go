@@ -32,7 +32,9 @@ func (s *devServer) createAreas() []area {
 		newPlacesArea(s),
 		newChatArea(s),
 		newCalendarArea(s),
-		newTravelArea(s),
+		newFlightsArea(s),
+		newCarArea(s),
+		newPlannedTripsArea(s),
 		newHistoryArea(s),
 	}
 }

@@ -1,5 +1,0 @@
-package main
-
-func newTravelArea(*devServer) area {
-	return area{}
-}

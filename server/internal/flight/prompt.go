@@ -1,0 +1,60 @@
+package flight
+
+import (
+	"context"
+	"time"
+
+	"porchlight.app/server/internal/leaveby"
+)
+
+const (
+	// PromptJob is the name under which SendPrompts is scheduled.
+	PromptJob = "flight:send-prompts"
+
+	// promptHorizon bounds the drive that gets its prompt on time.
+	promptHorizon = 6 * time.Hour
+	// pickupPeriod is how long past its arrival time an inbound flight has a leave-by time.
+	pickupPeriod = time.Hour
+	// reminderLeadTime replaces the drive for a user without a leave-by time.
+	reminderLeadTime = time.Hour
+	// After a delay this long, a user who was told to leave is assumed to have stayed or returned.
+	minRepromptDelay = 30 * time.Minute
+)
+
+// SendPrompts sends one push per flight at its leave-by time. It stores no estimate, so it follows
+// every delay and every movement of the user.
+func (s *Service) SendPrompts(ctx context.Context) error {
+	now := s.Clock.Now()
+	flights, err := s.store.listUnpromptedFlights(ctx, now, now.Add(promptHorizon))
+	if err != nil {
+		return err
+	}
+	if flights, err = s.filterEntitled(ctx, flights); err != nil {
+		return err
+	}
+	for _, flight := range flights {
+		if err := s.promptIfDue(ctx, flight, now); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *Service) promptIfDue(ctx context.Context, flight *Flight, now time.Time) error {
+	fix, err := s.Locations.GetLatestFix(ctx, flight.UserID)
+	if err != nil {
+		return err
+	}
+	estimate := s.LeaveBy.ComputeEstimate(ctx, fix, flight.Destination.Point, flight.ArrivalAt)
+	isDriveUnknown := estimate.Status == leaveby.NoLocation || estimate.Status == leaveby.NoRoute
+	isReminderDue := isDriveUnknown && flight.ArrivalAt.Sub(now) <= reminderLeadTime
+	if !estimate.IsDue(now) && !isReminderDue {
+		return nil
+	}
+	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
+		if isClaimed, err := s.store.claimPrompt(ctx, flight); err != nil || !isClaimed {
+			return err
+		}
+		return s.Notifications.Notify(ctx, flight.buildPrompt(estimate, now))
+	})
+}
