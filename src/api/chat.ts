@@ -7,10 +7,8 @@ import {
   type ThreadHistory,
 } from '@/domain/chat/history';
 import type {Session} from '@/runtime/Session';
-import type {RemoteImage} from '@/services/photos';
 
 import {TRANSIENT_QUERY_OPTIONS} from './queryCache';
-import {resolveImage} from './remoteImage';
 
 const PAGE_SIZE = 50;
 const MAX_RESYNC_SIZE = 200;
@@ -65,13 +63,12 @@ export function createReceiptsQuery({api}: Session, id: string) {
   });
 }
 
-export function resolveMessagePhoto(
-  session: Session,
+export function buildMessagePhotoPath(
   messageId: string,
   size: 'full' | 'thumbnail',
-): RemoteImage {
+): string {
   const query = size === 'thumbnail' ? '?thumbnail=true' : '';
-  return resolveImage(session, `/messages/${messageId}/photo${query}`);
+  return `/messages/${messageId}/photo${query}`;
 }
 
 export function getHistory({queryClient}: Session, scope: HistoryScope) {

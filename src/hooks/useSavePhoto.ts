@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 
-import {resolveMessagePhoto} from '@/api/chat';
+import {buildMessagePhotoPath} from '@/api/chat';
+import {createImageRequest} from '@/api/remoteImage';
 import {useSession} from '@/runtime/SessionProvider';
 import {showErrorToast, showToast} from '@/utils/toast';
 
@@ -9,7 +10,7 @@ export function useSavePhoto(messageId: string) {
   return useMutation({
     mutationFn: () =>
       session.services.photos.saveToGallery(
-        resolveMessagePhoto(session, messageId, 'full'),
+        createImageRequest(session, buildMessagePhotoPath(messageId, 'full')),
       ),
     onSuccess: () => showToast('Saved to your photos'),
     onError: showErrorToast,

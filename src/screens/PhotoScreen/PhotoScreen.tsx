@@ -3,7 +3,8 @@ import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import {useState} from 'react';
 import {Image} from 'react-native';
 
-import {resolveMessagePhoto} from '@/api/chat';
+import {buildMessagePhotoPath} from '@/api/chat';
+import {resolveImage} from '@/api/remoteImage';
 import EmptyState from '@/components/EmptyState';
 import IconButton from '@/components/IconButton';
 import Screen from '@/components/Screen';
@@ -49,7 +50,10 @@ export default function PhotoScreen({route}: StackScreenProps<'Photo'>) {
         <ZoomView>
           <Image
             alt={caption || 'Photo'}
-            source={resolveMessagePhoto(session, messageId, 'full')}
+            source={resolveImage(
+              session,
+              buildMessagePhotoPath(messageId, 'full'),
+            )}
             resizeMode="contain"
             onError={() => setHasFailed(true)}
             className="flex-1"

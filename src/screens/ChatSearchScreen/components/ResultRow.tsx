@@ -3,8 +3,9 @@ import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import {Image, View} from 'react-native';
 
-import {resolveMessagePhoto} from '@/api/chat';
+import {buildMessagePhotoPath} from '@/api/chat';
 import type {Message} from '@/api/generated';
+import {resolveImage} from '@/api/remoteImage';
 import IconTile from '@/components/IconTile';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
@@ -32,7 +33,7 @@ export default function ResultRow({message}: {message: Message}) {
       className="min-h-14 flex-row items-center gap-3 py-2">
       {payload.photo ? (
         <Image
-          source={resolveMessagePhoto(session, id, 'thumbnail')}
+          source={resolveImage(session, buildMessagePhotoPath(id, 'thumbnail'))}
           className="size-10 rounded-xl bg-fill"
         />
       ) : (

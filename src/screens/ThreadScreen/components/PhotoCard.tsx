@@ -1,6 +1,7 @@
 import {Image} from 'react-native';
 
-import {resolveMessagePhoto} from '@/api/chat';
+import {buildMessagePhotoPath} from '@/api/chat';
+import {resolveImage} from '@/api/remoteImage';
 import type {ChatMessage} from '@/domain/chat/messageRows';
 import {useSession} from '@/runtime/SessionProvider';
 
@@ -22,7 +23,7 @@ export default function PhotoCard({message}: {message: ChatMessage}) {
       source={
         localPhoto
           ? {uri: localPhoto.uri}
-          : resolveMessagePhoto(session, id, 'thumbnail')
+          : resolveImage(session, buildMessagePhotoPath(id, 'thumbnail'))
       }
       className="w-full bg-fill"
       style={{aspectRatio}}
