@@ -44,6 +44,8 @@ export default function Avatar({name, userId, size = 40, onPhotoLoad}: Props) {
         <Image
           source={resolveImage(session, photoPath)}
           onLoad={onPhotoLoad}
+          // A map marker is captured as a bitmap as soon as the photo loads.
+          fadeDuration={0}
           className="absolute"
           style={dimensions}
         />

@@ -1,6 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {Marker} from 'react-native-maps';
+import {type MapMarker as NativeMarker, Marker} from 'react-native-maps';
 
 import type {MarkerProps} from '@/services/map';
 
@@ -18,10 +18,16 @@ export default function MapMarker({
   onPress,
   children,
 }: MarkerProps) {
+  const markerRef = useRef<NativeMarker>(null);
   const [drawnKey, setDrawnKey] = useState<string | null>(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnKey(contentKey), REDRAW_DURATION_MS);
+    // On Android, tracksViewChanges redraws only after a change of size.
+    markerRef.current?.redraw();
+    const timer = setTimeout(() => {
+      markerRef.current?.redraw();
+      setDrawnKey(contentKey);
+    }, REDRAW_DURATION_MS);
     return () => {
       clearTimeout(timer);
       setDrawnKey(null);
@@ -30,6 +36,7 @@ export default function MapMarker({
 
   return (
     <Marker
+      ref={markerRef}
       coordinate={toLatLng(position)}
       anchor={{x: 0.5, y: anchorY}}
       zIndex={zIndex}

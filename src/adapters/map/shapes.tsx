@@ -25,6 +25,8 @@ export function MapPolyline({
   const coordinates = useMemo(() => points.map(toLatLng), [points]);
   return (
     <Polyline
+      // Neither platform can remove a dash pattern from a line.
+      key={isDashed ? 'dashed' : 'solid'}
       coordinates={coordinates}
       strokeColor={color}
       strokeWidth={width}
