@@ -1,4 +1,5 @@
-import {BleManager, ScanMode} from 'react-native-ble-plx';
+import {Platform} from 'react-native';
+import {BleManager, type Device, ScanMode} from 'react-native-ble-plx';
 
 import type {BluetoothService} from '@/services/sensors';
 
@@ -7,8 +8,10 @@ import {
   toAdvertisement,
   toManufacturerOption,
 } from './conversions/bluetooth';
+import {ServiceProbe} from './ServiceProbe';
 
 let manager: BleManager | undefined;
+const serviceProbe = new ServiceProbe(getManager);
 
 // Created on first use, because on iOS its creation shows the permission prompt.
 function getManager(): BleManager {
@@ -28,6 +31,19 @@ export const bluetooth: BluetoothService = {
   },
 
   startScan(filter, onAdvertisement, onError) {
+    let isScanning = true;
+
+    async function reportDevice(device: Device) {
+      const advertisement = toAdvertisement(device);
+      onAdvertisement(advertisement);
+      if (Platform.OS === 'ios' && device.isConnectable) {
+        const serviceUuids = await serviceProbe.findServiceUuids(advertisement);
+        if (isScanning && serviceUuids.length > 0) {
+          onAdvertisement({...advertisement, serviceUuids});
+        }
+      }
+    }
+
     const options = {
       scanMode: ScanMode.LowLatency,
       ...toManufacturerOption(filter),
@@ -40,12 +56,13 @@ export const bluetooth: BluetoothService = {
           if (error) {
             onError(error);
           } else if (device) {
-            onAdvertisement(toAdvertisement(device));
+            reportDevice(device).catch(console.warn);
           }
         },
       )
       .catch(onError);
     return () => {
+      isScanning = false;
       getManager().stopDeviceScan().catch(console.warn);
     };
   },

@@ -27,6 +27,7 @@ export interface Advertisement {
   /** Starts with the little-endian company ID. */
   manufacturerData: Uint8Array | null;
   serviceData: Record<string, Uint8Array>;
+  /** On iOS, a device is reported again once a connection has found a Find My service on it. */
   serviceUuids: string[];
 }
 

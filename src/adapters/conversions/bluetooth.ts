@@ -62,6 +62,6 @@ export function toManufacturerOption(filter: ScanFilter | null) {
   };
 }
 
-function shortenUuid(uuid: string): string {
+export function shortenUuid(uuid: string): string {
   return uuid.toLowerCase().replace(SHORT_UUID_PATTERN, '$1');
 }

@@ -115,6 +115,18 @@ it('does not warn of a dismissed device', async () => {
   expect(listWarningTitles()).toEqual([]);
 });
 
+it('lists a probed tag without a warning during its first 30 minutes', async () => {
+  plantTag({serviceUuids: ['fd43']});
+  phone.services.appState.setForeground(true);
+
+  await driveHomeward(2000, 0);
+
+  expect(listSuspects()).toMatchObject([
+    {device: {kind: 'probed_find_my_accessory'}},
+  ]);
+  expect(listWarningTitles()).toEqual([]);
+});
+
 it('lists a tag whose owner is nearby without a warning', async () => {
   plantTag(ACCOMPANIED_TAGS.airtag);
 

@@ -3,6 +3,6 @@ import {useServices} from '@/services/ServicesProvider';
 
 export default function IosLimitBanner() {
   return useServices().device.platform === 'ios' ? (
-    <Banner message="iPhone hides what identifies an AirTag or another Find My tracker. Here one can appear only as an unknown device, and only while Porchlight is open. Keep Apple's own Tracking Notifications on." />
+    <Banner message="iPhone hides AirTags and other Find My trackers unless Porchlight is open, and one may still show as an unknown device. Keep Apple's own Tracking Notifications on." />
   ) : null;
 }

@@ -2,10 +2,13 @@ import type {User} from '@/api/generated';
 
 import {computeDistanceM, getHome, isAtHome} from '../geo';
 import {HOME_APPROACH_M, isFollowing} from './findSuspectTrackers';
+import {PROBED_KINDS} from './identifyDevice';
 import type {DeviceTrack} from './sample';
 
 // Phones and earbuds change their address every 15 min, so each would warn anew on every drive.
-const MIN_UNKNOWN_DEVICE_DURATION_MS = 30 * 60_000;
+// So does a tag near its owner, which a probe cannot tell from a separated one.
+const AMBIGUOUS_KINDS = ['unknown', ...Object.values(PROBED_KINDS)];
+const MIN_AMBIGUOUS_DURATION_MS = 30 * 60_000;
 
 export type WarningStage = 'following' | 'nearHome' | 'home';
 
@@ -17,8 +20,8 @@ export function findWarningStage(
   const {device, samples, firstSample, lastSample} = track;
   const home = getHome(user);
   const isShortLived =
-    device.kind === 'unknown' &&
-    lastSample.atMs - firstSample.atMs < MIN_UNKNOWN_DEVICE_DURATION_MS;
+    AMBIGUOUS_KINDS.includes(device.kind) &&
+    lastSample.atMs - firstSample.atMs < MIN_AMBIGUOUS_DURATION_MS;
   if (device.isOwnerNearby || isShortLived || !isFollowing(track, home)) {
     return null;
   }

@@ -22,6 +22,14 @@ it.each(Object.entries(ACCOMPANIED_TAGS))(
   },
 );
 
+it.each([
+  ['7dfc9000-7d1c-4951-86aa-8d9728f8d66c', 'probed_airtag'],
+  ['fd43', 'probed_find_my_accessory'],
+  ['87290102-3c51-43b1-a1a9-11b9dc38478b', 'probed_find_my_accessory'],
+])('recognizes the probed service %s as %s', (uuid, expectedKind) => {
+  expect(identify({serviceUuids: [uuid]}).kind).toBe(expectedKind);
+});
+
 it('does not mistake an Eddystone beacon for a Find Hub tracker', () => {
   const serviceData = {feaa: Uint8Array.of(0x10)};
 

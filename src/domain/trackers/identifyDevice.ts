@@ -5,6 +5,8 @@ import type {Advertisement, ScanFilter} from '@/services/sensors';
 export const TRACKER_LABELS = {
   airtag: 'AirTag',
   find_my_accessory: 'Find My tracker',
+  probed_airtag: 'AirTag',
+  probed_find_my_accessory: 'Find My tracker',
   airpods: 'AirPods',
   apple_device: 'Apple device',
   smart_tag: 'Samsung SmartTag',
@@ -52,6 +54,14 @@ const SERVICE_PARSERS: Record<string, (data: DataView) => Signature | null> = {
   fa25: () => ({kind: 'pebblebee'}),
 };
 
+/** By the UUID of a service that only a connection reveals. These kinds report no owner state. */
+export const PROBED_KINDS: Record<string, TrackerKind> = {
+  '7dfc9000-7d1c-4951-86aa-8d9728f8d66c': 'probed_airtag',
+  fd43: 'probed_find_my_accessory',
+  // The accessory information service. Some accessories lack fd43.
+  '87290102-3c51-43b1-a1a9-11b9dc38478b': 'probed_find_my_accessory',
+};
+
 export const TRACKER_SCAN_FILTER: ScanFilter = {
   serviceUuids: Object.keys(SERVICE_PARSERS),
   manufacturerData: [{companyId: APPLE_COMPANY_ID, prefix: [FIND_MY_TYPE]}],
@@ -67,7 +77,9 @@ export function identifyDevice(
       kind: 'unknown',
       isOwnerNearby: false,
       rssi: advertisement.rssi,
-      ...(parseFindMy(advertisement) ?? parseServices(advertisement)),
+      ...(parseFindMy(advertisement) ??
+        parseServices(advertisement) ??
+        parseProbedServices(advertisement)),
     };
   } catch {
     return null; // DataView throws on a read past the end.
@@ -100,6 +112,14 @@ function parseServices({
     }
   }
   return null;
+}
+
+function parseProbedServices({serviceUuids}: Advertisement): Signature | null {
+  const [, kind] =
+    Object.entries(PROBED_KINDS).find(([uuid]) =>
+      serviceUuids.includes(uuid),
+    ) ?? [];
+  return kind ? {kind} : null;
 }
 
 function parseSmartTag(data: DataView): Signature | null {
