@@ -1,6 +1,7 @@
 package calendar_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"strings"
 	"testing"
@@ -9,6 +10,7 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
+	"porchlight.app/server/api"
 	"porchlight.app/server/internal/calendar"
 	"porchlight.app/server/internal/testserver"
 )
@@ -122,7 +124,9 @@ func TestInvalidEventIsRefused(t *testing.T) {
 		"A weekly event can last a week at most.":      {"repeatsWeekly": true, "end": "2026-06-17T21:01:00Z"},
 		"The repeat can't end before the first event.": {"repeatsWeekly": true, "repeatsUntil": "2026-06-09"},
 	} {
-		require.Contains(t, string(f.putOtherEvent(overrides).Body), expectedMessage)
+		var refusal api.ErrorBody
+		require.NoError(t, json.Unmarshal(f.putOtherEvent(overrides).Body, &refusal))
+		require.Equal(t, expectedMessage, refusal.Message)
 	}
 	require.Empty(t, listJuneStarts(f.parent))
 }

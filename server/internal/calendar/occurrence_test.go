@@ -136,6 +136,15 @@ func TestRangeHasTheEventsThatOverlapIt(t *testing.T) {
 	require.Empty(t, listStarts(f.teen, "2026-06-13", "2026-06-14"))
 }
 
+func TestRangeInAnExtremeYearIsEmpty(t *testing.T) {
+	t.Parallel()
+	f := startFamilyWithSeries(t)
+	f.saveEvent(object{"repeatsUntil": "9999-12-31"})
+
+	require.Empty(t, listStarts(f.teen, "0000-01-01", "0000-02-01"))
+	require.Empty(t, listStarts(f.teen, "9999-12-01", "9999-12-31"))
+}
+
 func TestRangeOver100DaysIsRefused(t *testing.T) {
 	t.Parallel()
 	f := startFamily(t)
