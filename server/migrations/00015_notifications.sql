@@ -8,7 +8,8 @@ CREATE TABLE notifications (
     body text NOT NULL,
     data jsonb,
     location_subject_ids jsonb,
-    deduplication_key text,
+    mentioned_user_ids jsonb,
+    deduplication_key text, -- A SHA-256 hash, since the key can name a user or a position.
     priority text NOT NULL CHECK (priority IN ('normal', 'high', 'sos')),
     state text NOT NULL CHECK (state IN ('pending', 'delivered', 'dropped', 'failed')),
     attempt_count integer NOT NULL,

@@ -13,6 +13,7 @@ import (
 	"porchlight.app/server/internal/circle"
 	"porchlight.app/server/internal/database"
 	"porchlight.app/server/internal/filestore"
+	"porchlight.app/server/internal/notification"
 	"porchlight.app/server/internal/plan"
 	"porchlight.app/server/internal/textutil"
 	"porchlight.app/server/internal/timezone"
@@ -27,17 +28,25 @@ var (
 
 // Service creates, reads, updates and deletes users.
 type Service struct {
-	db      *database.DB
-	store   Store
-	files   *filestore.Store
-	circles *circle.Service
-	billing *billing.Service
-	clock   clockwork.Clock
+	db            *database.DB
+	store         Store
+	files         *filestore.Store
+	circles       *circle.Service
+	billing       *billing.Service
+	notifications *notification.Service
+	clock         clockwork.Clock
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, circles *circle.Service, billingService *billing.Service, files *filestore.Store, clock clockwork.Clock) *Service {
-	return &Service{db: db, store: NewStore(db), files: files, circles: circles, billing: billingService, clock: clock}
+func NewService(
+	db *database.DB,
+	circles *circle.Service,
+	billingService *billing.Service,
+	notifications *notification.Service,
+	files *filestore.Store,
+	clock clockwork.Clock,
+) *Service {
+	return &Service{db: db, store: NewStore(db), files: files, circles: circles, billing: billingService, notifications: notifications, clock: clock}
 }
 
 // CreateUser adds a user on the free tier.
@@ -106,6 +115,9 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 			return err
 		}
 		if err := s.store.deleteUser(ctx, userID); err != nil {
+			return err
+		}
+		if err := s.notifications.DeleteMentions(ctx, userID); err != nil {
 			return err
 		}
 		if err := s.billing.CancelSubscription(ctx, userID); err != nil {

@@ -32,7 +32,7 @@ func (a *App) wireAccounts(context.Context) error {
 	a.Plans = plan.NewService(a.DB, a.Hub)
 	a.Circles = circle.NewService(a.DB, a.Hub, a.Clock)
 	billingService := billing.NewService(a.BillingProvider, a.Plans, a.Circles)
-	a.Accounts = account.NewService(a.DB, a.Circles, billingService, a.Files, a.Clock)
+	a.Accounts = account.NewService(a.DB, a.Circles, billingService, a.Notifications, a.Files, a.Clock)
 	a.Auth = auth.NewService(auth.Dependencies{
 		DB:        a.DB,
 		Accounts:  a.Accounts,

@@ -45,10 +45,11 @@ func (c change) buildPushes(editorID uuid.UUID, editorName string, now time.Time
 			continue
 		}
 		pushes = append(pushes, notification.Request{
-			UserID: attendeeID,
-			Title:  fmt.Sprintf("%s %s %s", editorName, action, occurrence.Event.Title),
-			Body:   occurrence.describeStart(c.isSeries) + occurrence.describePlace(),
-			Data:   occurrence.buildPushData("event_change"),
+			UserID:           attendeeID,
+			Title:            fmt.Sprintf("%s %s %s", editorName, action, occurrence.Event.Title),
+			Body:             occurrence.describeStart(c.isSeries) + occurrence.describePlace(),
+			Data:             occurrence.buildPushData("event_change"),
+			MentionedUserIDs: []uuid.UUID{editorID},
 		})
 	}
 	return pushes

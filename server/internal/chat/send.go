@@ -157,9 +157,10 @@ func buildNotifications(thread Thread, message Message) []notification.Request {
 	}
 	return lo.Map(thread.listRecipientIDs(), func(recipientID uuid.UUID, _ int) notification.Request {
 		return notification.Request{
-			UserID: recipientID,
-			Title:  title,
-			Body:   message.FormatPreview(),
+			UserID:           recipientID,
+			Title:            title,
+			Body:             message.FormatPreview(),
+			MentionedUserIDs: []uuid.UUID{message.SenderID},
 			Data: map[string]string{
 				"type":      "chat",
 				"messageId": message.ID.String(),

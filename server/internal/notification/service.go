@@ -46,6 +46,9 @@ type Request struct {
 	// its recipient may view all of them at the time of delivery. With PrioritySOS it loses only
 	// its Body.
 	LocationSubjectIDs []uuid.UUID
+	// MentionedUserIDs are any further users whom the text names or quotes. Deleting the account of
+	// one of them, or of a location subject, cancels the push.
+	MentionedUserIDs []uuid.UUID
 }
 
 // LocationAuthorizer reports whether viewerID may receive subjectID's location.
@@ -97,6 +100,7 @@ func (s *Service) Notify(ctx context.Context, requests ...Request) error {
 			Body:               request.Body,
 			Data:               request.Data,
 			LocationSubjectIDs: request.LocationSubjectIDs,
+			MentionedUserIDs:   request.MentionedUserIDs,
 			DeduplicationKey:   lo.EmptyableToPtr(request.DeduplicationKey),
 			Priority:           cmp.Or(request.Priority, PriorityNormal),
 		}
@@ -134,6 +138,11 @@ func (s *Service) enqueue(ctx context.Context, records []record) error {
 // RegisterDevice makes device the only one of sessionID, and removes it from any other session.
 func (s *Service) RegisterDevice(ctx context.Context, sessionID uuid.UUID, device Device) error {
 	return s.store.replaceDevice(ctx, sessionID, device)
+}
+
+// DeleteMentions removes the pending notifications whose text is about userID. A finished one has no text.
+func (s *Service) DeleteMentions(ctx context.Context, userID uuid.UUID) error {
+	return s.store.deletePendingMentions(ctx, userID)
 }
 
 // DeleteExpired removes the notifications that are older than retentionPeriod.

@@ -29,6 +29,7 @@ type record struct {
 	Body               string            `json:"body"`
 	Data               map[string]string `json:"data,omitempty"                 gorm:"serializer:json"`
 	LocationSubjectIDs []uuid.UUID       `json:"location_subject_ids,omitempty" gorm:"serializer:json"`
+	MentionedUserIDs   []uuid.UUID       `json:"mentioned_user_ids,omitempty"   gorm:"serializer:json"`
 	DeduplicationKey   *string           `json:"deduplication_key,omitempty"`
 	Priority           Priority          `json:"priority"`
 	AttemptCount       int               `json:"-"`
@@ -55,9 +56,9 @@ func (s store) insertRecords(ctx context.Context, records []record, now time.Tim
 	// for each other's deduplication keys in the same order.
 	return s.db.WithContext(ctx).Exec(`
 		INSERT INTO notifications (id, user_id, email_address, title, body, data, location_subject_ids,
-			deduplication_key, priority, state, attempt_count, next_attempt_at, created_at)
+			mentioned_user_ids, deduplication_key, priority, state, attempt_count, next_attempt_at, created_at)
 		SELECT id, user_id, email_address, title, body, data, location_subject_ids,
-			deduplication_key, priority, 'pending', 0, ?, ?
+			mentioned_user_ids, encode(sha256(convert_to(deduplication_key, 'UTF8')), 'base64'), priority, 'pending', 0, ?, ?
 		FROM json_populate_recordset(NULL::notifications, ?::json)
 		WHERE user_id IN (SELECT id FROM users)
 		ORDER BY user_id, deduplication_key, id
@@ -94,9 +95,16 @@ func (s store) saveOutcomes(ctx context.Context, outcomes []outcome) error {
 			title = CASE outcome.state WHEN 'pending' THEN title ELSE '' END,
 			body = CASE outcome.state WHEN 'pending' THEN body ELSE '' END,
 			data = CASE outcome.state WHEN 'pending' THEN data END,
-			location_subject_ids = CASE outcome.state WHEN 'pending' THEN location_subject_ids END
+			location_subject_ids = CASE outcome.state WHEN 'pending' THEN location_subject_ids END,
+			mentioned_user_ids = CASE outcome.state WHEN 'pending' THEN mentioned_user_ids END
 		FROM json_to_recordset(?::json) AS outcome (id uuid, attempt_count integer, state text, next_attempt_at timestamptz)
 		WHERE notifications.id = outcome.id AND notifications.attempt_count = outcome.attempt_count`, string(encoded)).Error
+}
+
+func (s store) deletePendingMentions(ctx context.Context, userID uuid.UUID) error {
+	return s.db.WithContext(ctx).Exec(`
+		DELETE FROM notifications
+		WHERE state = 'pending' AND to_jsonb(?::uuid) <@ ANY (ARRAY[location_subject_ids, mentioned_user_ids])`, userID).Error
 }
 
 // listEmailSenderIDs returns one element per email.

@@ -89,9 +89,10 @@ func (s *Service) RequestCheck(ctx context.Context, requesterID uuid.UUID) (*Che
 			return err
 		}
 		push := notification.Request{
-			Title:    "Are you safe?",
-			Body:     family.GetDisplayName(requesterID) + " is checking on everyone. Tap to answer.",
-			Priority: notification.PriorityHigh,
+			Title:            "Are you safe?",
+			Body:             family.GetDisplayName(requesterID) + " is checking on everyone. Tap to answer.",
+			Priority:         notification.PriorityHigh,
+			MentionedUserIDs: []uuid.UUID{requesterID},
 		}
 		return s.notifyMembers(ctx, family, check.ID, push, lo.Without(family.MemberIDs(), requesterID))
 	})
@@ -133,6 +134,7 @@ func (s *Service) notifyOfAnswer(ctx context.Context, family circle.Circle, chec
 		Title:            name + " is safe",
 		Body:             "Tap to see everyone's answers.",
 		DeduplicationKey: fmt.Sprintf("safety-check:%s:%s:%s:%s", check.ID, answer.UserID, previous.Status, answer.Status),
+		MentionedUserIDs: []uuid.UUID{answer.UserID},
 	}
 	recipientIDs := []uuid.UUID{check.RequesterID}
 	if answer.Status == NeedsHelp || previous.Status == NeedsHelp {

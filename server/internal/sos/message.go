@@ -68,9 +68,10 @@ func buildAlertPushes(event Event, userIDs []uuid.UUID, now time.Time) []notific
 
 func buildAcknowledgementPushes(event Event, responder Recipient) []notification.Request {
 	return addressPushes(notification.Request{
-		Title:    responder.Name + " is responding",
-		Body:     fmt.Sprintf("The SOS stays active until %s stops it.", event.Sender.DisplayName),
-		Priority: notification.PriorityHigh,
+		Title:            responder.Name + " is responding",
+		Body:             fmt.Sprintf("The SOS stays active until %s stops it.", event.Sender.DisplayName),
+		Priority:         notification.PriorityHigh,
+		MentionedUserIDs: []uuid.UUID{responder.ContactID},
 	}, "sos_acknowledged", event, lo.Without(event.ListViewerIDs(), responder.ContactID))
 }
 
@@ -83,6 +84,7 @@ func buildEndPushes(event Event, title string) []notification.Request {
 }
 
 func addressPushes(request notification.Request, pushType string, event Event, userIDs []uuid.UUID) []notification.Request {
+	request.MentionedUserIDs = append(request.MentionedUserIDs, event.UserID)
 	request.Data = map[string]string{"type": pushType, "sosId": event.ID.String(), "url": "porchlight://sos/" + event.ID.String()}
 	return lo.Map(userIDs, func(userID uuid.UUID, _ int) notification.Request {
 		request.UserID = userID

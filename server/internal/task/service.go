@@ -86,7 +86,7 @@ func (s *Service) SaveTask(ctx context.Context, editorID uuid.UUID, task Task) e
 		if task.AssigneeID == nil || *task.AssigneeID == editorID || *task.AssigneeID == lo.FromPtr(stored.AssigneeID) || stored.DoneAt != nil {
 			return nil
 		}
-		return s.notifications.Notify(ctx, buildAssignmentPush(task, family.GetDisplayName(editorID)))
+		return s.notifications.Notify(ctx, buildAssignmentPush(task, editorID, family.GetDisplayName(editorID)))
 	})
 }
 
@@ -126,12 +126,13 @@ func (s *Service) checkLimit(ctx context.Context, circleID uuid.UUID) error {
 	return err
 }
 
-func buildAssignmentPush(task Task, editorName string) notification.Request {
+func buildAssignmentPush(task Task, editorID uuid.UUID, editorName string) notification.Request {
 	push := notification.Request{
-		UserID: *task.AssigneeID,
-		Title:  editorName + " gave you a task",
-		Body:   task.Title,
-		Data:   map[string]string{"type": "task_assignment", "taskId": task.ID.String(), "url": "porchlight://calendar?view=tasks"},
+		UserID:           *task.AssigneeID,
+		Title:            editorName + " gave you a task",
+		Body:             task.Title,
+		Data:             map[string]string{"type": "task_assignment", "taskId": task.ID.String(), "url": "porchlight://calendar?view=tasks"},
+		MentionedUserIDs: []uuid.UUID{editorID},
 	}
 	if task.Due != nil {
 		push.Body += " (due " + task.Due.Format("Mon, Jan 2") + ")"
