@@ -51,6 +51,11 @@ func (s *Service) CheckSession(ctx context.Context, sessionID uuid.UUID) error {
 	return nil
 }
 
+// CheckSessionsExist reports, for each of sessionIDs, whether it has not been revoked.
+func (s *Service) CheckSessionsExist(ctx context.Context, sessionIDs []uuid.UUID) ([]bool, error) {
+	return s.store.checkSessionsExist(ctx, sessionIDs)
+}
+
 // RenewToken issues another token for the caller's session. The previous token stays valid, so a
 // lost response cannot sign the phone out.
 func (s *Service) RenewToken(ctx context.Context, caller Identity) (string, error) {

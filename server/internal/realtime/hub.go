@@ -10,16 +10,26 @@ import (
 	"log/slog"
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/redis/go-redis/v9"
+	"github.com/samber/lo"
 
 	"porchlight.app/server/internal/database"
 )
 
 // CloseSessionRevoked is the close code that tells a client to sign in again.
 const CloseSessionRevoked = 4401
+
+const (
+	// One more connection of a user to this replica closes their oldest.
+	maxConnectionsPerUser = 64
+	// Bounds each wait of a stopping replica: for Redis, and for clients to receive the close code.
+	shutdownTimeout      = 2 * time.Second
+	shutdownPollInterval = 10 * time.Millisecond
+)
 
 // Frame is one message. api/domains defines the Data of each Type.
 type Frame struct {
@@ -51,14 +61,21 @@ type Hub struct {
 // NewHub returns a Hub, which exchanges frames with other replicas while Run is active.
 func NewHub(redisClient *redis.Client, logger *slog.Logger) *Hub {
 	hub := &Hub{logger: logger, connections: map[uuid.UUID][]*Connection{}}
-	hub.relay = newRelay(redisClient, logger, hub.deliverLocally, hub.resyncAllConnections)
+	hub.relay = newRelay(redisClient, logger, hub.deliverLocally, func() { hub.sendToAllConnections(resyncPayload) })
 	return hub
 }
 
 // Run relays frames until ctx is canceled, then closes every connection.
 func (h *Hub) Run(ctx context.Context) error {
 	h.relay.run(ctx)
-	h.visitConnections(func(connection *Connection) { connection.close(websocket.CloseServiceRestart) })
+	for _, connection := range h.listConnections() {
+		connection.close(websocket.CloseServiceRestart)
+	}
+	// http.Server.Shutdown does not wait for hijacked connections.
+	for deadline := time.Now().Add(shutdownTimeout); h.CountConnections() > 0 && time.Now().Before(deadline); {
+		time.Sleep(shutdownPollInterval)
+	}
+	h.relay.flushQueue()
 	return nil
 }
 
@@ -130,18 +147,21 @@ func (h *Hub) deliverLocally(item delivery) {
 	}
 }
 
-func (h *Hub) resyncAllConnections() {
-	h.visitConnections(func(connection *Connection) { connection.enqueue(resyncPayload) })
+func (h *Hub) sendToAllConnections(payload []byte) {
+	for _, connection := range h.listConnections() {
+		connection.enqueue(payload)
+	}
 }
 
-func (h *Hub) visitConnections(visit func(*Connection)) {
+// CountConnections counts this replica's connections.
+func (h *Hub) CountConnections() int {
+	return len(h.listConnections())
+}
+
+func (h *Hub) listConnections() []*Connection {
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
-	for _, connections := range h.connections {
-		for _, connection := range connections {
-			visit(connection)
-		}
-	}
+	return lo.Flatten(lo.Values(h.connections))
 }
 
 // Register starts queueing userID's frames. Call it before completing the handshake, so that no
@@ -151,6 +171,9 @@ func (h *Hub) Register(userID, sessionID uuid.UUID) *Connection {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.connections[userID] = append(h.connections[userID], connection)
+	for _, excess := range lo.DropRight(h.connections[userID], maxConnectionsPerUser) {
+		excess.close(websocket.ClosePolicyViolation)
+	}
 	return connection
 }
 

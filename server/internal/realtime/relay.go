@@ -61,9 +61,11 @@ func (r *relay) enqueue(item delivery) {
 }
 
 func (r *relay) run(ctx context.Context) {
-	subscription := r.redis.PSubscribe(ctx, r.channelPrefix+"*")
+	subscription := r.redis.PSubscribe(ctx)
+	// After an error, go-redis repeats the subscription when it has reconnected.
+	err := subscription.PSubscribe(ctx, r.channelPrefix+"*")
 	var receiver sync.WaitGroup
-	receiver.Go(func() { r.receiveMessages(subscription) })
+	receiver.Go(func() { r.receiveMessages(subscription, err != nil) })
 	r.publishMessages(ctx)
 	subscription.Close()
 	receiver.Wait()
@@ -81,13 +83,25 @@ func (r *relay) publishMessages(ctx context.Context) {
 				r.publishBatch(ctx, nil)
 			}
 		case first := <-r.queue:
-			deliveries := []delivery{first}
-			for len(r.queue) > 0 && len(deliveries) < maxRelayBatchSize {
-				deliveries = append(deliveries, <-r.queue)
-			}
-			r.publishBatch(ctx, deliveries)
+			r.publishBatch(ctx, r.fillBatch([]delivery{first}))
 		}
 	}
+}
+
+// flushQueue publishes what run left behind, so that a stopping replica's last frames arrive.
+func (r *relay) flushQueue() {
+	ctx, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
+	defer cancel()
+	for hasMore := len(r.queue) > 0 || r.hasGap.Load(); hasMore && ctx.Err() == nil; hasMore = len(r.queue) > 0 {
+		r.publishBatch(ctx, r.fillBatch(nil))
+	}
+}
+
+func (r *relay) fillBatch(deliveries []delivery) []delivery {
+	for len(r.queue) > 0 && len(deliveries) < maxRelayBatchSize {
+		deliveries = append(deliveries, <-r.queue)
+	}
+	return deliveries
 }
 
 func (r *relay) publishBatch(ctx context.Context, deliveries []delivery) {
@@ -105,16 +119,15 @@ func (r *relay) publishBatch(ctx context.Context, deliveries []delivery) {
 	}
 }
 
-func (r *relay) receiveMessages(subscription *redis.PubSub) {
-	hasSubscribed := false
+func (r *relay) receiveMessages(subscription *redis.PubSub, followsFailure bool) {
 	for event := range subscription.ChannelWithSubscriptions() {
 		switch event := event.(type) {
 		case *redis.Subscription:
-			// A repeated confirmation follows a reconnection, during which messages were lost.
-			if hasSubscribed {
+			// Messages were lost between a failure and this confirmation.
+			if followsFailure {
 				r.onGap()
 			}
-			hasSubscribed = true
+			followsFailure = true
 		case *redis.Message:
 			if event.Channel != r.ownChannel {
 				r.handleMessage(event.Payload)

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/gorilla/websocket"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 )
 
@@ -56,30 +57,40 @@ func (s *Socket) ReadCloseCode() int {
 // answers a heartbeat after them, so an empty result proves absence without a timeout.
 func (s *Socket) DrainFrames(frameType string) []Frame {
 	s.t.Helper()
+	return lo.Filter(s.DrainAllFrames(), func(frame Frame, _ int) bool { return frame.Type == frameType })
+}
+
+// DrainAllFrames is DrainFrames for every type.
+func (s *Socket) DrainAllFrames() []Frame {
+	s.t.Helper()
 	s.SendFrame("heartbeat", nil)
 	var frames []Frame
 	for {
 		frame, err := s.readFrame()
 		require.NoError(s.t, err)
-		switch frame.Type {
-		case "heartbeat":
+		if frame.Type == "heartbeat" {
 			return frames
-		case frameType:
-			frames = append(frames, frame)
 		}
+		frames = append(frames, frame)
 	}
 }
 
 // ReadFrame waits for the next frame of frameType and returns its data.
 func ReadFrame[T any](socket *Socket, frameType string) T {
 	socket.t.Helper()
+	var data T
+	require.NoError(socket.t, json.Unmarshal(socket.WaitForFrame(frameType).Data, &data))
+	return data
+}
+
+// WaitForFrame discards frames until one of frameType arrives.
+func (s *Socket) WaitForFrame(frameType string) Frame {
+	s.t.Helper()
 	for {
-		frame, err := socket.readFrame()
-		require.NoError(socket.t, err, "waiting for a frame of type %q", frameType)
+		frame, err := s.readFrame()
+		require.NoError(s.t, err, "waiting for a frame of type %q", frameType)
 		if frame.Type == frameType {
-			var data T
-			require.NoError(socket.t, json.Unmarshal(frame.Data, &data))
-			return data
+			return frame
 		}
 	}
 }
