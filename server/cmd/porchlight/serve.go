@@ -3,9 +3,7 @@ package main
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"net"
-	"os"
 
 	"github.com/jonboulle/clockwork"
 	"github.com/spf13/cobra"
@@ -34,7 +32,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	logger := installLogger(settings.LogLevel)
 	server, err := app.New(ctx, settings, app.Dependencies{
 		Clock:      clockwork.NewRealClock(),
 		Logger:     logger,

@@ -86,6 +86,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		app.wirePlaces,
 		app.wireTravel,
 		app.wireHistory,
+		app.wireMetrics,
 		app.wireHTTP,
 	} {
 		if err := wire(ctx); err != nil {

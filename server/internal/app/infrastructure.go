@@ -10,15 +10,17 @@ import (
 	"porchlight.app/server/internal/database"
 	"porchlight.app/server/internal/httpapi"
 	"porchlight.app/server/internal/jobs"
+	"porchlight.app/server/internal/metrics"
 	"porchlight.app/server/internal/realtime"
 )
 
 // Infrastructure is what every domain builds on.
 type Infrastructure struct {
-	DB    *database.DB
-	Redis *redis.Client
-	Hub   *realtime.Hub
-	Jobs  *jobs.Runner
+	DB      *database.DB
+	Redis   *redis.Client
+	Hub     *realtime.Hub
+	Jobs    *jobs.Runner
+	Metrics *metrics.Registry
 }
 
 // Redis connects lazily, so a replica starts and accepts an SOS while Redis is down.
@@ -34,11 +36,13 @@ func openInfrastructure(ctx context.Context, settings config.Config, dependencie
 		return Infrastructure{}, err
 	}
 	redisClient := redis.NewClient(redisOptions)
+	registry := metrics.NewRegistry(db.GetPool())
 	return Infrastructure{
-		DB:    db,
-		Redis: redisClient,
-		Hub:   realtime.NewHub(redisClient, dependencies.Logger),
-		Jobs:  jobs.NewRunner(db, redisClient, dependencies.Clock, dependencies.Logger),
+		DB:      db,
+		Redis:   redisClient,
+		Hub:     realtime.NewHub(redisClient, dependencies.Logger),
+		Jobs:    jobs.NewRunner(db, redisClient, registry, dependencies.Clock, dependencies.Logger),
+		Metrics: registry,
 	}, nil
 }
 

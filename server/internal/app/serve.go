@@ -21,10 +21,12 @@ const (
 
 func (a *App) wireHTTP(context.Context) (err error) {
 	a.handlers.SocketHandler.Auth = a.Auth
+	a.workers = append(a.workers, func(ctx context.Context) error { return a.Hub.RunReconciliation(ctx, a.Auth.CheckSessionsExist) })
 	a.Handler, err = httpapi.NewServer(&a.handlers, httpapi.Options{
 		Auth:           a.Auth,
 		Plans:          a.Plans,
 		Logger:         a.Logger,
+		Metrics:        a.Metrics,
 		TrustedProxies: a.config.TrustedProxies,
 	})
 	return err
@@ -54,10 +56,15 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	})
 	group.Go(func() error {
 		<-groupContext.Done()
+		a.Logger.Info("draining")
 		defer stopWorkers()
 		drainContext, cancel := context.WithTimeout(workerContext, drainTimeout)
 		defer cancel()
-		return server.Shutdown(drainContext)
+		if err := server.Shutdown(drainContext); err != nil {
+			a.Logger.Warn("closing unfinished requests", "error", err)
+			return server.Close()
+		}
+		return nil
 	})
 	return group.Wait()
 }

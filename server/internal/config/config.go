@@ -2,8 +2,11 @@
 package config
 
 import (
+	"errors"
 	"fmt"
+	"log/slog"
 	"net/netip"
+	"net/url"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -30,6 +33,8 @@ type Config struct {
 	ListenAddress   string         `env:"LISTEN_ADDRESS"   envDefault:":8080"`
 	UploadDirectory string         `env:"UPLOAD_DIRECTORY" envDefault:"uploads"`
 	TrustedProxies  []netip.Prefix `env:"TRUSTED_PROXIES"`
+	MetricsAddress  string         `env:"METRICS_ADDRESS"`
+	LogLevel        slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 
 	StormAlertsURL   string `env:"STORM_ALERTS_URL"`
 	StormCyclonesURL string `env:"STORM_CYCLONES_URL"`
@@ -48,7 +53,17 @@ func Load() (Config, error) {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes; the minimum is %d", len(config.JWTSecret), minJWTSecretBytes)
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
-	return config, nil
+	// A mistake in either URL would otherwise first show during an SOS.
+	return config, errors.Join(validateHTTPURL("PUBLIC_URL", config.PublicURL), validateHTTPURL("PUSH_WEBHOOK_URL", config.PushWebhookURL))
+}
+
+// The error omits value, which can hold a credential.
+func validateHTTPURL(name, value string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
+		return fmt.Errorf("%s must have the form http[s]://host[:port][/path]", name)
+	}
+	return nil
 }
 
 // LoadDatabase reads Database.

@@ -65,6 +65,18 @@ func (db *DB) Ping(ctx context.Context) error {
 	return db.pool.PingContext(ctx)
 }
 
+// GetPool returns the connections, for reading their statistics.
+func (db *DB) GetPool() *sql.DB {
+	return db.pool
+}
+
+// QueryNumbers returns the rows of query, which selects a text column key and a numeric column value.
+func (db *DB) QueryNumbers(ctx context.Context, query string, arguments ...any) (map[string]float64, error) {
+	var entries []lo.Entry[string, float64]
+	err := db.WithContext(ctx).Raw(query, arguments...).Scan(&entries).Error
+	return lo.FromEntries(entries), err
+}
+
 // Close releases the pool.
 func (db *DB) Close() error {
 	return db.pool.Close()

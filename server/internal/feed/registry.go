@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/jonboulle/clockwork"
+	"github.com/samber/lo"
 
 	"porchlight.app/server/internal/database"
 	"porchlight.app/server/internal/jobs"
@@ -24,7 +25,13 @@ type Registry struct {
 	jobs    *jobs.Runner
 	clock   clockwork.Clock
 	logger  *slog.Logger
-	loaders map[string]func(ctx context.Context) error
+	sources map[string]connectedSource
+}
+
+// connectedSource is a Source of any type.
+type connectedSource interface {
+	Load(ctx context.Context) error
+	measureAge() float64
 }
 
 // NewRegistry returns a Registry without feeds.
@@ -35,7 +42,7 @@ func NewRegistry(db *database.DB, runner *jobs.Runner, client *Client, clock clo
 		jobs:    runner,
 		clock:   clock,
 		logger:  logger,
-		loaders: map[string]func(context.Context) error{},
+		sources: map[string]connectedSource{},
 	}
 }
 
@@ -55,10 +62,16 @@ func (r *Registry) Run(ctx context.Context) error {
 	}
 }
 
+// MeasureAges returns the seconds since each connected feed's last successful read, or +Inf
+// before the first.
+func (r *Registry) MeasureAges() map[string]float64 {
+	return lo.MapValues(r.sources, func(source connectedSource, _ string) float64 { return source.measureAge() })
+}
+
 func (r *Registry) loadSnapshots(ctx context.Context) error {
 	var failures []error
-	for name, load := range r.loaders {
-		if err := load(ctx); err != nil {
+	for name, source := range r.sources {
+		if err := source.Load(ctx); err != nil {
 			failures = append(failures, fmt.Errorf("feed %q: %w", name, err))
 		}
 	}

@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"math"
 	"sync"
 	"sync/atomic"
 	"time"
@@ -52,7 +53,7 @@ func Register[Data, Index any](ctx context.Context, registry *Registry, definiti
 	if definition.URL == "" {
 		return source, nil
 	}
-	registry.loaders[definition.Name] = source.Load
+	registry.sources[definition.Name] = source
 	registry.jobs.Schedule(definition.Name, definition.Interval, source.refresh)
 	return source, source.Load(ctx)
 }
@@ -71,6 +72,14 @@ func (s *Source[Data, Index]) Get() (Index, Status) {
 		status.State = Stale
 	}
 	return current.index, status
+}
+
+func (s *Source[Data, Index]) measureAge() float64 {
+	fetchedAt := s.current.Load().fetchedAt
+	if fetchedAt.IsZero() {
+		return math.Inf(1)
+	}
+	return s.registry.clock.Since(fetchedAt).Seconds()
 }
 
 // AddRefreshListener makes the replica that has read the feed call listener after each

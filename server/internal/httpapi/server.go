@@ -12,6 +12,7 @@ import (
 
 	"porchlight.app/server/api"
 	"porchlight.app/server/internal/auth"
+	"porchlight.app/server/internal/metrics"
 	"porchlight.app/server/internal/plan"
 )
 
@@ -20,6 +21,7 @@ type Options struct {
 	Auth           *auth.Service
 	Plans          *plan.Service
 	Logger         *slog.Logger
+	Metrics        *metrics.Registry
 	TrustedProxies []netip.Prefix
 }
 
@@ -40,6 +42,7 @@ func NewServer(handlers *Handlers, options Options) (*echo.Echo, error) {
 		newContractValidator(contract, options.Auth, options.Plans),
 	)
 	api.RegisterHandlers(server, api.NewStrictHandler(handlers, []api.StrictMiddlewareFunc{attachEchoContext}))
+	server.Pre(newRequestObserver(options.Metrics, server.Routes()))
 	return server, nil
 }
 

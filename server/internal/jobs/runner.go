@@ -13,8 +13,10 @@ import (
 	"github.com/hibiken/asynq"
 	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
+	"golang.org/x/sync/errgroup"
 
 	"porchlight.app/server/internal/database"
+	"porchlight.app/server/internal/metrics"
 )
 
 // Queue names a pool of workers.
@@ -42,18 +44,20 @@ type Runner struct {
 	client    *asynq.Client
 	handlers  *asynq.ServeMux
 	schedules map[string]*schedule
+	metrics   *metrics.Registry
 	clock     clockwork.Clock
 	logger    *slog.Logger
 }
 
 // NewRunner returns a Runner.
-func NewRunner(db *database.DB, redisClient *redis.Client, clock clockwork.Clock, logger *slog.Logger) *Runner {
+func NewRunner(db *database.DB, redisClient *redis.Client, registry *metrics.Registry, clock clockwork.Clock, logger *slog.Logger) *Runner {
 	return &Runner{
 		db:        db,
 		redis:     redisClient,
 		client:    asynq.NewClientFromRedisClient(redisClient),
 		handlers:  asynq.NewServeMux(),
 		schedules: map[string]*schedule{},
+		metrics:   registry,
 		clock:     clock,
 		logger:    logger,
 	}
@@ -62,9 +66,7 @@ func NewRunner(db *database.DB, redisClient *redis.Client, clock clockwork.Clock
 // Handle registers the handler of taskType. Its error is logged.
 func (r *Runner) Handle(taskType string, handler func(ctx context.Context, payload []byte) error) {
 	r.handlers.HandleFunc(taskType, func(ctx context.Context, task *asynq.Task) error {
-		if err := handler(ctx, task.Payload()); err != nil {
-			r.logFailure(ctx, taskType, err)
-		}
+		r.recordRun(ctx, taskType, handler(ctx, task.Payload()))
 		return nil
 	})
 }
@@ -80,23 +82,48 @@ func (r *Runner) Enqueue(ctx context.Context, queue Queue, taskType string, payl
 
 // Run executes tasks and scheduled jobs until ctx is canceled.
 func (r *Runner) Run(ctx context.Context) error {
+	group, ctx := errgroup.WithContext(ctx)
 	for _, queue := range []Queue{SOSQueue, DefaultQueue, scheduledQueue} {
-		server := asynq.NewServerFromRedisClient(r.redis, asynq.Config{
-			Queues:            map[string]int{string(queue): 1},
-			Concurrency:       workersPerQueue,
-			TaskCheckInterval: taskCheckInterval,
-			ShutdownTimeout:   shutdownTimeout,
-			BaseContext:       func() context.Context { return ctx },
-			Logger:            asynqLogger{r.logger},
-			LogLevel:          asynq.WarnLevel,
-		})
-		if err := server.Start(r.handlers); err != nil {
-			return fmt.Errorf("start workers of queue %q: %w", queue, err)
-		}
-		defer server.Shutdown()
+		group.Go(func() error { return r.runWorkers(ctx, queue) })
 	}
 	r.runScheduler(ctx)
+	return group.Wait()
+}
+
+// runWorkers stops taking tasks first, then cancels the running ones and waits for them. With ctx
+// as its BaseContext, asynq would discard the tasks that it takes while it stops ("Retry
+// exhausted") and would not wait for their handlers.
+func (r *Runner) runWorkers(ctx context.Context, queue Queue) error {
+	tasksContext, cancelTasks := context.WithCancel(context.WithoutCancel(ctx))
+	defer cancelTasks()
+	server := asynq.NewServerFromRedisClient(r.redis, asynq.Config{
+		Queues:            map[string]int{string(queue): 1},
+		Concurrency:       workersPerQueue,
+		TaskCheckInterval: taskCheckInterval,
+		ShutdownTimeout:   shutdownTimeout,
+		Logger:            asynqLogger{r.logger.With("queue", queue)},
+		LogLevel:          asynq.WarnLevel,
+	})
+	err := server.Start(asynq.HandlerFunc(func(_ context.Context, task *asynq.Task) error {
+		taskContext, cancel := context.WithTimeout(tasksContext, taskTimeout)
+		defer cancel()
+		return r.handlers.ProcessTask(taskContext, task)
+	}))
+	if err != nil {
+		return fmt.Errorf("start workers of queue %q: %w", queue, err)
+	}
+	<-ctx.Done()
+	server.Stop()
+	cancelTasks()
+	server.Shutdown()
 	return nil
+}
+
+func (r *Runner) recordRun(ctx context.Context, name string, err error) {
+	r.metrics.CountJobRun(name, err)
+	if err != nil {
+		r.logFailure(ctx, name, err)
+	}
 }
 
 func (r *Runner) logFailure(ctx context.Context, name string, err error) {

@@ -68,10 +68,9 @@ func (r *Runner) runScheduler(ctx context.Context) {
 
 // While Redis is down, the replica that claimed the period runs the job itself.
 func (r *Runner) dispatchJob(ctx context.Context, entry *schedule) {
-	if r.Enqueue(ctx, scheduledQueue, entry.name, nil) == nil {
-		return
-	}
-	if err := entry.runUnlessRunning(ctx); err != nil {
-		r.logFailure(ctx, entry.name, err)
+	enqueueContext, cancel := context.WithTimeout(ctx, schedulerTickInterval)
+	defer cancel()
+	if r.Enqueue(enqueueContext, scheduledQueue, entry.name, nil) != nil {
+		r.recordRun(ctx, entry.name, entry.runUnlessRunning(ctx))
 	}
 }

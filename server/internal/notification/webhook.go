@@ -7,6 +7,7 @@ import (
 	"crypto/sha256"
 	"encoding/hex"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
@@ -53,7 +54,8 @@ func (s *WebhookSender) Send(ctx context.Context, push Push) error {
 
 	response, err := s.client.Do(request)
 	if err != nil {
-		return err
+		// The outer *url.Error quotes the URL, whose path or query can hold a credential.
+		return fmt.Errorf("post to PUSH_WEBHOOK_URL: %w", errors.Unwrap(err))
 	}
 	defer response.Body.Close()
 	// Only a connection whose response was read to the end is reused.
