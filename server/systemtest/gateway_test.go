@@ -30,6 +30,8 @@ type pushGateway struct {
 	// A request that arrives while isStalled is set is never answered or recorded.
 	isStalled           atomic.Bool
 	stalledRequestCount atomic.Int64
+	// A request that arrives while isFailing is set loses its connection.
+	isFailing atomic.Bool
 
 	t      testing.TB
 	mutex  sync.Mutex
@@ -49,6 +51,9 @@ func (g *pushGateway) ServeHTTP(writer http.ResponseWriter, request *http.Reques
 	if body, err := io.ReadAll(request.Body); err != nil || json.Unmarshal(body, &push.Push) != nil {
 		writer.WriteHeader(http.StatusBadRequest)
 		return
+	}
+	if g.isFailing.Load() {
+		panic(http.ErrAbortHandler)
 	}
 	if g.isStalled.Load() {
 		g.stalledRequestCount.Add(1)

@@ -79,6 +79,11 @@ func (p *process) kill() {
 func (p *process) stopWithSignal(signal syscall.Signal) int {
 	p.t.Helper()
 	require.NoError(p.t, p.command.Process.Signal(signal))
+	return p.waitForExit()
+}
+
+func (p *process) waitForExit() int {
+	p.t.Helper()
 	waitUntil(p.t, p.name+" has exited", func() bool { return !p.isRunning() })
 	return p.command.ProcessState.ExitCode()
 }
