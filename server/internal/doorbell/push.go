@@ -27,6 +27,7 @@ func buildRequest(viewerID uuid.UUID, doorbell Doorbell, ring Ring) notification
 		Body:               describePresences(viewerID, ring.Presences),
 		Data:               map[string]string{"type": "doorbell_ring", "ringId": ring.ID.String(), "url": "porchlight://doorbell"},
 		LocationSubjectIDs: subjectIDs,
+		MentionedUserIDs:   lo.Map(ring.Presences, func(presence Presence, _ int) uuid.UUID { return presence.UserID }),
 	}
 }
 
