@@ -51,7 +51,7 @@ func sendDraft[T any](user *User, threadID uuid.UUID, fields JSON, expectedFrame
 	defer socket.Close()
 	socket.SendFrame("message:send", draft)
 	frames := socket.DrainFrames(expectedFrameType)
-	require.NotEmpty(user.t, frames, "the draft got no frame of type %q", expectedFrameType)
+	require.NotEmpty(user.t, frames, "the draft caused no frame of type %q", expectedFrameType)
 	var data T
 	require.NoError(user.t, json.Unmarshal(frames[len(frames)-1].Data, &data))
 	return data

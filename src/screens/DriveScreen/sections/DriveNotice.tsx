@@ -14,7 +14,7 @@ import {usePermission} from '@/hooks/usePermission';
 
 const FIX_TIMEOUT_MS = 15_000;
 
-/** The one thing that most limits guidance now, or else the road work ahead. */
+/** The condition that most limits guidance now, or else the road work ahead. */
 export default function DriveNotice({segments}: {segments: RouteSegment[]}) {
   const permission = usePermission('location');
   const fix = useAtomValue(latestFixAtom);
