@@ -22,6 +22,8 @@ export default function Text({variant = 'body', className, ...props}: Props) {
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
+      // Unlike View, Text does not translate `aria-live` for TalkBack.
+      accessibilityLiveRegion={props['aria-live'] ? 'polite' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClasses(
         'font-normal text-text',
