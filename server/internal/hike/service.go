@@ -14,12 +14,17 @@ import (
 	"porchlight.app/server/internal/textutil"
 )
 
-const maxHikesPerUser = 500
+const (
+	maxHikesPerUser = 500
+	// A phone whose clock was reset reports 1970, and its hike is still worth keeping.
+	minYear, maxYear = 1970, 2100
+)
 
 // The refusals of Service.
 var (
-	ErrNotFound = apperror.New(apperror.NotFound, "hike_not_found", "That hike is no longer available.")
-	ErrTooMany  = apperror.New(apperror.Conflict, "too_many_hikes", "You have 500 saved hikes. Delete one to save another.")
+	ErrNotFound       = apperror.New(apperror.NotFound, "hike_not_found", "That hike is no longer available.")
+	ErrTooMany        = apperror.New(apperror.Conflict, "too_many_hikes", "You have 500 saved hikes. Delete one to save another.")
+	ErrYearOutOfRange = apperror.New(apperror.Invalid, "year_out_of_range", "That hike's date isn't valid. Check your phone's clock.").WithField("startedAt")
 )
 
 // Point is one position of a track. Its JSON form is stored.
@@ -65,6 +70,9 @@ func (s *Service) GetHike(ctx context.Context, userID, id uuid.UUID) (Hike, erro
 
 // SaveHike stores hike unless its user has one with that ID.
 func (s *Service) SaveHike(ctx context.Context, hike Hike) error {
+	if year := hike.StartedAt.UTC().Year(); year < minYear || year > maxYear {
+		return ErrYearOutOfRange.WithDetail("startedAt has the year %d; the range is %d to %d", year, minYear, maxYear)
+	}
 	otherCount, err := s.store.countOtherHikes(ctx, hike.UserID, hike.ID)
 	if err != nil {
 		return err
