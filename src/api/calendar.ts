@@ -7,7 +7,7 @@ import {hasErrorCode} from './ApiError';
 import type {CalendarEventList, OccurrenceKey} from './generated';
 
 /** Leave-by times follow the user's position, which causes no `resource:changed`. */
-const LEAVE_BY_REFRESH_INTERVAL_MS = 60_000;
+export const LEAVE_BY_REFRESH_INTERVAL_MS = 60_000;
 const RANGE_QUERY_KEY = ['events', 'range'];
 
 export function createEventsQuery({api}: Session, from: Dayjs, to: Dayjs) {

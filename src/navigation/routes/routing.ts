@@ -7,6 +7,8 @@ import type {StackRoute} from '../types';
 export type RoutingParams = {
   RoutePlanner: {
     destination: NamedPlace;
+    /** Defaults to the user's position. */
+    origin?: NamedPlace;
     departAt?: string;
     isEvacuation?: boolean;
   };

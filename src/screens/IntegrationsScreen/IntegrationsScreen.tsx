@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import CarIcon from 'lucide-react-native/icons/car';
 
+import {createCarQuery} from '@/api/car';
 import {createDoorbellStatusQuery} from '@/api/doorbell';
 import Screen from '@/components/Screen';
 import {useHasFeature} from '@/hooks/useCurrentUser';
@@ -16,6 +17,10 @@ export default function IntegrationsScreen({
   const session = useSession();
   const doorbell = useQuery(createDoorbellStatusQuery(session)).data;
   const hasCar = useHasFeature('car');
+  const carStatus = useQuery({
+    ...createCarQuery(session),
+    enabled: hasCar,
+  }).data;
   return (
     <Screen title="Integrations" contentClassName="gap-3">
       <IntegrationCard
@@ -31,7 +36,12 @@ export default function IntegrationsScreen({
       <IntegrationCard
         icon={CarIcon}
         title="Car"
-        subtitle={hasCar ? undefined : 'Not in your plan'}
+        subtitle={
+          hasCar
+            ? carStatus &&
+              describeLink(carStatus.isConnected, Boolean(carStatus.car))
+            : 'Not in your plan'
+        }
         description="See where it's parked, its range and its locks, and send it a destination."
         onPress={() => navigation.navigate('Car')}
       />

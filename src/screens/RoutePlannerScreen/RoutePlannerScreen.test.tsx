@@ -129,3 +129,31 @@ it('plans from a chosen starting point when the phone has no position', async ()
     originLng: -77.02,
   });
 });
+
+it('plans from the origin that it was opened with', async () => {
+  const phone = createRoutingPhone();
+
+  await renderScreen(phone, RoutePlannerScreen, {
+    destination: LIBRARY,
+    origin: {name: 'Work', lat: 38.95, lng: -77.05},
+  });
+
+  expect(phone.api.listRequests('POST /routes')[0]?.body).toMatchObject({
+    originLat: 38.95,
+    originLng: -77.05,
+  });
+});
+
+it.each([
+  ['with a linked car', {name: 'Family SUV', isStale: false}, 1],
+  ['only with a linked car', undefined, 0],
+])('offers to send the destination %s', async (_, car, expectedCount) => {
+  const phone = createRoutingPhone();
+  phone.api.respond('GET /car', {isConnected: true, car});
+
+  await renderPlanner(phone);
+
+  expect(
+    screen.queryAllByRole('button', {name: 'Send to your car'}),
+  ).toHaveLength(expectedCount);
+});

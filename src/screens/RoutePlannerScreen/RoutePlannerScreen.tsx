@@ -25,7 +25,8 @@ export default function RoutePlannerScreen({
   const [chosenOrigin, setChosenOrigin] = useState<NamedPlace | null>(null);
   const [hasConsent, setHasConsent] = useState(false);
   const needsConsent = useAtomValue(isPausedAtom) && !hasConsent;
-  const origin = chosenOrigin ?? (needsConsent ? null : fix);
+  const namedOrigin = params.origin ?? chosenOrigin;
+  const origin = namedOrigin ?? (needsConsent ? null : fix);
 
   async function chooseOrigin() {
     setChosenOrigin(await pickPlace({title: 'Starting point'}));
@@ -36,9 +37,9 @@ export default function RoutePlannerScreen({
     return (
       <Planner
         key={JSON.stringify(params)}
-        origin={origin}
-        originName={chosenOrigin?.name}
         {...params}
+        origin={origin}
+        originName={namedOrigin?.name}
       />
     );
   }

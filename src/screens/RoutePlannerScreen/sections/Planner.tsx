@@ -24,9 +24,10 @@ import {type Origin, toOriginFields} from '@/domain/routes';
 import type {RoutingParams} from '@/navigation/routes/routing';
 import {useSession} from '@/runtime/SessionProvider';
 
+import SendToCarButton from '../components/SendToCarButton';
 import PlannerMap from './PlannerMap';
 
-type Props = RoutingParams['RoutePlanner'] & {
+type Props = Omit<RoutingParams['RoutePlanner'], 'origin'> & {
   origin: Origin;
   originName?: string;
 };
@@ -96,6 +97,7 @@ export default function Planner({
               {originName ? ` from ${originName}` : ''} · typical traffic
             </Text>
           </View>
+          <SendToCarButton destination={destination} />
           {selectedRoute && (
             <IconButton
               icon={CloudSunRainIcon}
