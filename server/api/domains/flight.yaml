@@ -2,7 +2,7 @@ paths:
   /flights:
     get:
       operationId: listFlights
-      summary: Returns the caller's flights by arrival time, the landed ones last.
+      summary: Returns the caller's flights by arrival time, those over an hour past it last.
       x-feature: flights
       responses:
         '200':

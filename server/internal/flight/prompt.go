@@ -13,7 +13,7 @@ const (
 
 	// promptHorizon bounds the drive that gets its prompt on time.
 	promptHorizon = 6 * time.Hour
-	// pickupPeriod is how long past its arrival time an inbound flight has a leave-by time.
+	// pickupPeriod is how long past its arrival time a flight's passenger may still be waiting.
 	pickupPeriod = time.Hour
 	// reminderLeadTime replaces the drive for a user without a leave-by time.
 	reminderLeadTime = time.Hour

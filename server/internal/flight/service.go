@@ -71,7 +71,7 @@ func (s *Service) IsConnected() bool {
 	return s.Provider != nil
 }
 
-// ListFlights returns userID's flights by arrival time, the landed ones last. It never calls the provider.
+// ListFlights returns userID's flights by arrival time, those past pickupPeriod last. It never calls the provider.
 func (s *Service) ListFlights(ctx context.Context, userID uuid.UUID) ([]*Flight, error) {
 	flights, err := s.store.listFlights(ctx, userID)
 	if err != nil {
@@ -82,13 +82,19 @@ func (s *Service) ListFlights(ctx context.Context, userID uuid.UUID) ([]*Flight,
 		return nil, err
 	}
 	now := s.Clock.Now()
+	var current, past []*Flight
 	for _, flight := range flights {
 		flight.IsStale = flight.isRefreshOverdue(now)
-		if flight.isInbound() && now.Sub(flight.ArrivalAt) < pickupPeriod {
+		if now.Sub(flight.ArrivalAt) >= pickupPeriod {
+			past = append(past, flight)
+			continue
+		}
+		if flight.isInbound() {
 			flight.LeaveBy = s.LeaveBy.ComputeEstimate(ctx, fix, flight.Destination.Point, flight.ArrivalAt)
 		}
+		current = append(current, flight)
 	}
-	return flights, nil
+	return append(current, past...), nil
 }
 
 // AddFlight looks a flight up and tracks it for userID. Repeating it changes nothing.

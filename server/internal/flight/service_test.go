@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -78,6 +79,19 @@ func TestTwentyFirstFlightIsRefused(t *testing.T) {
 	}
 
 	addFlight(f.user, "UA123").RequireError(http.StatusConflict, "too_many_flights")
+}
+
+func TestLandedFlightIsListedFirstForAnHourAndThenLast(t *testing.T) {
+	t.Parallel()
+	f := startWithFlight(t)
+	for number, delay := range map[string]time.Duration{"AA1": -89 * time.Minute, "AA2": -90 * time.Minute} {
+		f.provider.SetReport(flight.Key{Number: number, Date: testKey.Date}, createReport(flight.Landed, delay))
+		addFlight(f.user, number).RequireSuccess()
+	}
+
+	actual := lo.Map(listFlights(f.user), func(listed api.Flight, _ int) string { return listed.Number })
+
+	assert.Equal(t, []string{"AA1", "UA123", "AA2"}, actual)
 }
 
 func TestOnlyItsOwnerSeesOrDeletesAFlight(t *testing.T) {

@@ -14,7 +14,7 @@ import (
 type store struct{ db *database.DB }
 
 func (s store) listFlights(ctx context.Context, userID uuid.UUID) (flights []*Flight, err error) {
-	err = s.db.WithContext(ctx).Where("user_id = ?", userID).Order("status = 'landed', arrival_at, number").Find(&flights).Error
+	err = s.db.WithContext(ctx).Where("user_id = ?", userID).Order("arrival_at, number").Find(&flights).Error
 	return flights, err
 }
 
