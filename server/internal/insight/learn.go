@@ -119,11 +119,12 @@ func isInWindow(minute, windowStart int) bool {
 	return minute >= windowStart && minute <= windowStart+routineWindowMinutes
 }
 
-// A day without pings in the window is evidence neither for nor against a routine.
+// A day is no evidence against a routine if the window has no pings or is still open.
 func listObservedDays(fixes []location.Fix, zone *time.Location, windowStart int) []day {
+	latestAt := fixes[len(fixes)-1].At
 	return lo.Uniq(lo.FilterMap(fixes, func(fix location.Fix, _ int) (day, bool) {
 		fixDay, minute := splitTime(fix.At, zone)
-		return fixDay, isInWindow(minute, windowStart)
+		return fixDay, isInWindow(minute, windowStart) && latestAt.After(fixDay.getTime(windowStart+routineWindowMinutes))
 	}))
 }
 

@@ -117,6 +117,12 @@ func TestRoutineExcludesAWeekdayThatIsUsuallySkipped(t *testing.T) {
 	require.Equal(t, []time.Weekday{time.Tuesday, time.Thursday}, learnOffice(track).Routines[0].Weekdays)
 }
 
+func TestArrivalThatIsStillDueTodayIsNotCountedAsSkipped(t *testing.T) {
+	track := visitOffice(startAtHome(), listMornings(1, 2, 3, 4, 5)...).StayUntil(getJuneTime(8, 8, 50))
+
+	require.Contains(t, learnOffice(track).Routines[0].Weekdays, time.Monday)
+}
+
 func TestUsualTimeKeepsItsClockTimeAcrossDaylightSaving(t *testing.T) {
 	saturday, minute := splitTime(time.Date(2026, time.March, 7, 8, 30, 0, 0, newYork), newYork)
 
