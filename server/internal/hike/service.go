@@ -49,13 +49,14 @@ type Hike struct {
 
 // Service saves, reads and deletes a user's own hikes.
 type Service struct {
+	db    *database.DB
 	store store
 	hub   *realtime.Hub
 }
 
 // NewService returns a Service.
 func NewService(db *database.DB, hub *realtime.Hub) *Service {
-	return &Service{store: store{db: db}, hub: hub}
+	return &Service{db: db, store: store{db: db}, hub: hub}
 }
 
 // ListHikes returns userID's hikes without their Points, newest first.
@@ -73,19 +74,21 @@ func (s *Service) SaveHike(ctx context.Context, hike Hike) error {
 	if year := hike.StartedAt.UTC().Year(); year < minYear || year > maxYear {
 		return ErrYearOutOfRange.WithDetail("startedAt has the year %d; the range is %d to %d", year, minYear, maxYear)
 	}
-	otherCount, err := s.store.countOtherHikes(ctx, hike.UserID, hike.ID)
-	if err != nil {
-		return err
-	}
-	if otherCount >= maxHikesPerUser {
-		return ErrTooMany.WithDetail("the caller has %d hikes; the maximum is %d", otherCount, maxHikesPerUser)
-	}
 	hike.Name = textutil.CollapseSpaces(hike.Name)
-	if err := s.store.insertIfAbsent(ctx, hike); err != nil {
-		return err
-	}
-	s.hub.PublishChange(ctx, "hikes", hike.UserID)
-	return nil
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := s.db.LockUserScope(ctx, "hikes", hike.UserID); err != nil {
+			return err
+		}
+		otherCount, err := s.store.countOtherHikes(ctx, hike.UserID, hike.ID)
+		if err != nil {
+			return err
+		}
+		if otherCount >= maxHikesPerUser {
+			return ErrTooMany.WithDetail("the caller has %d hikes; the maximum is %d", otherCount, maxHikesPerUser)
+		}
+		s.hub.PublishChange(ctx, "hikes", hike.UserID)
+		return s.store.insertIfAbsent(ctx, hike)
+	})
 }
 
 // DeleteHike is idempotent.

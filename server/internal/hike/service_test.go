@@ -101,6 +101,15 @@ func TestDowngradeKeepsHikesAndAllowsDeletion(t *testing.T) {
 	require.Equal(t, []string{"Kept"}, listHikeNames(hiker))
 }
 
+func TestImplausibleStartIsRefused(t *testing.T) {
+	t.Parallel()
+	hiker := createHiker(testserver.Start(t), "Dana")
+	hike := newHike("Ridge")
+	hike.StartedAt = time.Date(9999, time.December, 31, 0, 0, 0, 0, time.UTC)
+
+	hiker.Put(newHikePath(), hike).RequireError(400, "year_out_of_range")
+}
+
 func TestTrackIsLimitedTo5000Points(t *testing.T) {
 	t.Parallel()
 	hiker := createHiker(testserver.Start(t), "Dana")
