@@ -18,7 +18,7 @@ type HistoryServices struct {
 }
 
 func (a *App) wireHistory(context.Context) error {
-	placeNames := &placename.Service{Accounts: a.Accounts, Geocoding: a.Geocoding}
+	placeNames := &placename.Service{Accounts: a.Accounts, Places: a.Places, Geocoding: a.Geocoding}
 	drives := &drive.Service{Locations: a.Locations, Clock: a.Clock}
 	a.Hikes = hike.NewService(a.DB, a.Hub)
 	a.Insights = insight.NewService(insight.Dependencies{

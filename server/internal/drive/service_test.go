@@ -50,6 +50,18 @@ func TestDriveIsNamedAfterHomeAndTheNearestAddress(t *testing.T) {
 	require.Equal(t, new("12 Harbor St"), actual.EndName)
 }
 
+func TestDriveIsNamedAfterASpotAndHasNoNameWithoutMapData(t *testing.T) {
+	t.Parallel()
+	server, driver := startWithDriver(t)
+	driver.CreatePrivatePlace("Gym", origin)
+	server.UploadHistory(driver, startTrack(time.Hour).MoveNorth(15, 10*time.Minute).Fixes)
+
+	actual := getFirstPage(driver).Drives[0]
+
+	require.Equal(t, new("Gym"), actual.StartName)
+	require.Nil(t, actual.EndName)
+}
+
 func TestBacklogUploadedNewestFirstGivesOneDrive(t *testing.T) {
 	t.Parallel()
 	server, driver := startWithDriver(t)
