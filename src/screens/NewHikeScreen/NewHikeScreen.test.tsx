@@ -26,8 +26,7 @@ it('registers a check-in that names the trail', async () => {
 });
 
 it('accepts a return on another day', async () => {
-  await pickDateTime(/^Back by/, '2026-06-10T09:00:00');
-  await pickDateTime(/^Day/, '2026-06-11T00:00:00');
+  await pickDateTime(/^Return date/, '2026-06-11T09:00:00');
 
   await pressButton('Start hike');
 
@@ -45,8 +44,8 @@ it('records without a return time', async () => {
 });
 
 it.each([
-  [/^Back by/, '2026-06-10T11:00:00', /That time has passed/],
-  [/^Day/, '2026-06-18T00:00:00', /within the next 7 days/],
+  [/^Return time/, '2026-06-10T11:00:00', /That time has passed/],
+  [/^Return date/, '2026-06-18T00:00:00', /within the next 7 days/],
 ])('refuses %s %s', async (label, localTime, expectedMessage) => {
   await pickDateTime(label, localTime);
 

@@ -71,7 +71,7 @@ export default function NewHikeScreen({
         autoCapitalize="words"
       />
       <Section
-        title="Return time"
+        title="When will you be back?"
         description={
           hasReturnTime
             ? "If you haven't finished by then, your SOS contacts are alerted, even if your phone is off. Allow time to reach a signal."

@@ -3,6 +3,7 @@ import {advanceTime, TestPhone} from '@dev/testing/TestPhone';
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createUnreachableError} from '@/api/ApiError';
+import {startHike} from '@/background/hikes/hikeActions';
 
 import SettingsScreen from '.';
 
@@ -47,4 +48,14 @@ it('warns of unsent items before signing out', async () => {
   fireEvent.press(screen.getByText('Sign out'));
 
   expect(screen.getByText(/This deletes 2 unsent items/)).toBeVisible();
+});
+
+it('warns that signing out deletes a hike in progress', async () => {
+  const phone = new TestPhone();
+  await renderScreen(phone, SettingsScreen);
+  startHike(phone.session, '', null);
+
+  fireEvent.press(screen.getByText('Sign out'));
+
+  expect(screen.getByText(/deletes the hike/)).toBeOnTheScreen();
 });

@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
 import {View} from 'react-native';
 
 import Chip from '@/components/Chip';
-import DateTimeField from '@/components/DateTimeField';
+import InstantFields from '@/components/InstantFields';
 import {formatDuration} from '@/domain/formatTime';
 import {useNow} from '@/hooks/useNow';
 
@@ -36,35 +35,14 @@ export default function ReturnTimeField({value, error, onChange}: Props) {
         ))}
       </View>
       {deadline && (
-        <View className="flex-row flex-wrap gap-3">
-          <View className="grow basis-36">
-            <DateTimeField
-              mode="date"
-              label="Day"
-              value={deadline}
-              minimumDate={new Date(now)}
-              onChange={day => onChange(combineDayAndTime(day, deadline))}
-            />
-          </View>
-          <View className="grow basis-36">
-            <DateTimeField
-              mode="time"
-              label="Back by"
-              value={deadline}
-              error={error}
-              onChange={time => onChange(combineDayAndTime(deadline, time))}
-            />
-          </View>
-        </View>
+        <InstantFields
+          label="Return"
+          hasTime
+          value={deadline}
+          error={error}
+          onChange={onChange}
+        />
       )}
     </View>
   );
-}
-
-function combineDayAndTime(day: Date, time: Date): Date {
-  return dayjs(day)
-    .hour(time.getHours())
-    .minute(time.getMinutes())
-    .startOf('minute')
-    .toDate();
 }

@@ -1,3 +1,4 @@
+import {hikeRecordingAtom} from '@/atoms/hike';
 import {hasPendingCheckInAtom, isSosActiveAtom} from '@/atoms/location';
 import {formatCount} from '@/domain/formatText';
 import {useConfirm} from '@/modals/ConfirmProvider';
@@ -48,6 +49,9 @@ function listWarnings({outbox, store}: Session): string[] {
     warnings.push(
       "You haven't checked in yet. Your SOS contacts will still be alerted when the time is up.",
     );
+  }
+  if (store.get(hikeRecordingAtom)) {
+    warnings.push("This deletes the hike you're recording.");
   }
   const unsentCount = Object.values(outbox.countUnsentItems()).reduce(
     (sum, count) => sum + count,
