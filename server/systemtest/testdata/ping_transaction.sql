@@ -1,4 +1,4 @@
-\set user_id random(1, 1000)
+\set user_id random(1, :row_count)
 BEGIN;
 INSERT INTO pgbench_pings VALUES (:user_id, clock_timestamp(), 38.92, -77.03, 5, 12, 90, 80)
 ON CONFLICT DO NOTHING;
