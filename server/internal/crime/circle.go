@@ -34,9 +34,14 @@ func newCircle(center geo.Point, radiusM float64) *circle {
 	}
 }
 
-func (c *circle) containsPoint(point geo.Point) bool {
+// countPoint returns 1 inside the circle and 0 outside. It compiles without a branch, which half of
+// the points near the edge would mispredict.
+func (c *circle) countPoint(point geo.Point) (count int32) {
 	latOffset, lngOffset := point.Lat-c.center.Lat, point.Lng-c.center.Lng
-	return latOffset*latOffset+lngOffset*lngOffset*(c.lngWeight+c.lngWeightSlope*latOffset) <= c.radiusSquared
+	if latOffset*latOffset+lngOffset*lngOffset*(c.lngWeight+c.lngWeightSlope*latOffset) <= c.radiusSquared {
+		count = 1
+	}
+	return count
 }
 
 // box is a rectangle in the form that makes the tests against a circle cheap.

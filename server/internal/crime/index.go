@@ -71,14 +71,17 @@ func (i *Index) CountByHour(center geo.Point, radiusM float64) HourlyCounts {
 
 // CountByType counts the incidents of RecentWindow within radiusM of center, commonest type first.
 func (i *Index) CountByType(center geo.Point, radiusM float64) []TypeCount {
-	var typeCounts []TypeCount
+	typeCounts := make([]TypeCount, 0, len(i.types))
 	for typeIndex, count := range i.recent.countByType(newCircle(center, radiusM), len(i.types)) {
 		if count > 0 {
-			typeCounts = append(typeCounts, TypeCount{Type: i.types[typeIndex], Count: count})
+			typeCounts = append(typeCounts, TypeCount{Type: i.types[typeIndex], Count: int(count)})
 		}
 	}
 	slices.SortFunc(typeCounts, func(a, b TypeCount) int {
-		return cmp.Or(cmp.Compare(b.Count, a.Count), cmp.Compare(a.Type, b.Type))
+		if a.Count != b.Count {
+			return b.Count - a.Count
+		}
+		return cmp.Compare(a.Type, b.Type)
 	})
 	return typeCounts
 }

@@ -3,6 +3,8 @@ package crime
 import (
 	"math"
 
+	"github.com/samber/lo"
+
 	"porchlight.app/server/internal/geo"
 )
 
@@ -18,6 +20,7 @@ type record struct {
 // inside the circle as a whole, so its cost grows with the circle's perimeter and not its area.
 type tree struct {
 	records      []record
+	typeIndexes  []int32        // A compact copy of the records' types, for counting whole nodes.
 	nodes        []node         // In pre-order.
 	hourlyCounts []HourlyCounts // By node index.
 }
@@ -35,6 +38,7 @@ func newTree(records []record) *tree {
 	if len(records) > 0 {
 		t.addSubtree(0, len(records))
 	}
+	t.typeIndexes = lo.Map(records, func(item record, _ int) int32 { return item.typeIndex })
 	return t
 }
 
@@ -96,24 +100,23 @@ func (t *tree) countByHour(area *circle) HourlyCounts {
 			return
 		}
 		for _, record := range records {
-			// This form compiles without a branch, which half of an edge leaf would mispredict.
-			var increment int32
-			if area.containsPoint(record.point) {
-				increment = 1
-			}
-			counts[record.hour] += increment
+			counts[record.hour] += area.countPoint(record.point)
 		}
 	})
 	return counts
 }
 
-func (t *tree) countByType(area *circle, typeCount int) []int {
-	counts := make([]int, typeCount)
-	t.visitNodes(area, func(_ int, records []record, isInside bool) {
-		for _, record := range records {
-			if isInside || area.containsPoint(record.point) {
-				counts[record.typeIndex]++
+func (t *tree) countByType(area *circle, typeCount int) []int32 {
+	counts := make([]int32, typeCount)
+	t.visitNodes(area, func(nodeIndex int, records []record, isInside bool) {
+		if current := &t.nodes[nodeIndex]; isInside {
+			for _, typeIndex := range t.typeIndexes[current.startIndex:current.endIndex] {
+				counts[typeIndex]++
 			}
+			return
+		}
+		for _, record := range records {
+			counts[record.typeIndex] += area.countPoint(record.point)
 		}
 	})
 	return counts

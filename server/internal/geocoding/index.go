@@ -61,15 +61,16 @@ type Index struct {
 // NewIndex indexes entries, and the streets and intersections of ways.
 func NewIndex(ways []road.Way, entries []Entry) *Index {
 	index := &Index{vocabulary: vocabulary{termIDByWord: map[string]int32{}}}
-	for _, entry := range entries {
-		if slices.Contains(localityCategories, entry.Category) {
-			index.localities.addPoint(entry.Point, entry.Name)
-		}
-	}
+	index.localities = newPointTree(lo.FilterMap(entries, func(entry Entry, _ int) (namedPoint, bool) {
+		return namedPoint{entry.Point, entry.Name}, slices.Contains(localityCategories, entry.Category)
+	}))
 	for _, entry := range entries {
 		index.addEntry(entry)
 	}
 	index.addStreets(ways)
+	index.labels = newPointTree(lo.FilterMap(index.documents, func(item document, _ int) (namedPoint, bool) {
+		return namedPoint{item.Point, item.Name}, item.Kind != KindPlace && item.Kind != KindArea
+	}))
 	return index
 }
 
@@ -134,7 +135,4 @@ func (i *Index) addDocument(result Result, context string, names ...string) {
 		appendWord(word)
 	}
 	i.documents = append(i.documents, added)
-	if result.Kind != KindPlace && result.Kind != KindArea {
-		i.labels.addPoint(result.Point, result.Name)
-	}
 }

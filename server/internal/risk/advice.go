@@ -70,8 +70,13 @@ func (s *Service) adviseOnTime(result Result, now time.Time) (line Advice, isFou
 	local := result.At.In(result.Region.TimeZone)
 	// Truncate(time.Hour) would be wrong in a zone with a half-hour offset.
 	hourStart := local.Truncate(time.Minute).Add(-time.Duration(local.Minute()) * time.Minute)
+	hourComponents := computeHourComponents(result.HourlyCounts)
 	findLowerScore := func(at time.Time) (score int, isLower bool) {
 		if at.Hour() < firstSuggestedHour || at.Hour() > lastSuggestedHour {
+			return 0, false
+		}
+		// Alerts only raise a score, so most hours need no look-up of them.
+		if combineComponents(result.CrimeComponent, hourComponents[at.Hour()], 0) >= *result.Score {
 			return 0, false
 		}
 		alternative := s.recomputeAt(result, at)
