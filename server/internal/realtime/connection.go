@@ -23,15 +23,19 @@ type Connection struct {
 	UserID    uuid.UUID
 	SessionID uuid.UUID
 
-	sendQueue chan []byte
+	hasFrames chan struct{}
 	closeCode chan int // Holds the first reason to close.
+
+	mutex sync.Mutex
+	// A channel would hold 12 KB for sendQueueSize frames even while it is empty.
+	sendQueue [][]byte
 }
 
 func newConnection(userID, sessionID uuid.UUID) *Connection {
 	return &Connection{
 		UserID:    userID,
 		SessionID: sessionID,
-		sendQueue: make(chan []byte, sendQueueSize),
+		hasFrames: make(chan struct{}, 1),
 		closeCode: make(chan int, 1),
 	}
 }
@@ -58,10 +62,16 @@ func (c *Connection) Send(frame Frame) error {
 
 // A client that stops reading is disconnected, so that it never delays a publisher.
 func (c *Connection) enqueue(payload []byte) {
-	select {
-	case c.sendQueue <- payload:
-	default:
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	if len(c.sendQueue) == sendQueueSize {
 		c.close(websocket.CloseTryAgainLater)
+		return
+	}
+	c.sendQueue = append(c.sendQueue, payload)
+	select {
+	case c.hasFrames <- struct{}{}:
+	default:
 	}
 }
 
@@ -93,8 +103,8 @@ func (c *Connection) writeFrames(socket *websocket.Conn) {
 	var err error
 	for err == nil {
 		select {
-		case payload := <-c.sendQueue:
-			err = writeMessage(socket, websocket.TextMessage, payload)
+		case <-c.hasFrames:
+			err = c.writeQueuedFrames(socket)
 		case <-pingTicker.C:
 			err = writeMessage(socket, websocket.PingMessage, nil)
 		case code := <-c.closeCode:
@@ -103,6 +113,20 @@ func (c *Connection) writeFrames(socket *websocket.Conn) {
 			return
 		}
 	}
+}
+
+// writeQueuedFrames drops the remaining frames once there is a reason to close.
+func (c *Connection) writeQueuedFrames(socket *websocket.Conn) error {
+	c.mutex.Lock()
+	payloads := c.sendQueue
+	c.sendQueue = nil
+	c.mutex.Unlock()
+	for _, payload := range payloads {
+		if err := writeMessage(socket, websocket.TextMessage, payload); err != nil || len(c.closeCode) > 0 {
+			return err
+		}
+	}
+	return nil
 }
 
 func writeMessage(socket *websocket.Conn, messageType int, payload []byte) error {
