@@ -60,14 +60,22 @@ func newContractValidator(contract *openapi3.T, authService *auth.Service, plans
 		}
 		return nil
 	}
-	return echomiddleware.OapiRequestValidatorWithOptions(contract, &echomiddleware.Options{
-		Options:      openapi3filter.Options{AuthenticationFunc: authenticate, SkipSettingDefaults: true},
-		ErrorHandler: func(_ echo.Context, err *echo.HTTPError) error { return convertValidatorError(err) },
+	options := &echomiddleware.Options{
+		Options: openapi3filter.Options{AuthenticationFunc: authenticate, SkipSettingDefaults: true},
 		// A violation inside an allOf arrives here. The default handler would echo the whole value.
 		MultiErrorHandler: func(violations openapi3.MultiError) *echo.HTTPError {
 			return echo.ErrBadRequest.WithInternal(&openapi3filter.RequestError{Err: violations[0]})
 		},
-	})
+	}
+	routes := newContractRoutes(contract)
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c echo.Context) error {
+			if err := echomiddleware.ValidateRequestFromContext(c, matchedRouter{routes: routes, context: c}, options); err != nil {
+				return convertValidatorError(err)
+			}
+			return next(c)
+		}
+	}
 }
 
 func convertValidatorError(err error) error {
