@@ -67,9 +67,13 @@ func (s *seeder) queryCount(query string, arguments ...any) (count int) {
 	return count
 }
 
-// runMaintenance does now what PostgreSQL would otherwise do in the middle of a measurement.
+// runMaintenance does now what PostgreSQL would otherwise do in the middle of a measurement. Like
+// autovacuum, it leaves empty tables alone.
 func (s *seeder) runMaintenance() {
-	s.executeSQL("VACUUM ANALYZE")
+	var tableNames string
+	query := "SELECT string_agg(relname, ', ') FROM pg_stat_user_tables WHERE pg_relation_size(relid) > 0"
+	require.NoError(s.t, s.db.WithContext(s.t.Context()).Raw(query).Scan(&tableNames).Error)
+	s.executeSQL("VACUUM ANALYZE " + tableNames)
 	s.executeSQL("CHECKPOINT")
 }
 

@@ -22,13 +22,12 @@ func (s store) insertSession(ctx context.Context, session Session) error {
 
 // checkSessionsExist returns one result per element of sessionIDs, in order.
 func (s store) checkSessionsExist(ctx context.Context, sessionIDs []uuid.UUID) ([]bool, error) {
-	var results []bool
-	err := s.db.WithContext(ctx).Raw(`
+	query := s.db.WithContext(ctx).Raw(`
 		SELECT EXISTS (SELECT FROM sessions WHERE sessions.id = requested.id)
-		FROM unnest(?::uuid[]) WITH ORDINALITY AS requested (id, ordinal)
+		FROM unnest(?) WITH ORDINALITY AS requested (id, ordinal)
 		ORDER BY ordinal`,
-		database.NewUUIDArray(sessionIDs)).Scan(&results).Error
-	return results, err
+		database.NewKeyArray(sessionIDs))
+	return database.ScanRows(query, func(exists *bool) []any { return []any{exists} })
 }
 
 func (s store) listSessions(ctx context.Context, userID uuid.UUID) ([]Session, error) {

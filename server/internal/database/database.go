@@ -18,6 +18,7 @@ import (
 	"github.com/samber/lo"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 )
 
@@ -47,7 +48,7 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 		return nil, errors.Join(&ConnectionError{cause: err}, pool.Close())
 	}
 
-	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	orm, err := gorm.Open(dialector{postgres.Dialector{Config: &postgres.Config{Conn: pool}}}, &gorm.Config{
 		// GORM's logger prints statements with their values, coordinates included.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
@@ -104,6 +105,12 @@ func NewArray[T any](values []T) pgtype.Array[T] {
 // NewUUIDArray is NewArray for hot paths. pgx would format each uuid.UUID as text and parse it again.
 func NewUUIDArray(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
 	return NewArray(lo.Map(ids, func(id uuid.UUID, _ int) pgtype.UUID { return pgtype.UUID{Bytes: id, Valid: true} }))
+}
+
+// NewKeyArray is NewUUIDArray for looking up a batch of rows by index. Its subquery hides the length
+// from PostgreSQL, which otherwise plans each short batch anew and scans whole tables for a long one.
+func NewKeyArray(ids []uuid.UUID) clause.Expr {
+	return gorm.Expr("(SELECT ?::uuid[])::uuid[]", NewUUIDArray(ids))
 }
 
 // IsUnstorableText reports whether PostgreSQL rejected a NUL character or invalid UTF-8.

@@ -37,7 +37,7 @@ func (r snapshotRow) toSnapshot() Snapshot {
 }
 
 func (s store) listSnapshotsOfUsers(ctx context.Context, userIDs []uuid.UUID) ([]Snapshot, error) {
-	return s.listSnapshots(ctx, "WHERE id = ANY(?::uuid[])", database.NewUUIDArray(userIDs))
+	return s.listSnapshots(ctx, "WHERE id = ANY(?)", database.NewKeyArray(userIDs))
 }
 
 func (s store) listSnapshotsOfCircle(ctx context.Context, memberID uuid.UUID) ([]Snapshot, error) {

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"porchlight.app/server/internal/database"
@@ -16,40 +17,41 @@ var (
 	overridesTable = clause.Table{Name: "share_overrides"}
 )
 
-// A subject without a circle yields one row, with themselves as the viewer.
+// selectAccesses takes an array of subject IDs. A subject without a circle yields one row, with
+// themselves as the viewer. MATERIALIZED reads a subject's grants once instead of once per viewer.
 const selectAccesses = `
-	SELECT subject.id AS subject_id, viewer.id AS viewer_id, subject.paused AS is_paused,
-		viewer.tier AS viewer_tier, COALESCE(circles.plan_type, 'none') AS circle_plan,
-		share_grants.subject_id IS NOT NULL AS has_grant,
-		share_overrides.subject_id IS NOT NULL AS has_override
-	FROM users AS subject
-	LEFT JOIN memberships AS subject_membership ON subject_membership.user_id = subject.id
-	LEFT JOIN circles ON circles.id = subject_membership.circle_id
-	LEFT JOIN memberships AS viewer_membership ON viewer_membership.circle_id = circles.id
-	JOIN users AS viewer ON viewer.id = COALESCE(viewer_membership.user_id, subject.id)
-	LEFT JOIN share_grants ON (share_grants.subject_id, share_grants.viewer_id) = (subject.id, viewer.id)
-	LEFT JOIN share_overrides ON (share_overrides.subject_id, share_overrides.viewer_id) = (subject.id, viewer.id)`
+	WITH subject AS MATERIALIZED (
+		SELECT users.id, paused, circle_id, join_order, COALESCE(plan_type, 'none') AS circle_plan,
+			ARRAY(SELECT viewer_id FROM share_grants WHERE subject_id = users.id) AS granted_ids,
+			ARRAY(SELECT viewer_id FROM share_overrides WHERE subject_id = users.id) AS override_ids
+		FROM users
+		LEFT JOIN memberships ON memberships.user_id = users.id
+		LEFT JOIN circles ON circles.id = circle_id
+		WHERE users.id = ANY(?)
+	)
+	SELECT subject.id, viewer.id, subject.paused, viewer.tier, circle_plan,
+		viewer.id = ANY(granted_ids), viewer.id = ANY(override_ids)
+	FROM subject
+	LEFT JOIN memberships AS viewer_membership USING (circle_id)
+	JOIN users AS viewer ON viewer.id = COALESCE(viewer_membership.user_id, subject.id)`
 
 type store struct{ db *database.DB }
 
 func (s store) listAccessesToSubjects(ctx context.Context, subjectIDs []uuid.UUID) ([]Access, error) {
-	var accesses []Access
-	err := s.db.WithContext(ctx).Raw(selectAccesses+`
-		WHERE subject.id = ANY(?::uuid[])
-		ORDER BY viewer_membership.join_order`,
-		database.NewUUIDArray(subjectIDs)).Scan(&accesses).Error
-	return accesses, err
+	return s.listAccesses(ctx, "ORDER BY viewer_membership.join_order", database.NewKeyArray(subjectIDs))
 }
 
 func (s store) listAccessesOfViewer(ctx context.Context, viewerID uuid.UUID) ([]Access, error) {
-	var accesses []Access
-	err := s.db.WithContext(ctx).Raw(selectAccesses+`
-		WHERE viewer.id = ? AND subject.id = ANY(ARRAY(
-			SELECT user_id FROM memberships WHERE circle_id = (SELECT circle_id FROM memberships WHERE user_id = ?)
-		) || ?::uuid)
-		ORDER BY subject_membership.join_order`,
-		viewerID, viewerID, viewerID).Scan(&accesses).Error
-	return accesses, err
+	subjectIDs := gorm.Expr(`ARRAY(
+		SELECT user_id FROM memberships WHERE circle_id = (SELECT circle_id FROM memberships WHERE user_id = ?)
+	) || ?::uuid`, viewerID, viewerID)
+	return s.listAccesses(ctx, "WHERE viewer.id = ? ORDER BY subject.join_order", subjectIDs, viewerID)
+}
+
+func (s store) listAccesses(ctx context.Context, clauses string, arguments ...any) ([]Access, error) {
+	return database.ScanRows(s.db.WithContext(ctx).Raw(selectAccesses+" "+clauses, arguments...), func(row *Access) []any {
+		return []any{&row.SubjectID, &row.ViewerID, &row.IsPaused, &row.ViewerTier, &row.CirclePlan, &row.HasGrant, &row.HasOverride}
+	})
 }
 
 // insertViewers skips users outside subjectID's circle. With the lock, a concurrent departure

@@ -19,5 +19,7 @@ WITH seed AS (
     SELECT id, owner_id, now() FROM seed
 ), inserted_grants AS (
     INSERT INTO share_grants (subject_id, viewer_id) SELECT * FROM pairs
+), inserted_log_entries AS (
+    INSERT INTO location_accesses (subject_id, viewer_id, date) SELECT *, current_date - 2 FROM pairs
 )
 INSERT INTO sos_contacts (user_id, contact_id) SELECT * FROM pairs
