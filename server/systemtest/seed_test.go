@@ -49,11 +49,17 @@ type seededUser struct {
 	home  geo.Point
 }
 
-func (c *cluster) openSeeder() *seeder {
+// startSeededReplica returns a replica that serves a city and seededUserCount users with one ping each.
+func (c *cluster) startSeededReplica(incidentCount int) (*replica, *seeder, []seededUser) {
 	db, err := database.Open(c.t.Context(), c.postgres.url)
 	require.NoError(c.t, err)
 	c.t.Cleanup(func() { db.Close() })
-	return &seeder{t: c.t, db: db, random: rand.New(rand.NewPCG(1, 2))}
+	s := &seeder{t: c.t, db: db, random: rand.New(rand.NewPCG(1, 2))}
+	s.insertCity(incidentCount)
+	users := s.insertFamilies(seededUserCount)
+	s.insertPings(1, 0)
+	s.runMaintenance()
+	return c.startReplica(), s, users
 }
 
 func (s *seeder) executeSQL(statement string, arguments ...any) {

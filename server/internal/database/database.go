@@ -41,7 +41,7 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connectionConfig.ConnectTimeout = connectTimeout
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configurePlanner))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	if err := pool.PingContext(ctx); err != nil {
@@ -59,6 +59,13 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 		return nil, errors.Join(err, pool.Close())
 	}
 	return &DB{orm: orm, pool: pool}, nil
+}
+
+// The default random_page_cost models a spinning disk, and scans 10,000 rows to find 50. No statement
+// here runs long enough to repay JIT compilation.
+func configurePlanner(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, "SET random_page_cost = 1.1; SET jit = off")
+	return err
 }
 
 // Ping verifies that PostgreSQL is reachable.

@@ -31,7 +31,7 @@ func (s *Service) RecordPings(ctx context.Context, userID uuid.UUID, pings []Pin
 		return rejections, nil
 	}
 	for attempt := range maxCommitAttempts {
-		uploadError, batchError := s.uploads.Submit(ctx, upload{userID: userID, fixes: fixes})
+		uploadError, batchError := s.uploads[int(userID[0])%len(s.uploads)].Submit(ctx, upload{userID: userID, fixes: fixes})
 		if batchError != nil {
 			return nil, batchError
 		}

@@ -19,6 +19,8 @@ const (
 	maxListedPingCount = 300_000
 	// One DELETE covers this many users, so that none holds its locks or a connection for long.
 	retentionPageSize = 200
+	// One batch is prepared while another waits for the disk. A user always has the same shard.
+	uploadShardCount = 2
 )
 
 // Service records pings and reads locations. Only ListVisibleMembers and ListAudiences authorize:
@@ -28,14 +30,14 @@ type Service struct {
 	sharing   *sharing.Service
 	clock     clockwork.Clock
 	logger    *slog.Logger
-	uploads   *batch.Batcher[upload, error]
+	uploads   []*batch.Batcher[upload, error] // By shard.
 	listeners []*batch.Queue[Update]
 }
 
 // NewService returns a Service.
 func NewService(db *database.DB, sharingService *sharing.Service, clock clockwork.Clock, logger *slog.Logger) *Service {
 	service := &Service{store: store{db: db}, sharing: sharingService, clock: clock, logger: logger}
-	service.uploads = batch.New(service.commitUploads)
+	service.uploads = lo.Times(uploadShardCount, func(int) *batch.Batcher[upload, error] { return batch.New(service.commitUploads) })
 	return service
 }
 

@@ -53,12 +53,22 @@ func (s store) listSnapshotPage(ctx context.Context, afterUserID uuid.UUID, limi
 }
 
 func (s store) listSnapshots(ctx context.Context, clauses string, arguments ...any) ([]Snapshot, error) {
-	var rows []snapshotRow
-	err := s.db.WithContext(ctx).Raw(`
-		SELECT id, display_name, home_lat, home_lng, home_radius_m, `+stateColumns+`
+	query := s.db.WithContext(ctx).Raw(`
+		SELECT COALESCE(at, 'epoch'), COALESCE(lat, 0), COALESCE(lng, 0), COALESCE(accuracy_m, 0), speed_mps, heading_deg, battery,
+			is_driving IS TRUE, fast_since, slow_since, outlier_at, COALESCE(outlier_lat, 0), COALESCE(outlier_lng, 0),
+			COALESCE(version, 0), id, display_name, home_lat, home_lng, home_radius_m
 		FROM users LEFT JOIN location_states ON user_id = id `+clauses,
-		arguments...).Scan(&rows).Error
+		arguments...)
+	rows, err := database.ScanRows(query, func(row *snapshotRow) []any {
+		return append(listFixTargets(&row.Fix),
+			&row.IsDriving, &row.FastSince, &row.SlowSince, &row.OutlierAt, &row.OutlierLat, &row.OutlierLng,
+			&row.Version, &row.ID, &row.DisplayName, &row.HomeLat, &row.HomeLng, &row.HomeRadiusM)
+	})
 	return lo.Map(rows, func(row snapshotRow, _ int) Snapshot { return row.toSnapshot() }), err
+}
+
+func listFixTargets(fix *Fix) []any {
+	return []any{&fix.At, &fix.Lat, &fix.Lng, &fix.AccuracyM, &fix.SpeedMps, &fix.HeadingDeg, &fix.Battery}
 }
 
 const (
@@ -121,9 +131,8 @@ func (s store) saveUpdates(ctx context.Context, updates []Update) ([]uuid.UUID, 
 		},
 		toFixColumns(pings),
 	)
-	var savedUserIDs []uuid.UUID
-	err := s.db.WithContext(ctx).Raw(saveUpdatesStatement, arguments...).Scan(&savedUserIDs).Error
-	return savedUserIDs, err
+	query := s.db.WithContext(ctx).Raw(saveUpdatesStatement, arguments...)
+	return database.ScanRows(query, func(userID *uuid.UUID) []any { return []any{userID} })
 }
 
 func toFixColumns(fixes []Fix) []any {
@@ -147,10 +156,10 @@ func toColumn[Row, Value any](rows []Row, getValue func(*Row) Value) any {
 }
 
 func (s store) listPings(ctx context.Context, userID uuid.UUID, from, to time.Time) ([]Fix, error) {
-	var fixes []Fix
-	err := s.db.WithContext(ctx).Raw(
+	query := s.db.WithContext(ctx).Raw(
 		"SELECT "+fixColumns+" FROM pings WHERE user_id = ? AND at BETWEEN ? AND ? ORDER BY at LIMIT ?",
-		userID, from, to, maxListedPingCount).Scan(&fixes).Error
+		userID, from, to, maxListedPingCount)
+	fixes, err := database.ScanRows(query, listFixTargets)
 	for index := range fixes {
 		fixes[index].At = fixes[index].At.UTC()
 	}

@@ -29,11 +29,11 @@ const selectAccesses = `
 		LEFT JOIN circles ON circles.id = circle_id
 		WHERE users.id = ANY(?)
 	)
-	SELECT subject.id, viewer.id, subject.paused, viewer.tier, circle_plan,
+	SELECT subject.id, viewer.id, subject.paused, (SELECT tier FROM users WHERE id = viewer.id), circle_plan,
 		viewer.id = ANY(granted_ids), viewer.id = ANY(override_ids)
 	FROM subject
 	LEFT JOIN memberships AS viewer_membership USING (circle_id)
-	JOIN users AS viewer ON viewer.id = COALESCE(viewer_membership.user_id, subject.id)`
+	CROSS JOIN LATERAL (SELECT COALESCE(viewer_membership.user_id, subject.id) AS id) AS viewer`
 
 type store struct{ db *database.DB }
 
@@ -85,7 +85,7 @@ func (s store) getTimeZones(ctx context.Context, userIDs []uuid.UUID) (map[uuid.
 		TimeZone string
 	}
 	var rows []row
-	err := s.db.WithContext(ctx).Raw("SELECT id, time_zone FROM users WHERE id = ANY(?::uuid[])", database.NewUUIDArray(userIDs)).Scan(&rows).Error
+	err := s.db.WithContext(ctx).Raw("SELECT id, time_zone FROM users WHERE id = ANY(?)", database.NewKeyArray(userIDs)).Scan(&rows).Error
 	return lo.SliceToMap(rows, func(user row) (uuid.UUID, string) { return user.ID, user.TimeZone }), err
 }
 
