@@ -81,3 +81,15 @@ func TestResponsesAreNotCacheable(t *testing.T) {
 
 	require.Equal(t, "no-store", user.Get("/circle/map").Header.Get("Cache-Control"))
 }
+
+func TestPathOutsideTheContractGets404(t *testing.T) {
+	t.Parallel()
+
+	testserver.Start(t).NewClient().Get("/circle/unknown").RequireError(http.StatusNotFound, "invalid_request")
+}
+
+func TestMethodOutsideTheContractGets405(t *testing.T) {
+	t.Parallel()
+
+	testserver.Start(t).NewClient().Delete("/score").RequireError(http.StatusMethodNotAllowed, "invalid_request")
+}
