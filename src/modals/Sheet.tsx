@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import XIcon from 'lucide-react-native/icons/x';
-import {type PropsWithChildren, useEffect, useRef} from 'react';
+import {type PropsWithChildren, useLayoutEffect, useRef} from 'react';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -36,9 +36,13 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
 
   useBackButton(onClose);
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
     Keyboard.dismiss();
-    sheetRef.current?.present();
+    sheet?.present();
+    // A BottomSheetModal that unmounts before its animation starts stays on screen for good,
+    // unless `dismiss` precedes the cleanup of its passive effects.
+    return () => sheet?.dismiss();
   }, []);
 
   return (

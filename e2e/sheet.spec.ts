@@ -1,0 +1,25 @@
+import {expect, test} from './support/fixtures';
+
+test('a sheet that closes before its opening animation leaves the screen', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await server.createUser('Dana'));
+  const {page} = phone;
+  await phone.openLink('porchlight://settings');
+  await page.evaluate(() => {
+    new MutationObserver((_records, observer) => {
+      const button = document.querySelector<HTMLElement>('[aria-label=Cancel]');
+      if (button) {
+        observer.disconnect();
+        button.click();
+        document.body.dataset.cancelled = 'true';
+      }
+    }).observe(document.body, {childList: true, subtree: true});
+  });
+
+  await phone.pressButton('Sign out');
+
+  await expect(page.locator('body')).toHaveAttribute('data-cancelled');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
