@@ -87,7 +87,7 @@ test('a tornado warning takes the headline where there is no crime data', async 
   await phone.openLink('porchlight://score');
 
   await expect(
-    phone.page.getByRole('heading', {name: 'Tornado Warning until'}),
+    phone.page.getByRole('heading', {name: 'Tornado warning until'}),
   ).toBeVisible();
   await expect(phone.page.getByLabel('No Worry Score')).toBeVisible();
   await phone.saveScreenshots('worry-score-warning');

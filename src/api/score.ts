@@ -59,6 +59,13 @@ export function createThreatReportQuery(
   });
 }
 
+/** Refetches each observed query that includes live alerts. */
+export function refetchScores({queryClient}: Session): void {
+  for (const name of ['score', 'ownScore', 'threatReport']) {
+    void queryClient.invalidateQueries({queryKey: [name]});
+  }
+}
+
 export function createCrimeHeatQuery(
   {api}: Session,
   bounds: MapBounds | undefined,

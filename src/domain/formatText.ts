@@ -14,6 +14,11 @@ export function formatList(items: string[]): string {
     : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
+/** "Tornado warning" for "Tornado Warning". */
+export function formatSentenceCase(text: string): string {
+  return text.charAt(0) + text.slice(1).toLowerCase();
+}
+
 /** The first code point, so that a name that starts with an emoji is not cut in half. */
 export function getInitial(name: string): string {
   const [initial = '?'] = Array.from(name.trim());

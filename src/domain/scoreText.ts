@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type {ScoreAlert, ScoreResult} from '@/api/generated';
 
-import {formatCount} from './formatText';
+import {formatCount, formatSentenceCase} from './formatText';
 import {formatAge, formatTime} from './formatTime';
 import {USES_MILES} from './locale';
 import {getRiskLevel} from './riskLevel';
@@ -29,7 +29,7 @@ export function findSevereWarning(
 export function formatAlert({name, endsAt}: ScoreAlert, nowMs: number): string {
   const end = dayjs(endsAt);
   const weekday = end.isSame(nowMs, 'day') ? '' : end.format('ddd ');
-  return `${name} until ${weekday}${formatTime(endsAt)}`;
+  return `${formatSentenceCase(name)} until ${weekday}${formatTime(endsAt)}`;
 }
 
 export function formatScoreHeadline(
@@ -74,8 +74,8 @@ export function describeAlertFactor(
   const {state, updatedAt, isIncomplete} = result.alertFeed;
   if (alert) {
     return otherAlerts.length === 0
-      ? alert.name
-      : `${alert.name} and ${otherAlerts.length} more`;
+      ? formatSentenceCase(alert.name)
+      : `${formatSentenceCase(alert.name)} and ${otherAlerts.length} more`;
   }
   if (state === 'not_connected') {
     return 'Not connected';

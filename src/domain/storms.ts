@@ -1,6 +1,7 @@
 import type {StormFeature, StormFeeds, StormReport} from '@/api/generated';
 import type {Tone} from '@/constants/tones';
 
+import {formatSentenceCase} from './formatText';
 import {
   formatDay,
   formatDayAndTime,
@@ -55,7 +56,7 @@ export function getStormTone({level, severity}: StormFeature): Tone {
 
 /** "Tornado warning", "Hurricane Milton". */
 export function formatStormName({kind, name}: StormFeature): string {
-  return kind === 'cone' ? name : name.charAt(0) + name.slice(1).toLowerCase();
+  return kind === 'cone' ? name : formatSentenceCase(name);
 }
 
 /** "12 min", "31 h", "now", or null if the storm has passed or has no arrival time. */

@@ -1,4 +1,6 @@
-import {createOwnScoreQuery} from '@/api/score';
+import {observeQuery} from '@/api/queryCache';
+import {createOwnScoreQuery, refetchScores} from '@/api/score';
+import {createStormsQuery} from '@/api/storms';
 import {approximatePositionAtom} from '@/atoms/approximatePosition';
 import {isPausedAtom} from '@/atoms/location';
 import type {BackgroundModule, Session} from '@/runtime/Session';
@@ -13,6 +15,22 @@ function refreshOwnScoreOnChange(session: Session) {
   );
 }
 
+/** Otherwise a score would read "Low" beside a new warning until its next poll. */
+function refreshScoresOnStormChange(session: Session) {
+  let previousStormIds = '';
+  return observeQuery(
+    session.queryClient,
+    createStormsQuery(session),
+    report => {
+      const stormIds = report.features.map(storm => storm.id).join();
+      if (stormIds !== previousStormIds) {
+        previousStormIds = stormIds;
+        refetchScores(session);
+      }
+    },
+  );
+}
+
 export const scoreModule: BackgroundModule = {
-  tasks: [refreshOwnScoreOnChange],
+  tasks: [refreshOwnScoreOnChange, refreshScoresOnStormChange],
 };

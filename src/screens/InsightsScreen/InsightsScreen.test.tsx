@@ -107,7 +107,7 @@ it('shows no low score beside a severe warning', async () => {
 
   await renderInsights({briefing: [{...VISIT, score}]});
 
-  expect(screen.getByText(/Tornado Warning/)).toBeOnTheScreen();
+  expect(screen.getByText(/Tornado warning/)).toBeOnTheScreen();
   expect(screen.queryByText('Worry 2')).toBeNull();
 });
 

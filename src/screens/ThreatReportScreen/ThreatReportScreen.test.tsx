@@ -75,7 +75,7 @@ it('lists alerts and no charts without crime data', async () => {
 
   await renderScreen(createPhone({score}), ThreatReportScreen, {place});
 
-  expect(screen.getByText('Flood Watch until 6 PM')).toBeOnTheScreen();
+  expect(screen.getByText('Flood watch until 6 PM')).toBeOnTheScreen();
   expect(screen.queryByText('When it happens')).toBeNull();
 });
 

@@ -6,6 +6,7 @@ import {advanceTime, TestPhone} from '@dev/testing/TestPhone';
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import type {ScoreResult} from '@/api/generated';
+import {createOwnScoreQuery} from '@/api/score';
 
 import WorryScoreScreen from './WorryScoreScreen';
 
@@ -35,6 +36,33 @@ async function renderPausedPhone() {
   await renderScreen(phone, WorryScoreScreen);
   return phone;
 }
+
+async function renderOfflineWithOwnScore() {
+  const phone = new TestPhone();
+  phone.services.geolocation.setPosition(HOME);
+  await phone.start();
+  const {queryKey} = createOwnScoreQuery(phone.session);
+  phone.session.queryClient.setQueryData(queryKey, createTestScore());
+  await phone.setOnline(false);
+  await renderScreen(phone, WorryScoreScreen);
+}
+
+it('shows the cached score around the user while offline', async () => {
+  await renderOfflineWithOwnScore();
+
+  expect(screen.getByLabelText('Worry Score 6 out of 10')).toBeOnTheScreen();
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
+
+it('keeps the time chips when a later time fails to load', async () => {
+  await renderOfflineWithOwnScore();
+
+  pickTime('23:00');
+  await advanceTime(10_000);
+
+  expect(screen.getByText("That didn't load")).toBeOnTheScreen();
+  expect(screen.getByRole('radio', {name: 'Now'})).toBeOnTheScreen();
+});
 
 it('shows the score, its three factors and the date of the data', async () => {
   await renderScore();
@@ -99,7 +127,7 @@ it('replaces the headline with a severe warning and keeps the number', async () 
   });
 
   expect(
-    screen.getByRole('heading', {name: 'Tornado Warning until 12:45 PM'}),
+    screen.getByRole('heading', {name: 'Tornado warning until 12:45 PM'}),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Worry Score 2 out of 10')).toBeOnTheScreen();
 });

@@ -44,6 +44,7 @@ export default function ReportSection({place, onChangePlace}: Props) {
     }
   }
 
+  const timeChips = <TimeChips value={time} onChange={setTime} />;
   const footer = (
     <View className="flex-row gap-2">
       <Button
@@ -71,6 +72,7 @@ export default function ReportSection({place, onChangePlace}: Props) {
         valueText={place.name}
         onPress={onChangePlace}
       />
+      {time && query.isLoadingError && timeChips}
       <QueryView query={query}>
         {({score, incidentsByType, incidentsByHour, localHour}) => (
           <>
@@ -82,7 +84,7 @@ export default function ReportSection({place, onChangePlace}: Props) {
               />
             </Card>
             <ScoreBanners result={score} />
-            <TimeChips value={time} onChange={setTime} />
+            {timeChips}
             <AdviceSection items={score.adviceItems} />
             <AlertList result={score} />
             {score.incidentCount > 0 && (
