@@ -16,6 +16,12 @@ export const dismissedDeviceKeysAtom = createPersistedAtom<string[]>(
   [],
 );
 
+export const undismissedTrackersAtom = atom(get =>
+  get(suspectTrackersAtom).filter(
+    ({device}) => !get(dismissedDeviceKeysAtom).includes(device.deviceKey),
+  ),
+);
+
 /** Null until the plan and the permission allow scanning. */
 export const bluetoothStateAtom = atom<BluetoothState | null>(null);
 

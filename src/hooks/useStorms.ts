@@ -46,7 +46,10 @@ export function useStormSummary(): {label: string; tone: Tone} {
   if (query.isPending) {
     return {label: 'Checking for storms…', tone: 'primary'};
   }
-  return isCurrent && query.data?.origin
+  if (!isCurrent) {
+    return {label: "Can't check for storms right now", tone: 'muted'};
+  }
+  return query.data?.origin
     ? {label: 'No storms nearby', tone: 'primary'}
-    : {label: "Can't check for storms right now", tone: 'muted'};
+    : {label: 'Needs your Home or location', tone: 'muted'};
 }

@@ -8,9 +8,9 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import {View} from 'react-native';
 
 import {recentPlacesAtom} from '@/atoms/placePicker';
-import Badge from '@/components/Badge';
 import Icon from '@/components/Icon';
 import ListRow from '@/components/ListRow';
+import LockedBadge from '@/components/plan/LockedBadge';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import Text from '@/components/Text';
@@ -26,8 +26,7 @@ const MAX_RECENT_COUNT = 4;
 export default function RoutesScreen() {
   const navigation = useNavigation();
   const pickPlace = usePlacePicker();
-  const user = useCurrentUser();
-  const home = getHome(user);
+  const home = getHome(useCurrentUser());
   const recentPlaces = useAtomValue(recentPlacesAtom);
 
   function openPlanner(destination: NamedPlace | null) {
@@ -80,16 +79,14 @@ export default function RoutesScreen() {
           icon={CarIcon}
           title="Trips"
           subtitle="Plan ahead and see your past drives"
-          trailing={!user.features.includes('trips') && <Badge label="Plus" />}
+          trailing={<LockedBadge feature="trips" tierName="Plus" />}
           onPress={() => navigation.navigate('Trips')}
         />
         <ListRow
           icon={PlaneIcon}
           title="Flights"
           subtitle="Know when to leave for a pickup"
-          trailing={
-            !user.features.includes('flights') && <Badge label="Plus" />
-          }
+          trailing={<LockedBadge feature="flights" tierName="Plus" />}
           onPress={() => navigation.navigate('Flights')}
         />
       </Section>

@@ -1,8 +1,15 @@
 import {HOME} from '@dev/testing/fixtures';
 import {renderScreen} from '@dev/testing/renderScreen';
 import {createTestScore} from '@dev/testing/scoreFixtures';
+import {
+  createStormReport,
+  createTornadoWarning,
+} from '@dev/testing/stormFixtures';
 import {advanceTime, TestPhone} from '@dev/testing/TestPhone';
 import {fireEvent, screen} from '@testing-library/react-native';
+
+import {dismissedDeviceKeysAtom, suspectTrackersAtom} from '@/atoms/trackers';
+import {type DetectedDevice, groupByDevice} from '@/domain/trackers/sample';
 
 import SafetyScreen from './SafetyScreen';
 
@@ -31,6 +38,35 @@ it('hides a score that is over 15 minutes old', async () => {
   expect(screen.queryByText('Elevated right now')).toBeNull();
 });
 
+it('refreshes the score when a storm warning arrives', async () => {
+  const phone = new TestPhone();
+  phone.api.respond('GET /score', createTestScore({score: 2}));
+  phone.api.respond('GET /storms', createStormReport());
+  phone.services.geolocation.setPosition(HOME);
+  await renderScreen(phone, SafetyScreen);
+  phone.api.respond('GET /score', createTestScore({score: 8}));
+  phone.api.respond(
+    'GET /storms',
+    createStormReport({features: [createTornadoWarning()]}),
+  );
+
+  await phone.receiveFrame({
+    type: 'resource:changed',
+    data: {resource: 'storms'},
+  });
+
+  expect(await screen.findByText('High right now')).toBeOnTheScreen();
+});
+
+it('says what Storms needs without a Home or a position', async () => {
+  const phone = new TestPhone();
+  phone.api.respond('GET /storms', createStormReport({origin: undefined}));
+
+  await renderScreen(phone, SafetyScreen);
+
+  expect(screen.getByText('Needs your Home or location')).toBeOnTheScreen();
+});
+
 it('names the tier of locked features alone', async () => {
   await renderScreen(
     new TestPhone({user: {features: ['trackers']}}),
@@ -39,6 +75,24 @@ it('names the tier of locked features alone', async () => {
 
   expect(screen.getAllByText('Plus')).toHaveLength(2);
   expect(screen.queryByText('Core')).toBeNull();
+});
+
+it("counts the suspect trackers that are not marked as the user's", async () => {
+  const phone = new TestPhone();
+  await phone.start();
+  const devices = ['own', 'planted'].map((deviceKey): DetectedDevice => ({
+    deviceKey,
+    kind: 'tile',
+    isOwnerNearby: false,
+    rssi: -60,
+  }));
+  const {store} = phone.session;
+  store.set(suspectTrackersAtom, groupByDevice([{...HOME, atMs: 0, devices}]));
+  store.set(dismissedDeviceKeysAtom, ['own']);
+
+  await renderScreen(phone, SafetyScreen);
+
+  expect(screen.getByText('1 device moved with you')).toBeOnTheScreen();
 });
 
 it.each([

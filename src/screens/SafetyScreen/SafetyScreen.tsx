@@ -3,19 +3,19 @@ import CloudLightningIcon from 'lucide-react-native/icons/cloud-lightning';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import LightbulbIcon from 'lucide-react-native/icons/lightbulb';
 import MountainIcon from 'lucide-react-native/icons/mountain';
-import RadarIcon from 'lucide-react-native/icons/radar';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 
 import ListRow from '@/components/ListRow';
+import LockedBadge from '@/components/plan/LockedBadge';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import SosContactsBanner from '@/components/sos/SosContactsBanner';
 import {useHikeStatus} from '@/hooks/useHikeStatus';
 import {useStormSummary} from '@/hooks/useStorms';
 
-import LockedBadge from './components/LockedBadge';
 import OwnScoreCard from './components/OwnScoreCard';
 import SafetyTimerRow from './components/SafetyTimerRow';
+import TrackersRow from './components/TrackersRow';
 
 export default function SafetyScreen() {
   const navigation = useNavigation();
@@ -49,13 +49,7 @@ export default function SafetyScreen() {
       </Section>
       <Section title="While you're out">
         <SafetyTimerRow />
-        <ListRow
-          icon={RadarIcon}
-          title="Trackers"
-          subtitle="Find tags that follow you"
-          trailing={<LockedBadge feature="trackers" tierName="Core" />}
-          onPress={() => navigation.navigate('Trackers')}
-        />
+        <TrackersRow />
         <ListRow
           icon={MountainIcon}
           title="Hikes"

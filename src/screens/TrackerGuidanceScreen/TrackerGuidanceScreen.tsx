@@ -6,7 +6,7 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import StoreIcon from 'lucide-react-native/icons/store';
 import {View} from 'react-native';
 
-import {dismissedDeviceKeysAtom, suspectTrackersAtom} from '@/atoms/trackers';
+import {undismissedTrackersAtom} from '@/atoms/trackers';
 import ListRow from '@/components/ListRow';
 import Screen from '@/components/Screen';
 import EmergencyCallButton from '@/components/sos/EmergencyCallButton';
@@ -47,10 +47,7 @@ const STEPS = [
 
 /** Free on every plan. */
 export default function TrackerGuidanceScreen() {
-  const dismissedKeys = useAtomValue(dismissedDeviceKeysAtom);
-  const suspects = useAtomValue(suspectTrackersAtom).filter(
-    ({device}) => !dismissedKeys.includes(device.deviceKey),
-  );
+  const suspects = useAtomValue(undismissedTrackersAtom);
   return (
     <Screen title="If you find a tracker" footer={<EmergencyCallButton />}>
       <View>

@@ -3,7 +3,7 @@ import FootprintsIcon from 'lucide-react-native/icons/footprints';
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
 import {View} from 'react-native';
 
-import {dismissedDeviceKeysAtom, suspectTrackersAtom} from '@/atoms/trackers';
+import {suspectTrackersAtom, undismissedTrackersAtom} from '@/atoms/trackers';
 import ListRow from '@/components/ListRow';
 import PlanGate from '@/components/PlanGate';
 import Screen from '@/components/Screen';
@@ -24,11 +24,8 @@ export default function TrackersScreen({
   navigation,
 }: StackScreenProps<'Trackers'>) {
   const tracks = useAtomValue(suspectTrackersAtom);
-  const dismissedKeys = useAtomValue(dismissedDeviceKeysAtom);
-  const ownTracks = tracks.filter(({device}) =>
-    dismissedKeys.includes(device.deviceKey),
-  );
-  const suspects = tracks.filter(track => !ownTracks.includes(track));
+  const suspects = useAtomValue(undismissedTrackersAtom);
+  const ownTracks = tracks.filter(track => !suspects.includes(track));
   return (
     <PlanGate feature="trackers">
       <Screen title="Trackers">
