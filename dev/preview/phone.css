@@ -35,6 +35,11 @@ textarea {
   outline: none;
 }
 
+/* As in Yoga, a Text in a row can shrink below the width of its longest word. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
 /* As on a phone, a multiline field grows with its text, and `thumbColor` applies in both states. */
 textarea {
   field-sizing: content;

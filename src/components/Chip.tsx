@@ -36,6 +36,7 @@ export default function Chip({
         <Icon icon={icon} size={16} color={isSelected ? 'primary' : 'text'} />
       )}
       <Text
+        numberOfLines={1}
         className={mergeClasses(
           'shrink font-semibold text-sm',
           isSelected && 'text-primary',

@@ -16,7 +16,11 @@ export default function Section({
   return (
     <View className="gap-1">
       <Text variant="heading">{title}</Text>
-      {description ? <Text variant="caption">{description}</Text> : null}
+      {description ? (
+        <Text variant="caption" className="mb-1">
+          {description}
+        </Text>
+      ) : null}
       {children}
     </View>
   );

@@ -9,11 +9,14 @@ import Section from '@/components/Section';
 import SafetyPrompt from '@/components/storms/SafetyPrompt';
 import {useCircleMembers} from '@/hooks/useCircle';
 import {useRequestSafetyCheck, useSafetyCheck} from '@/hooks/useSafetyCheck';
+import type {StackScreenProps} from '@/navigation/types';
 import {useSession} from '@/runtime/SessionProvider';
 
 import AnswerRow from './components/AnswerRow';
 
-export default function SafetyCheckScreen() {
+export default function SafetyCheckScreen({
+  navigation,
+}: StackScreenProps<'SafetyCheck'>) {
   const {userId} = useSession();
   const {query, check, canRequest} = useSafetyCheck();
   const request = useRequestSafetyCheck();
@@ -54,6 +57,14 @@ export default function SafetyCheckScreen() {
               icon={UsersIcon}
               title="Nobody has asked lately"
               message="One tap asks everyone in your circle if they're safe. It works without location sharing."
+              action={
+                otherMembers.length > 0
+                  ? undefined
+                  : {
+                      label: 'Invite your family',
+                      onPress: () => navigation.navigate('Circle'),
+                    }
+              }
             />
           )
         }

@@ -15,6 +15,8 @@ import Avatar from '@/components/Avatar';
 import Badge from '@/components/Badge';
 import Button from '@/components/Button';
 import ListRow from '@/components/ListRow';
+import MapDataCredit from '@/components/map/MapDataCredit';
+import LockedBadge from '@/components/plan/LockedBadge';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import {PLAN_NAMES} from '@/constants/plans';
@@ -58,6 +60,7 @@ export default function SettingsScreen({
         <ListRow
           icon={MapPinIcon}
           title="Spots"
+          trailing={<LockedBadge feature="spots" tierName="Core" />}
           onPress={() => navigation.navigate('Spots')}
         />
         <ListRow
@@ -89,7 +92,9 @@ export default function SettingsScreen({
         <ListRow
           icon={BadgeCheckIcon}
           title="Plan"
-          trailing={<Badge label={PLAN_NAMES[planId]} />}
+          trailing={
+            circle !== undefined && <Badge label={PLAN_NAMES[planId]} />
+          }
           onPress={() => navigation.navigate('Plan')}
         />
         <ListRow
@@ -115,6 +120,7 @@ export default function SettingsScreen({
         icon={LogOutIcon}
         onPress={signOut}
       />
+      <MapDataCredit />
     </Screen>
   );
 }

@@ -66,6 +66,10 @@ export default function StormsScreen({
                   <CalmCard report={report} isCurrent={isCurrent} />
                 )}
                 <MissingDataNotices report={report} />
+                <PermissionBanner
+                  name="notifications"
+                  message="Notifications are off, so storm warnings can't reach you."
+                />
                 <SafetyCheckSection />
                 {storm && <MemberSections storm={storm} report={report} />}
                 <OtherStormsSection
@@ -73,10 +77,6 @@ export default function StormsScreen({
                   onSelect={selectStorm}
                 />
                 <EvacuationSections report={report} storms={storms} />
-                <PermissionBanner
-                  name="notifications"
-                  message="Notifications are off, so storm warnings can't reach you."
-                />
                 <SourceNote feeds={report.feeds} />
               </>
             )}

@@ -1,6 +1,7 @@
 import {ScrollView, View} from 'react-native';
 
 import type {PlacePickerOptions} from '@/atoms/placePicker';
+import MapDataCredit from '@/components/map/MapDataCredit';
 import Screen from '@/components/Screen';
 import SearchField from '@/components/SearchField';
 import type {NamedPlace} from '@/domain/geo';
@@ -67,6 +68,7 @@ export default function SearchSection({
             />
           </>
         )}
+        <MapDataCredit />
       </ScrollView>
     </Screen>
   );

@@ -44,6 +44,7 @@ export default function TimerForm() {
         If you don't check in on time, your SOS contacts are alerted, even if
         your phone is off.
       </Text>
+      <SosContactsRow />
       <View
         role="radiogroup"
         aria-label="Duration"
@@ -76,7 +77,6 @@ export default function TimerForm() {
         name="notifications"
         message="Notifications are off, so you won't get a reminder."
       />
-      <SosContactsRow />
     </Screen>
   );
 }

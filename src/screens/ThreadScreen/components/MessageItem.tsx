@@ -34,7 +34,10 @@ export default function MessageItem({
         </Text>
       )}
       {hasSenderColumn && row.startsGroup && (
-        <Text variant="footnote" className="pb-0.5 pl-16">
+        <Text
+          variant="footnote"
+          numberOfLines={1}
+          className="pb-0.5 pl-16 pr-5">
           {row.senderName}
         </Text>
       )}
