@@ -1,6 +1,8 @@
 import path from 'node:path';
 
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
+
+import {DARK_COLORS, LIGHT_COLORS} from '@/constants/theme';
 
 export const DEFAULT_VIEWPORT = {width: 390, height: 844};
 
@@ -11,6 +13,23 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const LAYOUT_DELAY_MS = 400;
+const THEME_TIMEOUT_MS = 3000;
+
+/**
+ * The app can miss the change event of an emulated scheme, and emulating the same scheme again
+ * fires none. So the switch is repeated until ThemeProvider has dropped the other scheme's colors.
+ */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const isDark = colorScheme === 'dark';
+  const {surface} = isDark ? LIGHT_COLORS : DARK_COLORS;
+  const staleTheme = page.locator(`[style*="--surface: ${surface}"]`);
+  await expect(async () => {
+    await page.emulateMedia({colorScheme: isDark ? 'light' : 'dark'});
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.emulateMedia({colorScheme});
+    await expect(staleTheme).toHaveCount(0, {timeout: THEME_TIMEOUT_MS});
+  }).toPass({timeout: 10 * THEME_TIMEOUT_MS});
+}
 
 /** Writes `name`.png, which shows the screen in light and dark at three widths, side by side. */
 export async function captureScreenshots(
@@ -22,7 +41,7 @@ export async function captureScreenshots(
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({colorScheme});
+      await setColorScheme(page, colorScheme);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       const image = await page.screenshot();
       imageTags.push(
@@ -31,7 +50,7 @@ export async function captureScreenshots(
     }
   }
   await page.setViewportSize(DEFAULT_VIEWPORT);
-  await page.emulateMedia({colorScheme: 'light'});
+  await setColorScheme(page, 'light');
 
   const outputPath = path.resolve(outputDirectory, `${name}.png`);
   const montage = await page.context().browser()!.newPage();
