@@ -1,6 +1,10 @@
 import {answerPlacePicker} from '@dev/testing/answerPlacePicker';
 import {HOME, LEO_ID, MAYA_ID, START_TIME} from '@dev/testing/fixtures';
 import {renderScreen} from '@dev/testing/renderScreen';
+import {
+  createStormReport,
+  createTornadoWarning,
+} from '@dev/testing/stormFixtures';
 import {advanceTime, TestPhone} from '@dev/testing/TestPhone';
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
@@ -43,6 +47,17 @@ function listPinLabels(): string[] {
 }
 
 describe('members', () => {
+  it('show a tornado warning in place of their score', async () => {
+    const phone = new TestPhone();
+    const features = [createTornadoWarning({memberIdsInPath: [MAYA_ID]})];
+    phone.api.respond('GET /storms', createStormReport({features}));
+
+    await renderMap([MAYA], phone);
+
+    expect(getCard(MAYA_ID)).toHaveTextContent(/In the path/);
+    expect(getCard(MAYA_ID)).not.toHaveTextContent(/Worry/);
+  });
+
   it('have a pin with their status', async () => {
     await renderMap([MAYA, LEO]);
 

@@ -1,20 +1,18 @@
 import {View} from 'react-native';
 
 import Avatar from '@/components/Avatar';
-import ScoreBadge from '@/components/ScoreBadge';
 import Text from '@/components/Text';
 import {describeMember} from '@/domain/memberStatus';
 import {findContainingPlace} from '@/domain/places';
-import {useHasFeature} from '@/hooks/useCurrentUser';
 import {useNow} from '@/hooks/useNow';
 import {usePlaces} from '@/hooks/usePlaces';
 
 import type {Person} from '../people';
+import MemberRiskBadge from './MemberRiskBadge';
 
 export default function MemberSummary({person}: {person: Person}) {
   const {userId, name, status, location} = person;
   const nowMs = useNow();
-  const hasScores = useHasFeature('member_scores');
   const places = usePlaces();
   const place = location ? findContainingPlace(places, location) : undefined;
   return (
@@ -25,9 +23,7 @@ export default function MemberSummary({person}: {person: Person}) {
           <Text variant="label" numberOfLines={1} className="flex-1">
             {name}
           </Text>
-          {hasScores && location && status !== 'stale' && (
-            <ScoreBadge score={location.score ?? null} />
-          )}
+          <MemberRiskBadge person={person} />
         </View>
         <Text variant="caption">
           {describeMember(status, location, nowMs, place?.name)}
