@@ -42,7 +42,7 @@ export default function Banner({
       {action && (
         <Touchable
           onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[45%] justify-center">
+          className="min-h-11 min-w-11 max-w-[45%] justify-center py-2">
           <Text className="text-right font-semibold text-sm text-primary">
             {action.label}
           </Text>

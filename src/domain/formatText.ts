@@ -1,3 +1,5 @@
+const MAX_INLINE_NAME_LENGTH = 20;
+
 /** "1 report", "1,420 reports". */
 export function formatCount(
   count: number,
@@ -17,6 +19,12 @@ export function formatList(items: string[]): string {
 /** "Tornado warning" for "Tornado Warning". */
 export function formatSentenceCase(text: string): string {
   return text.charAt(0) + text.slice(1).toLowerCase();
+}
+
+/** For a name inside a sentence whose ending must stay visible. */
+export function truncateName(name: string): string {
+  const prefix = Array.from(name).slice(0, MAX_INLINE_NAME_LENGTH).join('');
+  return prefix === name ? name : `${prefix.trimEnd()}…`;
 }
 
 /** The first code point, so that a name that starts with an emoji is not cut in half. */

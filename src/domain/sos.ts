@@ -6,6 +6,7 @@ import type {
 } from '@/api/generated';
 import type {OutboxItem} from '@/outbox/types';
 
+import {truncateName} from './formatText';
 import {formatAge} from './formatTime';
 import {formatDistance} from './formatUnits';
 
@@ -94,7 +95,7 @@ export function getAlertKey(event: SosEvent): string {
 }
 
 export function formatSosHeadline(event: SosEvent): string {
-  return `${event.displayName} ${HEADLINE_SUFFIXES[event.cause]}`;
+  return `${truncateName(event.displayName)} ${HEADLINE_SUFFIXES[event.cause]}`;
 }
 
 export function formatOwnSosTitle({delivery, event}: OwnSos): string {

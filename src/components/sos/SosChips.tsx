@@ -6,6 +6,7 @@ import TimerIcon from 'lucide-react-native/icons/timer';
 import {incomingSosEventsAtom, safetyTimerAtom} from '@/atoms/sos';
 import Icon from '@/components/Icon';
 import MapChip from '@/components/map/MapChip';
+import {truncateName} from '@/domain/formatText';
 import {formatTime} from '@/domain/formatTime';
 
 /** The Map's way back to each incoming SOS and to a running safety timer. */
@@ -18,7 +19,7 @@ export default function SosChips() {
       {events.map(event => (
         <MapChip
           key={event.id}
-          label={`${event.displayName}'s SOS`}
+          label={`${truncateName(event.displayName)}'s SOS`}
           leading={<Icon icon={SirenIcon} color="danger" size={18} />}
           onPress={() => navigation.navigate('SosAlert', {sosId: event.id})}
         />

@@ -6,6 +6,7 @@ import {unsentSosItemsAtom} from '@/atoms/sos';
 import {acknowledgeSos} from '@/background/sos/sosActions';
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';
+import {truncateName} from '@/domain/formatText';
 import {isActionQueued, isResponding} from '@/domain/sos';
 import {useSession} from '@/runtime/SessionProvider';
 
@@ -17,7 +18,7 @@ export default function ResponseControl({event}: {event: SosEvent}) {
       <Banner
         tone="low"
         icon={CircleCheckIcon}
-        message={`We've told ${event.displayName} that you're responding.`}
+        message={`We've told ${truncateName(event.displayName)} that you're responding.`}
       />
     );
   }

@@ -3,7 +3,7 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 
 import type {RecipientWarning} from '@/api/generated';
 import Banner from '@/components/Banner';
-import {formatList} from '@/domain/formatText';
+import {formatList, truncateName} from '@/domain/formatText';
 
 interface Props {
   warnings: RecipientWarning[];
@@ -42,7 +42,7 @@ function formatSubject(
 ): string | null {
   const names = warnings
     .filter(warning => warning.reason === reason)
-    .map(warning => warning.displayName);
+    .map(warning => truncateName(warning.displayName));
   const verb = names.length === 1 ? 'is' : 'are';
   return names.length > 0 ? `${formatList(names)} ${verb}` : null;
 }
