@@ -1,10 +1,16 @@
-import type {
-  PermissionName,
-  PermissionService,
-  PermissionStatus,
+import {
+  PERMISSION_NAMES,
+  type PermissionName,
+  type PermissionService,
+  type PermissionStatus,
 } from '@/services/permissions';
 
 type StatusTable = Partial<Record<PermissionName, PermissionStatus>>;
+
+/** The statuses after a fresh install. */
+export const DENIED_PERMISSIONS: StatusTable = Object.fromEntries(
+  PERMISSION_NAMES.map(name => [name, 'denied']),
+);
 
 /** A permission without an entry is granted. */
 export class FakePermissions implements PermissionService {

@@ -1,4 +1,5 @@
 import {createApiClient} from '@/api/client';
+import {SIGNED_IN_ROUTES} from '@/navigation/routes';
 
 import {createDeviceFakes} from '../fakes/createDeviceFakes';
 import {API_URL} from '../preview/services/apiProxy';
@@ -27,6 +28,8 @@ export function createSimulator() {
 
   return {
     ...fakes,
+    /** The path pattern of each stack screen that a `porchlight://` link opens. */
+    linkPaths: SIGNED_IN_ROUTES.flatMap(route => route.path ?? []),
     movement,
     tokenStore,
     /** Calls the API as the signed-in user, also while the phone is offline. */

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 
 import type {SignInResult} from '@/api/generated';
-import {PERMISSION_NAMES} from '@/services/permissions';
 
+import {DENIED_PERMISSIONS} from '../../fakes/permissions';
 import {clearAppStorage} from '../../preview/services/storage';
 import {STORAGE_KEYS} from '../../preview/storageKeys';
 import {ActionButton} from '../components/ActionButton';
@@ -54,9 +54,7 @@ export function SignInControls() {
   function installFreshApp() {
     reinstallApp({
       position: demo.landmarks.office,
-      permissions: Object.fromEntries(
-        PERMISSION_NAMES.map(name => [name, 'denied']),
-      ),
+      permissions: DENIED_PERMISSIONS,
     });
   }
 
