@@ -111,6 +111,10 @@ func (s *Service) SetPasswordHash(ctx context.Context, userID uuid.UUID, passwor
 // The subscription and the files are removed before the commit, so the user can retry a failure.
 func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		// The provider goes first, because the locks that follow make the circle's SOS requests wait.
+		if err := s.billing.CancelSubscription(ctx, userID); err != nil {
+			return err
+		}
 		if err := s.circles.RemoveMember(ctx, userID, userID); err != nil && !errors.Is(err, circle.ErrNoCircle) {
 			return err
 		}
@@ -118,9 +122,6 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 			return err
 		}
 		if err := s.notifications.DeleteMentions(ctx, userID); err != nil {
-			return err
-		}
-		if err := s.billing.CancelSubscription(ctx, userID); err != nil {
 			return err
 		}
 		return s.files.DeleteOwnerFiles(userID)

@@ -31,6 +31,7 @@ func (a *App) wireSOS(context.Context) error {
 	})
 	a.CheckIns = checkin.NewService(a.DB, a.SOS, a.Hub, a.Clock)
 
+	a.Circles.AddLeaveListener(a.SOS.RemoveMember)
 	a.Jobs.Schedule("checkin:raise-overdue", time.Second, a.CheckIns.RaiseOverdue)
 	a.Jobs.Schedule("checkin:delete-expired", time.Hour, a.CheckIns.DeleteExpired)
 	a.Jobs.Schedule("sos:repeat-alerts", time.Second, a.SOS.RepeatAlerts)

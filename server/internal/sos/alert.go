@@ -46,7 +46,8 @@ func (s *Service) repeatAlert(ctx context.Context, event Event) error {
 }
 
 // synchronizeRecipients alerts those of userID's contacts whom the open event, if there is one,
-// has not reached yet, and limits the sharing override to the current contacts.
+// has not reached yet, and limits the sharing override to the current contacts. If no responder
+// remains, it alerts every member anew.
 func (s *Service) synchronizeRecipients(ctx context.Context, userID uuid.UUID) error {
 	event, err := s.store.getOpenEvent(ctx, userID)
 	if errors.Is(err, ErrEventNotFound) {
@@ -74,7 +75,14 @@ func (s *Service) synchronizeRecipients(ctx context.Context, userID uuid.UUID) e
 	if err := s.store.insertMemberRecipients(ctx, event, newMemberIDs); err != nil {
 		return err
 	}
-	return s.alertMembers(ctx, event, newMemberIDs)
+	if event.State != Acknowledged || len(event.ListResponders()) > 0 {
+		return s.alertMembers(ctx, event, newMemberIDs)
+	}
+	event.restartAlerts(s.Clock.Now())
+	if err := s.store.updateEvent(ctx, event); err != nil {
+		return err
+	}
+	return s.alertMembers(ctx, event, contacts.MemberIDs)
 }
 
 func (s *Service) alertMembers(ctx context.Context, event Event, memberIDs []uuid.UUID) (err error) {

@@ -83,6 +83,19 @@ func buildEndPushes(event Event, title string) []notification.Request {
 	}, "sos_ended", event, event.listMemberIDs())
 }
 
+// These pushes outlive the sender's account and the contacts' access, so they have no name or URL.
+func buildDeparturePushes(event Event) []notification.Request {
+	return lo.Map(event.listMemberIDs(), func(userID uuid.UUID, _ int) notification.Request {
+		return notification.Request{
+			UserID:   userID,
+			Title:    "You can no longer follow an SOS",
+			Body:     "Its sender is no longer in your circle and hasn't said they're safe. Call them.",
+			Data:     map[string]string{"type": "sos_unavailable", "sosId": event.ID.String()},
+			Priority: notification.PrioritySOS,
+		}
+	})
+}
+
 func addressPushes(request notification.Request, pushType string, event Event, userIDs []uuid.UUID) []notification.Request {
 	request.MentionedUserIDs = append(request.MentionedUserIDs, event.UserID)
 	request.Data = map[string]string{"type": pushType, "sosId": event.ID.String(), "url": "porchlight://sos/" + event.ID.String()}
