@@ -2,6 +2,7 @@ package notification
 
 import (
 	"context"
+	"slices"
 	"sync"
 	"time"
 
@@ -23,7 +24,11 @@ const (
 	redactedBody  = "Open Porchlight to see more."
 )
 
-var retryDelays = []time.Duration{2 * time.Second, 10 * time.Second, 30 * time.Second}
+var (
+	pushRetryDelays = []time.Duration{2 * time.Second, 10 * time.Second, 30 * time.Second}
+	// An SOS repeats its pushes but not its emails, so an email has to outlast an SMTP outage.
+	emailRetryDelays = slices.Concat(pushRetryDelays, slices.Repeat([]time.Duration{time.Minute}, 60))
+)
 
 // deliverBatches leases and sends the oldest due notifications of priority. A task that finds a
 // backlog starts one more task, so the workers in use grow with the backlog.
@@ -64,6 +69,7 @@ func (s *Service) deliverConcurrently(ctx context.Context, records []record) err
 func (s *Service) attemptDelivery(ctx context.Context, item record, devices []Device) outcome {
 	finalState, err := s.send(ctx, item, devices)
 	result := outcome{ID: item.ID, AttemptCount: item.AttemptCount, State: statePending, NextAttemptAt: s.dependencies.Clock.Now()}
+	retryDelays := lo.Ternary(item.EmailAddress == nil, pushRetryDelays, emailRetryDelays)
 	switch {
 	case err == nil:
 		result.State = finalState

@@ -135,3 +135,23 @@ func TestDeliveredNotificationKeepsNoContent(t *testing.T) {
 	require.NoError(t, server.App.DB.WithContext(t.Context()).Raw("SELECT concat(title, body, data) FROM notifications").Scan(&contents).Error)
 	require.Equal(t, []string{""}, contents)
 }
+
+func TestAlertEmailOutlastsThePushRetries(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	sender := server.CreateUser("Maya")
+	sender.AddExternalContact("Ana", "ana@example.com")
+	server.Mail.SetFailure(errors.New("SMTP server unavailable"))
+	sender.RaiseSOS(nil)
+	for _, delay := range []time.Duration{2 * time.Second, 10 * time.Second, 30 * time.Second} {
+		waitForRetry(t, server, delay)
+		server.AdvanceTime(delay)
+	}
+	waitForRetry(t, server, time.Minute)
+
+	server.Mail.SetFailure(nil)
+	server.AdvanceTime(time.Minute)
+	server.WaitForDeliveries()
+
+	require.Len(t, server.Mail.Messages(), 1)
+}
