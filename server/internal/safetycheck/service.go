@@ -3,7 +3,6 @@ package safetycheck
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -133,7 +132,6 @@ func (s *Service) notifyOfAnswer(ctx context.Context, family circle.Circle, chec
 	push := notification.Request{
 		Title:            name + " is safe",
 		Body:             "Tap to see everyone's answers.",
-		DeduplicationKey: fmt.Sprintf("safety-check:%s:%s:%s:%s", check.ID, answer.UserID, previous.Status, answer.Status),
 		MentionedUserIDs: []uuid.UUID{answer.UserID},
 	}
 	recipientIDs := []uuid.UUID{check.RequesterID}

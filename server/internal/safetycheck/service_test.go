@@ -98,6 +98,17 @@ func TestCallForHelpAndItsWithdrawalReachTheWholeCircle(t *testing.T) {
 	require.ElementsMatch(t, []string{"Are you safe?", "Maya needs help", "Maya is safe"}, f.listPushTitles(f.sibling))
 }
 
+func TestSecondCallForHelpIsAnnounced(t *testing.T) {
+	t.Parallel()
+	f := startFamily(t)
+
+	for _, status := range []string{"safe", "needs_help", "safe", "needs_help"} {
+		f.answerNow(status)
+	}
+
+	require.Equal(t, 2, lo.Count(f.listPushTitles(f.sibling), "Maya needs help"))
+}
+
 func TestNewRequestKeepsACallForHelp(t *testing.T) {
 	t.Parallel()
 	f := startFamily(t)
