@@ -89,7 +89,7 @@ func (s *Service) ListPings(ctx context.Context, userID uuid.UUID, from, to time
 func (s *Service) DeleteExpiredPings(ctx context.Context) error {
 	cutoff := s.clock.Now().Add(-RetentionPeriod)
 	for afterUserID := uuid.Nil; ; {
-		userIDs, err := s.store.listTrackedUserIDs(ctx, afterUserID, retentionPageSize)
+		userIDs, err := s.store.listUserIDs(ctx, afterUserID, retentionPageSize)
 		if err != nil || len(userIDs) == 0 {
 			return err
 		}

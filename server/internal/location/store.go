@@ -166,16 +166,13 @@ func (s store) listPings(ctx context.Context, userID uuid.UUID, from, to time.Ti
 	return fixes, err
 }
 
-func (s store) listTrackedUserIDs(ctx context.Context, afterUserID uuid.UUID, limit int) ([]uuid.UUID, error) {
+func (s store) listUserIDs(ctx context.Context, afterUserID uuid.UUID, limit int) ([]uuid.UUID, error) {
 	var userIDs []uuid.UUID
-	err := s.db.WithContext(ctx).Table("location_states").
-		Where("user_id > ?", afterUserID).Order("user_id").Limit(limit).
-		Pluck("user_id", &userIDs).Error
+	err := s.db.WithContext(ctx).Table("users").Where("id > ?", afterUserID).Order("id").Limit(limit).Pluck("id", &userIDs).Error
 	return userIDs, err
 }
 
-// The state is deleted last and in its own statement: it lists the user for the next run, and
-// ingest would wait for its lock.
+// The state is deleted in its own statement, because ingest would wait for its lock.
 func (s store) deletePositionsBefore(ctx context.Context, userIDs []uuid.UUID, cutoff time.Time) error {
 	err := s.db.WithContext(ctx).Exec("DELETE FROM pings WHERE user_id = ANY(?::uuid[]) AND at < ?", database.NewUUIDArray(userIDs), cutoff).Error
 	if err != nil {

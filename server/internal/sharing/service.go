@@ -112,14 +112,6 @@ func (s *Service) SetGrant(ctx context.Context, subjectID, viewerID uuid.UUID, i
 	return nil
 }
 
-// SetPaused hides or shows userID for every viewer, and leaves the grants as they are.
-func (s *Service) SetPaused(ctx context.Context, userID uuid.UUID, isPaused bool) error {
-	if err := s.store.updatePaused(ctx, userID, isPaused); err != nil {
-		return err
-	}
-	return s.circles.PublishResync(ctx, userID)
-}
-
 // OpenOverride shows subjectID to those of viewerIDs who are in the same circle, regardless of
 // pause, grant and plan. It replaces an open override.
 func (s *Service) OpenOverride(ctx context.Context, subjectID uuid.UUID, viewerIDs []uuid.UUID) error {
