@@ -10,7 +10,6 @@ import (
 	"net/url"
 	"os"
 	"path/filepath"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -64,13 +63,12 @@ func loadNearestEnvFile() error {
 }
 
 func createDatabase(ctx context.Context, databaseURL string) error {
-	maintenanceURL, err := url.Parse(databaseURL)
+	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	name := strings.TrimPrefix(maintenanceURL.Path, "/")
-	maintenanceURL.Path = "/postgres"
-	db, err := database.Open(ctx, maintenanceURL.String())
+	name := cmp.Or(config.Database, config.User) // PostgreSQL's own default.
+	db, err := database.Open(ctx, setParameter(databaseURL, "dbname", "postgres"))
 	if err != nil {
 		return err
 	}
@@ -82,6 +80,18 @@ func createDatabase(ctx context.Context, databaseURL string) error {
 		return nil
 	}
 	return fmt.Errorf("create database %q named by DATABASE_URL: %w", name, err)
+}
+
+// setParameter accepts both forms of a connection string: a URL, and keyword=value pairs.
+func setParameter(databaseURL, keyword, value string) string {
+	parsed, err := url.Parse(databaseURL)
+	if err != nil || !parsed.IsAbs() {
+		return databaseURL + " " + keyword + "=" + value
+	}
+	query := parsed.Query()
+	query.Set(keyword, value)
+	parsed.RawQuery = query.Encode()
+	return parsed.String()
 }
 
 func hasSQLState(err error, code string) bool {

@@ -3,8 +3,6 @@ package devdatabase
 import (
 	"context"
 	"crypto/rand"
-	"fmt"
-	"net/url"
 	"strings"
 
 	"porchlight.app/server/internal/database"
@@ -18,16 +16,8 @@ type Schema struct {
 
 // CreateSchema adds an empty schema with a random name to the database at databaseURL.
 func CreateSchema(ctx context.Context, databaseURL string) (Schema, error) {
-	schemaURL, err := url.Parse(databaseURL)
-	if err != nil {
-		return Schema{}, fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
 	name := "test_" + strings.ToLower(rand.Text())
-	query := schemaURL.Query()
-	query.Set("search_path", name)
-	schemaURL.RawQuery = query.Encode()
-
-	schema := Schema{URL: schemaURL.String(), name: name}
+	schema := Schema{URL: setParameter(databaseURL, "search_path", name), name: name}
 	return schema, schema.executeStatement(ctx, "CREATE SCHEMA "+name)
 }
 
