@@ -3,7 +3,7 @@ import {ROADSIDE, SOS_ID, SosTestPhone} from '@dev/testing/sosFixtures';
 import {advanceTime} from '@dev/testing/TestPhone';
 
 import type {CheckIn} from '@/api/generated';
-import {safetyTimerAtom} from '@/atoms/sos';
+import {crashCheckInAtom, safetyTimerAtom} from '@/atoms/sos';
 
 import {confirmCheckIn, extendCheckIn, startCheckIn} from './checkInActions';
 
@@ -39,6 +39,18 @@ it('never uploads a check-in that was confirmed while queued', async () => {
 
   expect(phone.listBodies('POST /check-ins')).toEqual([]);
   expect(phone.session.outbox.countUnsentItems().checkIns).toBe(0);
+});
+
+it('withdraws a queued crash SOS when its queued check-in is confirmed late', async () => {
+  await phone.setOnline(false);
+  await phone.simulateCrash();
+  const {id} = phone.session.store.get(crashCheckInAtom)!;
+  await advanceTime(60_000);
+
+  confirmCheckIn(phone.session, id);
+  await phone.setOnline(true);
+
+  expect(phone.listBodies('POST /sos')).toEqual([]);
 });
 
 it('uploads a timer that was extended while queued with its new timeout', async () => {

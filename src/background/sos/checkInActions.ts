@@ -11,6 +11,7 @@ import type {Session} from '@/runtime/Session';
 import {
   getCurrentPosition,
   MAX_EMERGENCY_RETRY_DELAY_MS,
+  SOS_QUEUE,
   startSos,
 } from './sosActions';
 
@@ -95,8 +96,17 @@ export function extendCheckIn(
 /** "I'm OK". After the deadline, it resolves the SOS that the check-in raised. */
 export function confirmCheckIn(session: Session, id: string): void {
   const queue = session.outbox.getQueue(CHECK_IN_QUEUE);
+  const isCreationQueued = queue
+    .getItems()
+    .some(({payload}) => payload.id === id && payload.action === 'create');
   // A queued creation is never uploaded. The confirmation still is, for a lost response.
   queue.removeItems(item => item.payload.id === id);
+  // Without its check-in, the server could not resolve an SOS that the countdown has queued.
+  if (isCreationQueued) {
+    session.outbox
+      .getQueue(SOS_QUEUE)
+      .removeItems(({payload}) => payload.id === id && payload.action === 'raise');
+  }
   queue.enqueue({action: 'confirm', id});
   removeCheckIn(session, id);
 }
