@@ -78,7 +78,7 @@ components:
         kind: {$ref: '#/components/schemas/CheckInKind'}
         timeoutS: {$ref: '#/components/schemas/CheckInTimeout'}
         note: {$ref: '#/components/schemas/CheckInNote'}
-        startedAt: {type: string, format: date-time}
+        startedAt: {type: string, format: date-time, nullable: true}
         sentAt: {$ref: '#/components/schemas/ClientSendTime'}
         lat: {$ref: '#/components/schemas/UncheckedDegrees'}
         lng: {$ref: '#/components/schemas/UncheckedDegrees'}

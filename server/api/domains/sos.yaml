@@ -111,7 +111,7 @@ components:
       properties:
         id: {type: string, format: uuid}
         type: {$ref: '#/components/schemas/SosType'}
-        startedAt: {type: string, format: date-time}
+        startedAt: {type: string, format: date-time, nullable: true}
         sentAt: {$ref: '#/components/schemas/ClientSendTime'}
         lat: {$ref: '#/components/schemas/UncheckedDegrees'}
         lng: {$ref: '#/components/schemas/UncheckedDegrees'}

@@ -68,7 +68,10 @@ func (h *LocationHandler) toMapMember(member location.Member) api.MapMember {
 // decodePing returns the zero Ping, which is rejected as malformed, if encoded is not a Ping.
 func decodePing(encoded *json.RawMessage) location.Ping {
 	// A missing or null property keeps its initial value, which must not pass for a measured 0.
-	ping := api.Ping{Lat: math.NaN(), Lng: math.NaN(), AccuracyM: math.NaN(), SpeedMps: unknownMeasurement, Battery: unknownMeasurement}
+	ping := struct {
+		api.Ping
+		Battery float64 `json:"battery"` // An int would reject the whole ping for 80.0.
+	}{api.Ping{Lat: math.NaN(), Lng: math.NaN(), AccuracyM: math.NaN(), SpeedMps: unknownMeasurement}, unknownMeasurement}
 	if json.Unmarshal(lo.FromPtr(encoded), &ping) != nil {
 		return location.Ping{}
 	}
@@ -78,8 +81,16 @@ func decodePing(encoded *json.RawMessage) location.Ping {
 		AccuracyM:  ping.AccuracyM,
 		SpeedMps:   ping.SpeedMps,
 		HeadingDeg: lo.FromPtrOr(ping.Heading, unknownMeasurement),
-		Battery:    ping.Battery,
+		Battery:    toBatteryPercent(ping.Battery),
 	}
+}
+
+// A value between 0 and 1 may be a fraction of a full charge, so it must not raise a low-battery alert.
+func toBatteryPercent(battery float64) int {
+	if battery != 0 && (battery < 1 || battery > 100) {
+		return unknownMeasurement
+	}
+	return int(math.Round(battery))
 }
 
 func toPingRejection(rejection location.Rejection) api.PingRejection {

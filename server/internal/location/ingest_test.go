@@ -1,6 +1,7 @@
 package location_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"sync"
 	"testing"
@@ -189,4 +190,33 @@ func TestRetentionDeletesLatestFixOlderThan30Days(t *testing.T) {
 	server.RunJob("expire-pings")
 
 	require.Equal(t, &api.MapMember{UserID: user.ID, Status: "unknown"}, user.FindOnMap(user))
+}
+
+func TestRetentionCoversAUserWithoutALatestFix(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	user := server.CreateUser("Maya")
+	user.SetPaused(true)
+	server.UploadPings(user, newPing(school, 30*day))
+	user.SetPaused(false)
+
+	server.AdvanceTime(time.Hour)
+	server.RunJob("expire-pings")
+
+	require.Empty(t, listHistory(t, server, user))
+}
+
+func TestNonIntegerBatteryAndNullHeadingDoNotRejectAPing(t *testing.T) {
+	t.Parallel()
+	user := testserver.Start(t).CreateUser("Maya")
+	at := startTime
+	for battery, expected := range map[string]*int{"80.0": new(80), "79.6": new(80), "0.0": new(0), "0.85": nil, "null": nil} {
+		at = at.Add(time.Second)
+		ping := testserver.JSON{"lat": 38.9, "lng": -77.03, "accuracyM": 5, "speedMps": 0, "heading": nil, "battery": json.RawMessage(battery), "at": at}
+
+		result := testserver.Decode[api.PingUploadResult](user.Post("/pings", testserver.JSON{"pings": []any{ping}}))
+
+		require.Empty(t, result.Rejected, battery)
+		require.Equal(t, expected, user.FindOnMap(user).Battery, battery)
+	}
 }

@@ -215,3 +215,19 @@ func TestEndedEventIsDeletedAfterThirtyDays(t *testing.T) {
 	sender.Get("/sos/"+endedEvent.ID.String()).RequireError(http.StatusNotFound, "sos_not_found")
 	require.Len(t, sender.ListSOS(), 1)
 }
+
+func TestNullOptionalFieldsDoNotBlockAnAlert(t *testing.T) {
+	t.Parallel()
+	_, sender, _ := startWithFamily(t)
+	nullFields := testserver.JSON{"startedAt": nil, "lat": nil, "lng": nil}
+
+	require.Equal(t, testserver.StartTime, sender.RaiseSOS(nullFields).StartedAt.UTC())
+	require.Equal(t, testserver.StartTime, sender.CreateCheckIn(nullFields).StartedAt.UTC())
+}
+
+func TestAcknowledgementAcceptsAnEmptyObjectAsItsBody(t *testing.T) {
+	t.Parallel()
+	_, sender, contact := startWithFamily(t)
+
+	contact.Post("/sos/"+sender.RaiseSOS(nil).ID.String()+"/ack", testserver.JSON{}).RequireSuccess()
+}
