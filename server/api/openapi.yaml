@@ -1990,7 +1990,7 @@ components:
         kind: {$ref: '#/components/schemas/CheckInKind'}
         timeoutS: {$ref: '#/components/schemas/CheckInTimeout'}
         note: {$ref: '#/components/schemas/CheckInNote'}
-        startedAt: {type: string, format: date-time}
+        startedAt: {type: string, format: date-time, nullable: true}
         sentAt: {$ref: '#/components/schemas/ClientSendTime'}
         lat: {$ref: '#/components/schemas/UncheckedDegrees'}
         lng: {$ref: '#/components/schemas/UncheckedDegrees'}
@@ -2968,7 +2968,7 @@ components:
       properties:
         id: {type: string, format: uuid}
         type: {$ref: '#/components/schemas/SosType'}
-        startedAt: {type: string, format: date-time}
+        startedAt: {type: string, format: date-time, nullable: true}
         sentAt: {$ref: '#/components/schemas/ClientSendTime'}
         lat: {$ref: '#/components/schemas/UncheckedDegrees'}
         lng: {$ref: '#/components/schemas/UncheckedDegrees'}
