@@ -105,7 +105,9 @@ export function confirmCheckIn(session: Session, id: string): void {
   if (isCreationQueued) {
     session.outbox
       .getQueue(SOS_QUEUE)
-      .removeItems(({payload}) => payload.id === id && payload.action === 'raise');
+      .removeItems(
+        ({payload}) => payload.id === id && payload.action === 'raise',
+      );
   }
   queue.enqueue({action: 'confirm', id});
   removeCheckIn(session, id);
