@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net/netip"
 	"net/url"
+	"os"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -45,7 +46,10 @@ type Config struct {
 
 // Load reads Config and reports every missing variable at once.
 func Load() (Config, error) {
-	config, err := env.ParseAs[Config]()
+	environment := env.ToMap(os.Environ())
+	// env does not trim the items of a list.
+	environment["TRUSTED_PROXIES"] = strings.ReplaceAll(environment["TRUSTED_PROXIES"], " ", "")
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
 		return Config{}, err
 	}

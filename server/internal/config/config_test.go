@@ -1,6 +1,7 @@
 package config_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -23,6 +24,16 @@ func TestLoadTrimsTheTrailingSlashOfPublicURL(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, "https://porchlight.test", actual.PublicURL)
+}
+
+func TestLoadAcceptsSpacesInTrustedProxies(t *testing.T) {
+	setValidEnvironment(t)
+	t.Setenv("TRUSTED_PROXIES", "10.0.0.0/8, 192.168.0.0/16")
+
+	actual, err := config.Load()
+
+	require.NoError(t, err)
+	require.Equal(t, "[10.0.0.0/8 192.168.0.0/16]", fmt.Sprint(actual.TrustedProxies))
 }
 
 func TestLoadNamesTheInvalidVariable(t *testing.T) {
