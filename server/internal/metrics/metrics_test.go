@@ -54,6 +54,19 @@ func TestUndeliveredAlertReportsItsAge(t *testing.T) {
 	waitForSample(t, server, `porchlight_pending_notification_age_seconds{priority="sos"} 5`)
 }
 
+func TestAlertThatFailedAfterAnHourOfRetriesIsCounted(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	sender, _ := server.NewClient().CreateSOSFamily()
+	sender.RaiseSOS(nil)
+	server.WaitForDeliveries()
+
+	update := server.App.DB.WithContext(t.Context()).Exec("UPDATE notifications SET state = 'failed', created_at = ?", testserver.StartTime.Add(-61*time.Minute))
+
+	require.NoError(t, update.Error)
+	waitForSample(t, server, `porchlight_failed_notifications{priority="sos"} 1`)
+}
+
 func TestUnprocessedDeadlineReportsItsAge(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

@@ -13,9 +13,12 @@ func (s *Service) MeasurePendingAges(ctx context.Context) (map[string]float64, e
 		FROM notifications WHERE state = 'pending' GROUP BY priority`, s.dependencies.Clock.Now())
 }
 
-// CountRecentFailures counts the failed notifications of the last hour, for each priority that has one.
+// CountRecentFailures counts the notifications that failed in the last hour, for each priority that has one.
 func (s *Service) CountRecentFailures(ctx context.Context) (map[string]float64, error) {
+	now := s.dependencies.Clock.Now()
+	// A finished row's next_attempt_at is the time of its outcome. The bound on created_at selects an index.
 	return s.dependencies.DB.QueryNumbers(ctx, `
 		SELECT priority AS key, count(*) AS value
-		FROM notifications WHERE state = 'failed' AND created_at > ? GROUP BY priority`, s.dependencies.Clock.Now().Add(-time.Hour))
+		FROM notifications WHERE state = 'failed' AND next_attempt_at > ? AND created_at > ?
+		GROUP BY priority`, now.Add(-time.Hour), now.Add(-6*time.Hour))
 }
