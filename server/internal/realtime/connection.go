@@ -1,6 +1,7 @@
 package realtime
 
 import (
+	"cmp"
 	"encoding/json"
 	"fmt"
 	"sync"
@@ -18,36 +19,40 @@ const (
 	readTimeout   = 2*pingInterval + writeTimeout
 )
 
-// Connection is one socket, with one reading and one writing goroutine.
+type message struct {
+	messageType int
+	payload     []byte
+}
+
+// Connection is one socket. Most are idle, so its queue and its one writing goroutine exist only
+// while there is something to write.
 type Connection struct {
 	UserID    uuid.UUID
 	SessionID uuid.UUID
 
-	hasFrames chan struct{}
-	closeCode chan int // Holds the first reason to close.
+	closed chan struct{}
 
-	mutex sync.Mutex
-	// A channel would hold 12 KB for sendQueueSize frames even while it is empty.
-	sendQueue [][]byte
+	mutex     sync.Mutex
+	socket    *websocket.Conn // Nil until Serve.
+	sendQueue []message
+	closeCode int // The first reason to close, or 0.
+	hasWriter bool
 }
 
 func newConnection(userID, sessionID uuid.UUID) *Connection {
-	return &Connection{
-		UserID:    userID,
-		SessionID: sessionID,
-		hasFrames: make(chan struct{}, 1),
-		closeCode: make(chan int, 1),
-	}
+	return &Connection{UserID: userID, SessionID: sessionID, closed: make(chan struct{})}
 }
 
 // Serve writes queued frames to socket and passes received ones to handlePayload, one at a time,
 // until either side closes.
 func (c *Connection) Serve(socket *websocket.Conn, handlePayload func(payload []byte)) {
-	var writer sync.WaitGroup
-	writer.Go(func() { c.writeFrames(socket) })
+	c.updateState(func() { c.socket = socket })
+	c.schedulePing()
+	defer func() {
+		c.close(websocket.CloseNormalClosure)
+		<-c.closed
+	}()
 	readFrames(socket, handlePayload)
-	c.close(websocket.CloseNormalClosure)
-	writer.Wait()
 }
 
 // Send queues frame for this connection alone.
@@ -60,25 +65,44 @@ func (c *Connection) Send(frame Frame) error {
 	return nil
 }
 
-// A client that stops reading is disconnected, so that it never delays a publisher.
 func (c *Connection) enqueue(payload []byte) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	if len(c.sendQueue) == sendQueueSize {
-		c.close(websocket.CloseTryAgainLater)
-		return
-	}
-	c.sendQueue = append(c.sendQueue, payload)
-	select {
-	case c.hasFrames <- struct{}{}:
-	default:
-	}
+	c.enqueueMessage(message{websocket.TextMessage, payload})
+}
+
+// A client that stops reading is disconnected, so that it never delays a publisher.
+func (c *Connection) enqueueMessage(item message) {
+	c.updateState(func() {
+		if len(c.sendQueue) < sendQueueSize {
+			c.sendQueue = append(c.sendQueue, item)
+		} else {
+			c.closeCode = cmp.Or(c.closeCode, websocket.CloseTryAgainLater)
+		}
+	})
 }
 
 func (c *Connection) close(code int) {
-	select {
-	case c.closeCode <- code:
-	default:
+	c.updateState(func() { c.closeCode = cmp.Or(c.closeCode, code) })
+}
+
+func (c *Connection) schedulePing() {
+	time.AfterFunc(pingInterval, func() {
+		select {
+		case <-c.closed:
+		default:
+			c.enqueueMessage(message{messageType: websocket.PingMessage})
+			c.schedulePing()
+		}
+	})
+}
+
+// updateState calls update under the lock and makes sure that a writer sees the result.
+func (c *Connection) updateState(update func()) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	update()
+	if c.socket != nil && !c.hasWriter {
+		c.hasWriter = true
+		go c.writeMessages(c.socket)
 	}
 }
 
@@ -95,38 +119,30 @@ func readFrames(socket *websocket.Conn, handlePayload func(payload []byte)) {
 	}
 }
 
-func (c *Connection) writeFrames(socket *websocket.Conn) {
-	defer socket.Close()
-	pingTicker := time.NewTicker(pingInterval)
-	defer pingTicker.Stop()
-
-	var err error
-	for err == nil {
-		select {
-		case <-c.hasFrames:
-			err = c.writeQueuedFrames(socket)
-		case <-pingTicker.C:
-			err = writeMessage(socket, websocket.PingMessage, nil)
-		case code := <-c.closeCode:
-			// The socket closes whether or not the peer receives the code.
-			_ = writeMessage(socket, websocket.CloseMessage, websocket.FormatCloseMessage(code, ""))
+func (c *Connection) writeMessages(socket *websocket.Conn) {
+	for item, isFound := c.takeMessage(); isFound; item, isFound = c.takeMessage() {
+		if writeMessage(socket, item.messageType, item.payload) != nil || item.messageType == websocket.CloseMessage {
+			// hasWriter stays set, so this is the last writer.
+			socket.Close()
+			close(c.closed)
 			return
 		}
 	}
 }
 
-// writeQueuedFrames drops the remaining frames once there is a reason to close.
-func (c *Connection) writeQueuedFrames(socket *websocket.Conn) error {
+// takeMessage puts a close message ahead of the queue. Without a message, it releases the writer.
+func (c *Connection) takeMessage() (item message, isFound bool) {
 	c.mutex.Lock()
-	payloads := c.sendQueue
-	c.sendQueue = nil
-	c.mutex.Unlock()
-	for _, payload := range payloads {
-		if err := writeMessage(socket, websocket.TextMessage, payload); err != nil || len(c.closeCode) > 0 {
-			return err
-		}
+	defer c.mutex.Unlock()
+	if c.closeCode != 0 {
+		return message{websocket.CloseMessage, websocket.FormatCloseMessage(c.closeCode, "")}, true
 	}
-	return nil
+	if len(c.sendQueue) == 0 {
+		c.sendQueue, c.hasWriter = nil, false
+		return message{}, false
+	}
+	item, c.sendQueue = c.sendQueue[0], c.sendQueue[1:]
+	return item, true
 }
 
 func writeMessage(socket *websocket.Conn, messageType int, payload []byte) error {
