@@ -4,7 +4,11 @@ import (
 	"context"
 	"time"
 
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
 	"porchlight.app/server/internal/leaveby"
+	"porchlight.app/server/internal/location"
 )
 
 const (
@@ -32,19 +36,19 @@ func (s *Service) SendPrompts(ctx context.Context) error {
 	if flights, err = s.filterEntitled(ctx, flights); err != nil {
 		return err
 	}
+	snapshots, err := s.Locations.GetSnapshots(ctx, lo.Map(flights, func(flight *Flight, _ int) uuid.UUID { return flight.UserID }))
+	if err != nil {
+		return err
+	}
 	for _, flight := range flights {
-		if err := s.promptIfDue(ctx, flight, now); err != nil {
+		if err := s.promptIfDue(ctx, flight, snapshots[flight.UserID].GetFix(), now); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (s *Service) promptIfDue(ctx context.Context, flight *Flight, now time.Time) error {
-	fix, err := s.Locations.GetLatestFix(ctx, flight.UserID)
-	if err != nil {
-		return err
-	}
+func (s *Service) promptIfDue(ctx context.Context, flight *Flight, fix *location.Fix, now time.Time) error {
 	estimate := s.LeaveBy.ComputeEstimate(ctx, fix, flight.Destination.Point, flight.ArrivalAt)
 	isDriveUnknown := estimate.Status == leaveby.NoLocation || estimate.Status == leaveby.NoRoute
 	isReminderDue := isDriveUnknown && flight.ArrivalAt.Sub(now) <= reminderLeadTime

@@ -63,10 +63,7 @@ func (s *Service) ListVisibleMembers(ctx context.Context, viewerID uuid.UUID) ([
 // GetLatestFix returns nil if userID has no fix. The fix may be stale.
 func (s *Service) GetLatestFix(ctx context.Context, userID uuid.UUID) (*Fix, error) {
 	snapshots, err := s.GetSnapshots(ctx, []uuid.UUID{userID})
-	if err != nil || snapshots[userID].State == nil {
-		return nil, err
-	}
-	return &snapshots[userID].State.Fix, nil
+	return snapshots[userID].GetFix(), err
 }
 
 // GetSnapshots returns the Snapshot of each of userIDs who exists.

@@ -39,6 +39,14 @@ type Snapshot struct {
 	version int64 // Of the stored State; 0 without one.
 }
 
+// GetFix returns nil without a fix. The fix may be stale.
+func (s Snapshot) GetFix() *Fix {
+	if s.State == nil {
+		return nil
+	}
+	return &s.State.Fix
+}
+
 // ComputeStatus returns the status that an authorized viewer sees.
 func (s Snapshot) ComputeStatus(now time.Time) Status {
 	switch {
@@ -75,9 +83,7 @@ func (s Snapshot) restrictTo(access sharing.Access, now time.Time) Member {
 		member.Status = StatusPaused
 	case sharing.Visible:
 		member.Status, member.CanViewScore, member.Home = s.ComputeStatus(now), access.CanViewScore(), s.Home
-		if s.State != nil {
-			member.Fix = &s.State.Fix
-		}
+		member.Fix = s.GetFix()
 	}
 	return member
 }
