@@ -8,11 +8,9 @@ const EXTENSIONS = ['.tsx', '.ts', '.js', '.mjs', '.json'];
 // These packages publish JSX, Flow types or uncompiled worklets.
 const UNTRANSPILED_PACKAGES = [
   '@gorhom/bottom-sheet',
-  'react-native-calendars',
   'react-native-css-interop',
   'react-native-gesture-handler',
   'react-native-reanimated',
-  'react-native-swipe-gestures',
   'react-native-toast-message',
   'react-native-worklets',
 ];

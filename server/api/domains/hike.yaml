@@ -59,7 +59,8 @@ components:
         name: {$ref: '#/components/schemas/HikeName'}
         startedAt: {type: string, format: date-time}
         durationS: {type: integer, minimum: 0, maximum: 604800}
-        distanceM: {type: number, format: double, minimum: 0, maximum: 100000000}
+        distanceM:
+          {type: number, format: double, minimum: 0, maximum: 100000000}
         elevationGainM:
           description: Null if the phone reported no altitude.
           type: number
@@ -73,7 +74,14 @@ components:
       properties:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
-        altitudeM: {type: number, format: double, minimum: -100000, maximum: 100000, nullable: true}
+        altitudeM:
+          {
+            type: number,
+            format: double,
+            minimum: -100000,
+            maximum: 100000,
+            nullable: true,
+          }
         elapsedS: {type: integer, minimum: 0, maximum: 604800}
     Hike:
       allOf:

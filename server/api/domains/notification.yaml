@@ -18,7 +18,8 @@ components:
       required: [platform, token]
       properties:
         platform: {type: string, enum: [ios, android]}
-        token: {type: string, format: password, pattern: '^[!-~]+$', maxLength: 1024}
+        token:
+          {type: string, format: password, pattern: '^[!-~]+$', maxLength: 1024}
     ServerFrame:
       oneOf:
         - $ref: '#/components/schemas/NotificationFrame'

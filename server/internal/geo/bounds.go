@@ -26,11 +26,6 @@ func (b Bounds) Contains(point Point) bool {
 	return b.South <= point.Lat && point.Lat <= b.North && b.West <= point.Lng && point.Lng <= b.East
 }
 
-// Intersects reports whether b and other share a point.
-func (b Bounds) Intersects(other Bounds) bool {
-	return b.South <= other.North && other.South <= b.North && b.West <= other.East && other.West <= b.East
-}
-
 // ComputeCenter returns the midpoint of b.
 func (b Bounds) ComputeCenter() Point {
 	return Point{Lat: (b.South + b.North) / 2, Lng: (b.West + b.East) / 2}
