@@ -92,10 +92,11 @@ func (s store) listActivities(ctx context.Context, userID uuid.UUID) (map[uuid.U
 	err := s.db.WithContext(ctx).Raw(`
 		SELECT latest.*, (
 			SELECT count(*) FROM (
-				SELECT FROM messages
-				WHERE thread_id = viewer.thread_id AND sequence > read_sequence AND sender_id <> user_id AND NOT is_deleted
-				ORDER BY sequence LIMIT ?
+				SELECT sender_id, is_deleted FROM messages
+				WHERE thread_id = viewer.thread_id AND sequence > read_sequence
+				ORDER BY sequence DESC LIMIT ?
 			) unread
+			WHERE sender_id <> user_id AND NOT is_deleted
 		) AS unread_count
 		FROM thread_participants viewer, LATERAL (
 			SELECT * FROM messages WHERE thread_id = viewer.thread_id AND sequence > join_sequence
