@@ -3,6 +3,7 @@ import type {Coordinate} from '@/api/generated';
 import {
   createDistanceFunction,
   type DeviceTrack,
+  type DistanceFunction,
   groupByDevice,
   PLACE_SEPARATION_M,
   type ScanSample,
@@ -22,25 +23,32 @@ export function findSuspectTrackers(
   home: Coordinate | null,
 ): DeviceTrack[] {
   return groupByDevice(samples)
-    .filter(
-      track =>
-        track.samples.length >= MIN_PLACE_COUNT &&
-        collapseStays(track).some((_, index, sightings) =>
-          isThirdPlace(sightings, index, home),
-        ),
-    )
+    .filter(track => hasFollowed(track, home))
     .sort((a, b) => b.lastSample.atMs - a.lastSample.atMs);
 }
 
 /** Whether the device meets the rule at its latest sighting. */
 export function isFollowing(track: DeviceTrack, home: Coordinate | null) {
-  const sightings = collapseStays(track);
-  return isThirdPlace(sightings, sightings.length - 1, home);
+  const measureM = createDistanceFunction(track.lastSample);
+  const sightings = collapseStays(track, measureM);
+  return isThirdPlace(sightings, sightings.length - 1, home, measureM);
+}
+
+function hasFollowed(track: DeviceTrack, home: Coordinate | null): boolean {
+  if (track.samples.length < MIN_PLACE_COUNT) {
+    return false;
+  }
+  const measureM = createDistanceFunction(track.lastSample);
+  return collapseStays(track, measureM).some((_, index, sightings) =>
+    isThirdPlace(sightings, index, home, measureM),
+  );
 }
 
 // Keeps the first and last sighting of each stay, so that a day at a desk is not searched quadratically.
-function collapseStays({samples, firstSample}: DeviceTrack): ScanSample[] {
-  const measureM = createDistanceFunction(firstSample);
+function collapseStays(
+  {samples, firstSample}: DeviceTrack,
+  measureM: DistanceFunction,
+): ScanSample[] {
   let stayStart = firstSample;
   return samples.filter((sample, index) => {
     const next = samples[index + 1];
@@ -57,12 +65,12 @@ function isThirdPlace(
   sightings: ScanSample[],
   index: number,
   home: Coordinate | null,
+  measureM: DistanceFunction,
 ): boolean {
   const current = sightings[index];
   if (!current) {
     return false;
   }
-  const measureM = createDistanceFunction(current);
   const isNearHome = home && measureM(current, home) <= HOME_APPROACH_M;
   const windowMs = isNearHome ? HOME_WINDOW_MS : FOLLOWING_WINDOW_MS;
   const places = [current];

@@ -50,11 +50,12 @@ export function groupByDevice(samples: readonly ScanSample[]): DeviceTrack[] {
   return [...tracks.values()];
 }
 
+export type DistanceFunction = (from: Coordinate, to: Coordinate) => number;
+
 /** Returns a planar distance in meters, which is accurate near `origin` and needs no trigonometry. */
-export function createDistanceFunction(origin: Coordinate) {
+export function createDistanceFunction(origin: Coordinate): DistanceFunction {
   const ruler = new CheapRuler(origin.lat, 'meters');
-  return (from: Coordinate, to: Coordinate): number =>
-    ruler.distance([from.lng, from.lat], [to.lng, to.lat]);
+  return (from, to) => ruler.distance([from.lng, from.lat], [to.lng, to.lat]);
 }
 
 /** Returns the first sample of each distinct place. */
