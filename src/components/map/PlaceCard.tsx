@@ -6,7 +6,7 @@ import type {PlaceAttachment} from '@/api/generated';
 import {createScoreQuery} from '@/api/score';
 import FittedMap from '@/components/map/FittedMap';
 import IconMarker from '@/components/map/IconMarker';
-import ScoreBadge from '@/components/ScoreBadge';
+import ResultBadge from '@/components/score/ResultBadge';
 import Text from '@/components/Text';
 import {LIGHT_COLORS} from '@/constants/theme';
 import {useSession} from '@/runtime/SessionProvider';
@@ -43,7 +43,7 @@ export default function PlaceCard({place, scoreTime}: Props) {
             <Text variant="caption">{place.address}</Text>
           ) : null}
         </View>
-        {result && <ScoreBadge score={result.score} />}
+        {result && <ResultBadge result={result} />}
       </View>
     </>
   );

@@ -3,13 +3,12 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 
 import type {Insights} from '@/api/generated';
-import Badge from '@/components/Badge';
 import ListRow from '@/components/ListRow';
 import CrimeSourceNote from '@/components/score/CrimeSourceNote';
-import ScoreBadge from '@/components/ScoreBadge';
+import ResultBadge from '@/components/score/ResultBadge';
 import Section from '@/components/Section';
 import {formatDayAndTime} from '@/domain/formatTime';
-import {describeAlertFactor, findSevereWarning} from '@/domain/scoreText';
+import {describeAlertFactor} from '@/domain/scoreText';
 import {useNow} from '@/hooks/useNow';
 
 export default function BriefingSection({
@@ -36,13 +35,7 @@ export default function BriefingSection({
             tone={hasAlert ? 'danger' : 'primary'}
             title={name}
             subtitle={`${formatDayAndTime(usualAt, now)}\nAlerts: ${describeAlertFactor(score, now)}`}
-            trailing={
-              findSevereWarning(score, now) ? (
-                <Badge label="Warning" tone="danger" />
-              ) : (
-                <ScoreBadge score={score.score} />
-              )
-            }
+            trailing={<ResultBadge result={score} />}
             onPress={() => navigation.navigate('ThreatReport', {place})}
           />
         );
