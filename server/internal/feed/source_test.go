@@ -29,7 +29,7 @@ type replica struct {
 
 func createReplica(t *testing.T, server *testserver.Server, clock clockwork.Clock, interval time.Duration) *replica {
 	logger := slog.New(slog.DiscardHandler)
-	created := &replica{runner: jobs.NewRunner(server.App.DB, server.App.Redis, clock, logger)}
+	created := &replica{runner: jobs.NewRunner(server.App.DB, server.App.Redis, server.App.Metrics, clock, logger)}
 	created.registry = feed.NewRegistry(server.App.DB, created.runner, client, clock, logger)
 	var err error
 	created.Source, err = feed.Register(t.Context(), created.registry, feed.Definition[string, string]{
