@@ -1,9 +1,6 @@
 import {expect, test} from './support/fixtures';
 
-test('acceptance check 2: a sixth account sees "Circle is full"', async ({
-  server,
-  openPhone,
-}) => {
+test('a sixth account sees "Circle is full"', async ({server, openPhone}) => {
   const owner = await server.createUser('Dana');
   const members = await Promise.all(
     ['Maya', 'Leo', 'Sam', 'Rosa'].map(name => server.createUser(name)),
