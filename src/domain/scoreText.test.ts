@@ -38,7 +38,7 @@ it.each([
 });
 
 it.each([
-  ['2026-06-11T12:00:00Z', true, 'Flood Alert until Thu 8 AM'],
+  ['2026-06-11T12:00:00Z', true, 'Flood alert until Thu 8 AM'],
   ['2026-06-11T12:00:00Z', false, 'Elevated right now'],
   ['2026-06-10T15:59:00Z', true, 'Elevated right now'],
 ])(
