@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"slices"
+	"sync/atomic"
 	"time"
 
 	"github.com/samber/lo"
@@ -38,6 +39,15 @@ type Service struct {
 	client    *feed.Client
 	jobs      *jobs.Runner
 	alertsURL string
+
+	lastZoneCheck atomic.Pointer[zoneCheck]
+}
+
+// zoneCheck caches hasMissingZones, which every score calls, for one pair of immutable indexes.
+type zoneCheck struct {
+	alerts          *hazardIndex
+	zones           *zoneIndex
+	hasMissingZones bool
 }
 
 // NewService registers the feeds. An empty URL leaves its feed not connected.
@@ -75,11 +85,10 @@ func (s *Service) FindAlerts(point geo.Point, at time.Time) ([]*Hazard, feed.Sta
 
 // GetSnapshot returns the current data of the feeds.
 func (s *Service) GetSnapshot() (snapshot Snapshot) {
-	var zoneStatus feed.Status
 	snapshot.alerts, snapshot.AlertStatus = s.alerts.Get()
-	snapshot.zones, zoneStatus = s.zones.Get()
+	snapshot.zones, _ = s.zones.Get()
 	snapshot.cyclones, snapshot.CycloneStatus = s.cyclones.Get()
-	snapshot.AlertStatus.IsIncomplete = snapshot.AlertStatus.IsIncomplete || zoneStatus.IsIncomplete
+	snapshot.AlertStatus.IsIncomplete = snapshot.AlertStatus.IsIncomplete || s.hasMissingZones(snapshot)
 	return snapshot
 }
 
@@ -116,9 +125,19 @@ func (s *Service) readAlertZones(ctx context.Context, previous *zoneIndex) (zone
 
 // requestMissingZones starts ZonesJob ahead of its schedule.
 func (s *Service) requestMissingZones(ctx context.Context) error {
-	snapshot := s.GetSnapshot()
-	if lo.EveryBy(snapshot.alerts.zoneLinks, func(link string) bool { return snapshot.zones.polygons[link] != nil }) {
+	if !s.hasMissingZones(s.GetSnapshot()) {
 		return nil
 	}
 	return s.jobs.Enqueue(ctx, jobs.DefaultQueue, ZonesJob, nil)
+}
+
+// hasMissingZones reports whether an alert names a zone that has failed or is still downloading.
+func (s *Service) hasMissingZones(snapshot Snapshot) bool {
+	check := s.lastZoneCheck.Load()
+	if check == nil || check.alerts != snapshot.alerts || check.zones != snapshot.zones {
+		isMissing := func(link string) bool { return snapshot.zones.polygons[link] == nil }
+		check = &zoneCheck{snapshot.alerts, snapshot.zones, lo.SomeBy(snapshot.alerts.zoneLinks, isMissing)}
+		s.lastZoneCheck.Store(check)
+	}
+	return check.hasMissingZones
 }

@@ -83,6 +83,26 @@ func TestResolvedZoneIsNotRequestedAgain(t *testing.T) {
 	require.Equal(t, []string{"Tornado Watch"}, listNames(findCovering(server, washington)))
 }
 
+func TestAlertsAreIncompleteWhileAZoneDownloads(t *testing.T) {
+	t.Parallel()
+	server, stub := testserver.StartWithHazardFeed(t)
+	stub.OverrideHandler(fake.ZonesPath, func(http.ResponseWriter, *http.Request) { <-t.Context().Done() })
+	stub.AddAlert(fake.Alert{Center: washington, UsesZone: true})
+
+	server.RunJob(hazard.AlertsJob)
+
+	require.True(t, server.App.Hazards.GetSnapshot().AlertStatus.IsIncomplete)
+}
+
+func TestAlertsAreCompleteOnceTheirZonesResolve(t *testing.T) {
+	t.Parallel()
+	server, stub := testserver.StartWithHazardFeed(t)
+
+	stub.PublishAlert(fake.Alert{Center: washington, UsesZone: true})
+
+	require.False(t, server.App.Hazards.GetSnapshot().AlertStatus.IsIncomplete)
+}
+
 func TestUnresolvedZoneMarksTheAlertsIncomplete(t *testing.T) {
 	t.Parallel()
 	server, stub := testserver.StartWithHazardFeed(t)
