@@ -12,12 +12,17 @@ linters:
     - bodyclose
     - depguard
     - errorlint
+    - forbidigo
     - gocognit
     - modernize
     - revive
     - unconvert
     - usestdlibvars
   settings:
+    forbidigo:
+      forbid:
+        - pattern: ^lo\.UniqMap$
+          msg: it returns a random order; use lo.Uniq(lo.Map(...))
     gocognit:
       min-complexity: 25
     depguard:

@@ -65,7 +65,7 @@ func readZoneFile(path, zoneProperty string) (evacuation.ZoneFile, error) {
 }
 
 func printZoneSummary(command *cobra.Command, source string, file evacuation.ZoneFile) {
-	names := lo.UniqMap(file.Zones, func(zone evacuation.Zone, _ int) string { return zone.Name })
+	names := lo.Uniq(lo.Map(file.Zones, func(zone evacuation.Zone, _ int) string { return zone.Name }))
 	slices.Sort(names)
 	command.Printf("Imported %d features from source %q. Zones: %s\n", len(file.Zones), source, lo.Ellipsis(strings.Join(names, ", "), 200))
 	if file.UnzonedCount > 0 {

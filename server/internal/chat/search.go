@@ -52,7 +52,7 @@ func buildSearchTerms(message Message) string {
 // that thread instead of every family's.
 func buildLexemes(threadID uuid.UUID, text string) []string {
 	threadPrefix := threadID.String()[:8]
-	return lo.UniqMap(wordPattern.FindAllString(textutil.FoldForSearch(text), -1), func(word string, _ int) string {
+	return lo.Uniq(lo.Map(wordPattern.FindAllString(textutil.FoldForSearch(text), -1), func(word string, _ int) string {
 		return "'" + threadPrefix + lo.Substring(word, 0, maxWordLength) + "'"
-	})
+	}))
 }

@@ -84,7 +84,7 @@ func parseRows(header *header, rows []row, options Options) (*Export, error) {
 }
 
 func (e *Export) createRowParser(rows []row, options Options) (*rowParser, error) {
-	dateTexts := lo.UniqMap(rows, func(row row, _ int) string { return row.dateText })
+	dateTexts := lo.Uniq(lo.Map(rows, func(row row, _ int) string { return row.dateText }))
 	if options.DateOrder == "" {
 		order, isCertain, err := inferDateOrder(dateTexts, e.PortalName != "")
 		if err != nil {

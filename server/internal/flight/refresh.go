@@ -30,7 +30,7 @@ func (s *Service) RefreshDueFlights(ctx context.Context) error {
 	}
 	var group errgroup.Group
 	group.SetLimit(maxConcurrentRequests)
-	for _, key := range lo.UniqMap(flights, func(flight *Flight, _ int) Key { return flight.Key }) {
+	for _, key := range lo.Uniq(lo.Map(flights, func(flight *Flight, _ int) Key { return flight.Key })) {
 		group.Go(func() error { return s.RefreshFlight(ctx, key) })
 	}
 	return group.Wait()

@@ -76,10 +76,10 @@ func clusterStays(stays []stay) (clusters []stayCluster) {
 }
 
 func countDays(stays []stay, zone *time.Location) int {
-	return len(lo.UniqMap(stays, func(current stay, _ int) day {
+	return len(lo.Uniq(lo.Map(stays, func(current stay, _ int) day {
 		startDay, _ := splitTime(current.startedAt, zone)
 		return startDay
-	}))
+	})))
 }
 
 // A place can have several routines, such as a school's drop-off and pickup.

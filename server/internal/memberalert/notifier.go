@@ -52,7 +52,7 @@ func (n *Notifier) evaluateUpdates(ctx context.Context, updates []location.Updat
 	if err != nil || len(states) == 0 {
 		return nil, nil, err
 	}
-	geofences, err := store{db: n.DB}.listGeofences(ctx, lo.UniqMap(states, func(item state, _ int) uuid.UUID { return item.CircleID }))
+	geofences, err := store{db: n.DB}.listGeofences(ctx, lo.Uniq(lo.Map(states, func(item state, _ int) uuid.UUID { return item.CircleID })))
 	if err != nil {
 		return nil, nil, err
 	}
@@ -76,7 +76,7 @@ func (n *Notifier) sendEvents(ctx context.Context, events []event) error {
 	if len(events) == 0 {
 		return nil
 	}
-	viewerIDs, err := n.Sharing.ListViewers(ctx, lo.UniqMap(events, func(item event, _ int) uuid.UUID { return item.update.UserID }))
+	viewerIDs, err := n.Sharing.ListViewers(ctx, lo.Uniq(lo.Map(events, func(item event, _ int) uuid.UUID { return item.update.UserID })))
 	if err != nil {
 		return err
 	}

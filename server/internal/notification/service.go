@@ -129,7 +129,7 @@ func (s *Service) enqueue(ctx context.Context, records []record) error {
 	if err := s.store.insertRecords(ctx, records, s.dependencies.Clock.Now()); err != nil {
 		return err
 	}
-	for _, priority := range lo.UniqMap(records, func(item record, _ int) Priority { return item.Priority }) {
+	for _, priority := range lo.Uniq(lo.Map(records, func(item record, _ int) Priority { return item.Priority })) {
 		database.RunAfterCommit(ctx, func(context.Context) { s.signalDispatcher(priority) })
 	}
 	return nil

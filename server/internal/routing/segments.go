@@ -41,7 +41,7 @@ func (c *course) buildSegments(cameras cameraIndex, findAlerts alertFinder) []Se
 			StartS:     roundToInt(legs[0].startS),
 			Point:      c.getStartPoint(start),
 			StreetName: geocoding.AbbreviateStreet(c.findMainStreet(legs)),
-			Closures:   lo.UniqMap(c.listClosures(legs), func(item *closure.Closure, _ int) string { return item.Description }),
+			Closures:   lo.Uniq(lo.Map(c.listClosures(legs), func(item *closure.Closure, _ int) string { return item.Description })),
 			Alerts:     c.listAlerts(start, end, findAlerts),
 			Cameras:    c.listCameras(legs, cameras),
 		})

@@ -137,7 +137,7 @@ func (n *Notifier) sendBatch(ctx context.Context, batch []*exposure) error {
 	for _, item := range batch {
 		n.notifiedKeys.Store(item.exposureKey, nil)
 	}
-	n.Hub.PublishChange(ctx, resourceName, lo.UniqMap(batch, func(item *exposure, _ int) uuid.UUID { return item.userID })...)
+	n.Hub.PublishChange(ctx, resourceName, lo.Uniq(lo.Map(batch, func(item *exposure, _ int) uuid.UUID { return item.userID }))...)
 	return nil
 }
 
