@@ -2,6 +2,7 @@ import type {
   FeedStatus,
   SafetyCheck,
   StormFeature,
+  StormFeeds,
   StormReport,
 } from '@/api/generated';
 
@@ -15,6 +16,16 @@ export function createFeedStatus(
     updatedAt: START_TIME,
     isIncomplete: false,
     ...overrides,
+  };
+}
+
+export function createStormFeeds(
+  overrides: Partial<Record<keyof StormFeeds, Partial<FeedStatus>>> = {},
+): StormFeeds {
+  return {
+    alerts: createFeedStatus(overrides.alerts),
+    cyclones: createFeedStatus(overrides.cyclones),
+    shelters: createFeedStatus(overrides.shelters),
   };
 }
 
@@ -74,11 +85,7 @@ export function createStormReport(
 ): StormReport {
   return {
     updatedAt: START_TIME,
-    feeds: {
-      alerts: createFeedStatus(),
-      cyclones: createFeedStatus(),
-      shelters: createFeedStatus(),
-    },
+    feeds: createStormFeeds(),
     features: [],
     unknownMemberIds: [],
     home: {...HOME, evacuationZone: 'B', hasZoneData: true},

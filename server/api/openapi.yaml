@@ -2115,7 +2115,7 @@ components:
         polyline: {type: string, description: An encoded polyline of precision 5.}
     FeedState:
       description: >-
-        `not_connected`: no URL is configured, or the feed does not cover the position. `unavailable`: no read has succeeded. `stale`: the data is over three refresh intervals old. Only `current` supports "nothing is reported".
+        `not_connected`: no URL is configured, or the feed does not cover the position. `unavailable`: no read has succeeded. `stale`: the data is over three refresh intervals old. Only `current` without `isIncomplete` supports "nothing is reported".
       type: string
       enum: [not_connected, unavailable, stale, current]
     FeedStatus:

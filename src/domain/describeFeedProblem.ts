@@ -3,13 +3,20 @@ import {match} from 'ts-pattern';
 import type {FeedStatus} from '@/api/generated';
 import {formatAge} from '@/domain/formatTime';
 
-/** Returns null for a current feed. `subject` is a plural, such as "Weather warnings". */
+/** Only then does an empty result mean that there is nothing to report. */
+export function isFeedConclusive({state, isIncomplete}: FeedStatus): boolean {
+  return state === 'current' && !isIncomplete;
+}
+
+/** Returns null for a conclusive feed. `subject` is a plural, such as "Weather warnings". */
 export function describeFeedProblem(
   subject: string,
-  {state, updatedAt}: FeedStatus,
+  {state, updatedAt, isIncomplete}: FeedStatus,
 ): string | null {
   return match(state)
-    .with('current', () => null)
+    .with('current', () =>
+      isIncomplete ? `Some ${subject.toLowerCase()} may be missing.` : null,
+    )
     .with('not_connected', () => `${subject} are not connected.`)
     .with('unavailable', 'stale', () =>
       updatedAt

@@ -1,5 +1,6 @@
 import {START_TIME} from '@dev/testing/fixtures';
 import {createTestScore} from '@dev/testing/scoreFixtures';
+import {createFeedStatus} from '@dev/testing/stormFixtures';
 
 import type {FeedState} from '@/api/generated';
 
@@ -27,6 +28,22 @@ it.each<[FeedState, boolean, string]>([
     );
   },
 );
+
+it('does not present the alerts of a stale feed as the only ones', () => {
+  const result = createTestScore({
+    alerts: [
+      {
+        id: '1',
+        name: 'Flood Watch',
+        endsAt: START_TIME,
+        isSevereWarning: false,
+      },
+    ],
+    alertFeed: createFeedStatus({state: 'stale'}),
+  });
+
+  expect(describeAlertFactor(result, NOW_MS)).toBe('Flood watch, maybe others');
+});
 
 it.each([
   ['2026-05-11T10:00:00-04:00', false],

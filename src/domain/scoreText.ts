@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import type {ScoreAlert, ScoreResult} from '@/api/generated';
 
+import {isFeedConclusive} from './describeFeedProblem';
 import {formatCount, formatSentenceCase} from './formatText';
 import {formatAge, formatTime} from './formatTime';
 import {USES_MILES} from './locale';
@@ -73,9 +74,14 @@ export function describeAlertFactor(
   const [alert, ...otherAlerts] = result.alerts;
   const {state, updatedAt, isIncomplete} = result.alertFeed;
   if (alert) {
-    return otherAlerts.length === 0
-      ? formatSentenceCase(alert.name)
-      : `${formatSentenceCase(alert.name)} and ${otherAlerts.length} more`;
+    const name = formatSentenceCase(alert.name);
+    const summary =
+      otherAlerts.length === 0
+        ? name
+        : `${name} and ${otherAlerts.length} more`;
+    return isFeedConclusive(result.alertFeed)
+      ? summary
+      : `${summary}, maybe others`;
   }
   if (state === 'not_connected') {
     return 'Not connected';

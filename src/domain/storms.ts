@@ -1,6 +1,7 @@
 import type {StormFeature, StormFeeds, StormReport} from '@/api/generated';
 import type {Tone} from '@/constants/tones';
 
+import {isFeedConclusive} from './describeFeedProblem';
 import {formatSentenceCase} from './formatText';
 import {
   formatDay,
@@ -27,8 +28,15 @@ export function listActiveStorms(report: StormReport, nowMs: number) {
   return report.features.filter(storm => Date.parse(storm.expires) > nowMs);
 }
 
-export function areStormFeedsCurrent({alerts, cyclones}: StormFeeds): boolean {
-  return alerts.state === 'current' && cyclones.state === 'current';
+export function areStormFeedsConclusive({
+  alerts,
+  cyclones,
+}: StormFeeds): boolean {
+  return isFeedConclusive(alerts) && isFeedConclusive(cyclones);
+}
+
+export function hasConnectedStormFeed({alerts, cyclones}: StormFeeds): boolean {
+  return alerts.state !== 'not_connected' || cyclones.state !== 'not_connected';
 }
 
 export function affectsFamily(storm: StormFeature): boolean {

@@ -3,9 +3,10 @@ import {useQuery} from '@tanstack/react-query';
 import {createStormsQuery} from '@/api/storms';
 import type {Tone} from '@/constants/tones';
 import {
-  areStormFeedsCurrent,
+  areStormFeedsConclusive,
   formatStormLabel,
   getStormTone,
+  hasConnectedStormFeed,
   listActiveStorms,
 } from '@/domain/storms';
 import {useSession} from '@/runtime/SessionProvider';
@@ -23,6 +24,7 @@ export function useStorms() {
     refetchInterval: REFETCH_INTERVAL_MS,
   });
   const report = query.data;
+  const isRecent = nowMs - query.dataUpdatedAt <= MAX_CURRENT_AGE_MS;
   return {
     query,
     nowMs,
@@ -30,24 +32,27 @@ export function useStorms() {
     storms: report ? listActiveStorms(report, nowMs) : [],
     /** Only then does an empty `storms` mean that there are none. */
     isCurrent:
-      report !== undefined &&
-      areStormFeedsCurrent(report.feeds) &&
-      nowMs - query.dataUpdatedAt <= MAX_CURRENT_AGE_MS,
+      isRecent && report !== undefined && areStormFeedsConclusive(report.feeds),
+    /** There is no recent report, and the request for one has not failed. */
+    isChecking: !isRecent && query.isFetching && !query.isError,
   };
 }
 
 /** One line for a row that leads to the Storms screen. */
 export function useStormSummary(): {label: string; tone: Tone} {
-  const {query, storms, isCurrent, nowMs} = useStorms();
+  const {query, storms, isCurrent, isChecking, nowMs} = useStorms();
   const [storm] = storms;
   if (storm) {
     return {label: formatStormLabel(storm, nowMs), tone: getStormTone(storm)};
   }
-  if (query.isPending) {
+  if (isChecking) {
     return {label: 'Checking for storms…', tone: 'primary'};
   }
+  if (query.data && !hasConnectedStormFeed(query.data.feeds)) {
+    return {label: 'Not connected', tone: 'muted'};
+  }
   if (!isCurrent) {
-    return {label: "Can't check for storms right now", tone: 'muted'};
+    return {label: "Can't check for every storm", tone: 'muted'};
   }
   return query.data?.origin
     ? {label: 'No storms nearby', tone: 'primary'}

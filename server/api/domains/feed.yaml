@@ -4,7 +4,8 @@ components:
       description: >-
         `not_connected`: no URL is configured, or the feed does not cover the position.
         `unavailable`: no read has succeeded. `stale`: the
-        data is over three refresh intervals old. Only `current` supports "nothing is reported".
+        data is over three refresh intervals old. Only `current` without `isIncomplete` supports
+        "nothing is reported".
       type: string
       enum: [not_connected, unavailable, stale, current]
     FeedStatus:

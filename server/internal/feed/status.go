@@ -7,7 +7,7 @@ import "time"
 // State says how far a feed's data can be trusted.
 type State string
 
-// Only Current allows the conclusion that the feed reports nothing at a position.
+// The states.
 const (
 	NotConnected State = "not_connected" // No URL is configured, or the feed does not cover the position.
 	Unavailable  State = "unavailable"   // No read has succeeded yet.
@@ -22,4 +22,9 @@ type Status struct {
 	State        State
 	UpdatedAt    *time.Time // The last successful read; nil unless State is Stale or Current.
 	IsIncomplete bool       // That read had to leave out some records.
+}
+
+// IsConclusive reports whether an empty result means that the feed has nothing at a position.
+func (s Status) IsConclusive() bool {
+	return s.State == Current && !s.IsIncomplete
 }

@@ -71,7 +71,7 @@ func NewService(ctx context.Context, feeds *feed.Registry, runner *jobs.Runner, 
 }
 
 // FindAlerts returns the alerts in force around point at the time at, most urgent first. An empty
-// result means "no alerts" only if the status is feed.Current.
+// result means "no alerts" only if the status is conclusive.
 func (s *Service) FindAlerts(point geo.Point, at time.Time) ([]*Hazard, feed.Status) {
 	snapshot := s.GetSnapshot()
 	alerts := slices.DeleteFunc(snapshot.findAlertMessages(point), func(alert *Hazard) bool {

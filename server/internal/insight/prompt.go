@@ -10,7 +10,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
-	"porchlight.app/server/internal/feed"
 	"porchlight.app/server/internal/notification"
 	"porchlight.app/server/internal/plan"
 )
@@ -85,7 +84,7 @@ func buildLatePrompt(userID uuid.UUID, visit Visit) notification.Request {
 
 func buildBriefing(userID uuid.UUID, today day, visits []Visit) notification.Request {
 	lines := lo.Map(visits, func(visit Visit, _ int) string { return describeVisit(visit) })
-	if visits[0].Risk.AlertStatus.State != feed.Current {
+	if lo.SomeBy(visits, func(visit Visit) bool { return !visit.Risk.AlertStatus.IsConclusive() }) {
 		lines = append(lines, "Live alerts couldn't be checked.")
 	}
 	return notification.Request{

@@ -101,3 +101,13 @@ func TestBriefingPrecedesAnEarlyVisitAndNamesAMissingFeed(t *testing.T) {
 	expected := "7:00 AM, Unnamed place: no crime data\n1:00 PM, Home: no crime data\nLive alerts couldn't be checked."
 	require.Equal(t, []string{expected}, sendPrompts(server, user, "insight_briefing"))
 }
+
+func TestBriefingNamesAnIncompleteFeed(t *testing.T) {
+	t.Parallel()
+	server, feed := testserver.StartWithHazardFeed(t)
+	user := createHonoluluCommuter(server, 7*time.Hour)
+	feed.OverrideBody(fake.ZonesPath, nil)
+	feed.PublishAlert(fake.Alert{Center: home, UsesZone: true})
+
+	require.Contains(t, sendPrompts(server, user, "insight_briefing")[0], "Live alerts couldn't be checked.")
+}

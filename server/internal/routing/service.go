@@ -107,8 +107,11 @@ func (s *Service) PlanRoutes(ctx context.Context, request Request) (Plan, error)
 	cameras, cameraStatus := s.dependencies.Cameras.GetSnapshot()
 	plan := Plan{Sources: Sources{Closures: closureStatus, Cameras: cameraStatus}}
 	findAlerts := func(point geo.Point, at time.Time) []string {
-		var alerts []*hazard.Hazard
-		alerts, plan.Sources.Alerts = s.dependencies.Hazards.FindAlerts(point, at)
+		alerts, status := s.dependencies.Hazards.FindAlerts(point, at)
+		// A route can leave the feed's coverage, so its first inconclusive status stands.
+		if plan.Sources.Alerts.State == "" || plan.Sources.Alerts.IsConclusive() {
+			plan.Sources.Alerts = status
+		}
 		return lo.Map(alerts, func(alert *hazard.Hazard, _ int) string { return alert.Name })
 	}
 	plan.Routes = located.describeRoutes(selected, located.cameras.getIndex(located.graph, cameras, matchCameras), findAlerts)

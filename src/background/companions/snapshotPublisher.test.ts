@@ -1,5 +1,6 @@
 import {HOME, LEO_ID, MAYA_ID, START_TIME} from '@dev/testing/fixtures';
 import {createIncomingSosEvent, SosTestPhone} from '@dev/testing/sosFixtures';
+import {createFeedStatus} from '@dev/testing/stormFixtures';
 import {advanceTime} from '@dev/testing/TestPhone';
 
 import type {MapMember, ScoreResult} from '@/api/generated';
@@ -25,6 +26,7 @@ async function startPhone(score: Partial<ScoreResult> = {}) {
     at: START_TIME,
     score: 3,
     alerts: [],
+    alertFeed: createFeedStatus(),
     ...score,
   });
   phone.services.appState.setForeground(false);
@@ -129,6 +131,16 @@ it('does not show missing crime data as a low score', async () => {
   const phone = await startPhone({score: null});
 
   expect(findRow(phone, 'Worry Score')?.status).toBe('No crime data here');
+});
+
+it('does not call the score low while alerts may be missing', async () => {
+  const phone = await startPhone({
+    alertFeed: createFeedStatus({isIncomplete: true}),
+  });
+
+  expect(findRow(phone, 'Worry Score')?.status).toBe(
+    '3 of 10 · Alerts unknown',
+  );
 });
 
 it('shows a severe warning instead of the score, until it ends', async () => {

@@ -8,6 +8,7 @@ import type {
   SosEvent,
 } from '@/api/generated';
 import type {PendingCheckIn} from '@/domain/checkIn';
+import {isFeedConclusive} from '@/domain/describeFeedProblem';
 import {formatList} from '@/domain/formatText';
 import {formatTime} from '@/domain/formatTime';
 import {
@@ -108,10 +109,12 @@ function describeScore(result: ScoreResult, nowMs: number): RowContent {
     };
   }
   const {label, tone} = getRiskLevel(result.score);
+  // A widget has no room for both, and "Low" would rule out a warning.
+  const summary = isFeedConclusive(result.alertFeed) ? label : 'Alerts unknown';
   const status =
     result.score === null
       ? NO_CRIME_DATA_TEXT
-      : `${result.score} of 10 · ${label}`;
+      : `${result.score} of 10 · ${summary}`;
   return {status, isAlert: tone === 'danger', freshness};
 }
 

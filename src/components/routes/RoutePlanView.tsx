@@ -24,6 +24,14 @@ function getAdvice({code, field}: ApiError): string | undefined {
     : ADVICE_BY_CODE[code];
 }
 
+function describeMissingData({sources}: RoutePlan): string {
+  const problems = [
+    describeFeedProblem('Weather warnings', sources.alerts),
+    describeFeedProblem('Road closures', sources.closures),
+  ];
+  return problems.filter(Boolean).join(' ');
+}
+
 /** Shows `children` once there are routes, and otherwise why there are none. */
 export default function RoutePlanView({
   query,
@@ -36,13 +44,11 @@ export default function RoutePlanView({
       <EmptyState icon={RouteOffIcon} title={error.message} message={advice} />
     );
   }
-  const closureProblem =
-    query.data &&
-    describeFeedProblem('Road closures', query.data.sources.closures);
+  const missingData = query.data && describeMissingData(query.data);
   return (
     <>
       <QueryView query={query}>{() => children}</QueryView>
-      {closureProblem ? <Text variant="footnote">{closureProblem}</Text> : null}
+      {missingData ? <Text variant="footnote">{missingData}</Text> : null}
     </>
   );
 }

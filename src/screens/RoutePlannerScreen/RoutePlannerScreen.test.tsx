@@ -55,6 +55,19 @@ it('shows the age of an unreachable closure feed', async () => {
   expect(screen.getByText(/Road closures.*25 min ago/)).toBeVisible();
 });
 
+it('says that warnings on the route may be missing', async () => {
+  const phone = createRoutingPhone();
+  const plan = createTestPlan();
+  plan.sources.alerts = {...plan.sources.alerts, isIncomplete: true};
+  phone.api.respond('POST /routes', plan);
+
+  await renderPlanner(phone);
+
+  expect(
+    screen.getByText('Some weather warnings may be missing.'),
+  ).toBeVisible();
+});
+
 it('starts a trip on the selected route and opens Drive', async () => {
   const phone = createRoutingPhone();
   const {navigations} = await renderPlanner(phone);

@@ -2,12 +2,14 @@ import {HOME} from '@dev/testing/fixtures';
 import {renderScreen} from '@dev/testing/renderScreen';
 import {createTestScore} from '@dev/testing/scoreFixtures';
 import {
+  createStormFeeds,
   createStormReport,
   createTornadoWarning,
 } from '@dev/testing/stormFixtures';
 import {advanceTime, TestPhone} from '@dev/testing/TestPhone';
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import type {FeedStatus} from '@/api/generated';
 import {dismissedDeviceKeysAtom, suspectTrackersAtom} from '@/atoms/trackers';
 import {type DetectedDevice, groupByDevice} from '@/domain/trackers/sample';
 
@@ -66,6 +68,25 @@ it('says what Storms needs without a Home or a position', async () => {
 
   expect(screen.getByText('Needs your Home or location')).toBeOnTheScreen();
 });
+
+it.each<[Partial<FeedStatus>, Partial<FeedStatus>, string]>([
+  [{}, {}, 'No storms nearby'],
+  [{isIncomplete: true}, {}, "Can't check for every storm"],
+  [{}, {isIncomplete: true}, "Can't check for every storm"],
+  [{state: 'stale'}, {}, "Can't check for every storm"],
+  [{state: 'not_connected'}, {state: 'not_connected'}, 'Not connected'],
+])(
+  'summarizes empty alerts %j and cyclones %j as "%s"',
+  async (alerts, cyclones, expectedText) => {
+    const phone = new TestPhone();
+    const feeds = createStormFeeds({alerts, cyclones});
+    phone.api.respond('GET /storms', createStormReport({feeds}));
+
+    await renderScreen(phone, SafetyScreen);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('names the tier of locked features alone', async () => {
   await renderScreen(

@@ -7,9 +7,9 @@ import {
 } from '@dev/testing/fixtures';
 import {renderScreen} from '@dev/testing/renderScreen';
 import {
-  createFeedStatus,
   createHurricane,
   createSafetyCheck,
+  createStormFeeds,
   createStormReport,
   createTornadoWarning,
 } from '@dev/testing/stormFixtures';
@@ -55,15 +55,29 @@ describe('without a storm', () => {
     'does not claim calm with %s alerts and %s cyclones',
     async (alertState, cycloneState, expectedTitle) => {
       await renderStorms({
-        feeds: {
-          alerts: createFeedStatus({state: alertState}),
-          cyclones: createFeedStatus({state: cycloneState}),
-          shelters: createFeedStatus(),
-        },
+        feeds: createStormFeeds({
+          alerts: {state: alertState},
+          cyclones: {state: cycloneState},
+        }),
       });
 
       expect(screen.getByText(expectedTitle)).toBeVisible();
       expect(screen.queryByText(/No storms/)).toBeNull();
+    },
+  );
+
+  it.each([
+    ['alerts', 'Some weather warnings may be missing.', /No storms/],
+    ['shelters', 'Some shelter listings may be missing.', /None listed/],
+  ])(
+    'says that the %s are incomplete',
+    async (name, expectedText, unexpectedText) => {
+      await renderStorms({
+        feeds: createStormFeeds({[name]: {isIncomplete: true}}),
+      });
+
+      expect(screen.getByText(expectedText)).toBeVisible();
+      expect(screen.queryByText(unexpectedText)).toBeNull();
     },
   );
 

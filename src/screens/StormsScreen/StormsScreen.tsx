@@ -77,7 +77,7 @@ export default function StormsScreen({
                   onSelect={selectStorm}
                 />
                 <EvacuationSections report={report} storms={storms} />
-                <SourceNote feeds={report.feeds} />
+                <SourceNote />
               </>
             )}
           </QueryView>

@@ -30,7 +30,7 @@ export default function MapNotices() {
       <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
         <SosChips />
         <OwnScoreChip />
-        <StormChips />
+        <StormChips isLayerShown={layers.storms} />
         <HikeChip />
       </View>
       <PauseBanner />

@@ -5,6 +5,7 @@ import MapPinOffIcon from 'lucide-react-native/icons/map-pin-off';
 import type {StormReport} from '@/api/generated';
 import Card from '@/components/Card';
 import ListRow, {type ListRowProps} from '@/components/ListRow';
+import {hasConnectedStormFeed} from '@/domain/storms';
 
 interface Props {
   report: StormReport;
@@ -24,8 +25,7 @@ function describeAbsence(
   {feeds, origin}: StormReport,
   isCurrent: boolean,
 ): ListRowProps {
-  const stormFeeds = [feeds.alerts, feeds.cyclones];
-  if (stormFeeds.every(({state}) => state === 'not_connected')) {
+  if (!hasConnectedStormFeed(feeds)) {
     return {
       icon: CloudOffIcon,
       title: 'Storm alerts are not connected',
