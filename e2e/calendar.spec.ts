@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import dayjs from 'dayjs';
 
 import {expect, test} from './support/fixtures';
+import {computeDelayToLocalHourMs} from './support/localTime';
 
 test('shows a new event live and prompts its attendee to leave', async ({
   server,
@@ -13,7 +14,9 @@ test('shows a new event live and prompts its attendee to leave', async ({
   const {home} = server.landmarks;
   await teen.setGrant(parent, true);
   // A new event starts at the next full hour, which is then 55 minutes away.
-  await advanceTime(65 * 60_000 - (server.getTimeMs() % (60 * 60_000)));
+  await advanceTime(
+    computeDelayToLocalHourMs(server.getTimeMs(), 10) + 5 * 60_000,
+  );
   const teenPhone = await openPhone(teen, {position: home});
   const parentPhone = await openPhone(parent);
   await teenPhone.openLink('porchlight://calendar');
@@ -42,7 +45,8 @@ test('shows a new event live and prompts its attendee to leave', async ({
     parentPhone.page.getByTestId(`memberCard-${teen.id}`),
   ).toContainText('Soccer practice');
 
-  await advanceTime(43 * 60_000);
+  // The leave-by time is more than 10 minutes before the start, in any traffic.
+  await advanceTime(45 * 60_000);
   await teen.sendPing(home);
   await server.runJob('calendar:send-prompts');
 

@@ -1,5 +1,6 @@
 import type {DevServer} from './support/DevServer';
 import {expect, test} from './support/fixtures';
+import {computeDelayToLocalHourMs} from './support/localTime';
 import type {Phone} from './support/Phone';
 
 const getPin = ({page}: Phone, name: RegExp) =>
@@ -61,7 +62,10 @@ test('a member sees "Paused" within 30 s of a pause', async ({
 test('a drive reaches an open map and the access log', async ({
   server,
   openPhone,
+  advanceTime,
 }) => {
+  // At 21:00 the phone's date differs from the UTC date, and midnight cannot pass during the test.
+  await advanceTime(computeDelayToLocalHourMs(server.getTimeMs(), 21));
   const {parent, teen} = await createSharingFamily(server);
   const parentPhone = await openPhone(parent);
   await expect(

@@ -1,22 +1,9 @@
 import {expect, test} from './support/fixtures';
+import {computeDelayToLocalHourMs} from './support/localTime';
 import type {Phone} from './support/Phone';
 
 const HOUR_MS = 60 * 60_000;
 const OUTSIDE_TOWN = {lat: 44, lng: -74};
-
-const HOUR_FORMAT = new Intl.DateTimeFormat('en-GB', {
-  hour: 'numeric',
-  timeZone: 'America/New_York',
-});
-
-/** Steps by the hour, so that it also holds across a daylight-saving change. */
-function computeDelayToLocalHourMs(startMs: number, hour: number): number {
-  let delayMs = 0;
-  while (Number(HOUR_FORMAT.format(startMs + delayMs)) !== hour) {
-    delayMs += HOUR_MS;
-  }
-  return delayMs;
-}
 
 async function pickTime(phone: Phone, time: string) {
   await phone.page.getByRole('radio').last().click();
@@ -41,9 +28,8 @@ test('check 12: the score changes from 12:00 to 23:00 at ten incidents from 23:0
   await user.setHome(OUTSIDE_TOWN);
   const phone = await openPhone(user);
   const {page} = phone;
-  await page
-    .getByRole('group', {name: 'Family map'})
-    .click({delay: 1500, position: {x: 120, y: 340}});
+  const map = page.getByRole('group', {name: 'Family map'});
+  await phone.hold(map, 1000, {x: 120, y: 340});
 
   await pickTime(phone, '12:00');
   await expect(page.getByText('Low at 12 PM')).toBeVisible();

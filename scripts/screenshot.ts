@@ -20,7 +20,7 @@ USER is Dana (default), Maya, Leo, Sam, Rosa, "new" (free, no circle) or "none" 
   wait:TEXT        wait until this text is visible
   post:PATH[=JSON] call the dev server's POST /dev/PATH
   offline:         disconnect the phone
-  save:NAME        write NAME.png: light and dark, 320, 390 and 430 wide`;
+  save:NAME        write NAME.png: light and dark, 320, 390 and 430 wide, and with the largest text`;
 
 const HOLD_DURATION_MS = 2000;
 

@@ -2,6 +2,7 @@ import {createApiClient} from '@/api/client';
 import {SIGNED_IN_ROUTES} from '@/navigation/routes';
 
 import {createDeviceFakes} from '../fakes/createDeviceFakes';
+import {FontScaleEmulator} from '../preview/FontScaleEmulator';
 import {API_URL} from '../preview/services/apiProxy';
 import {BrowserTokenStore} from '../preview/services/storage';
 import {Movement} from './Movement';
@@ -28,6 +29,7 @@ export function createSimulator() {
 
   return {
     ...fakes,
+    fontScaleEmulator: new FontScaleEmulator(),
     /** The path pattern of each stack screen that a `porchlight://` link opens. */
     linkPaths: SIGNED_IN_ROUTES.flatMap(route => route.path ?? []),
     movement,

@@ -17,6 +17,15 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 
+// Node reads its locale from the environment before any configuration runs.
+jest.mock('@/domain/locale', () => ({
+  ...jest.requireActual('@/domain/locale'),
+  DEVICE_REGION: 'US',
+  USES_MILES: true,
+  USES_FAHRENHEIT: true,
+  USES_24_HOUR_CLOCK: false,
+}));
+
 setUpTests();
 notifyManager.setNotifyFunction(notify => act(notify));
 // In simulated time. It covers the API client's retries.

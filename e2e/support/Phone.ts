@@ -1,11 +1,15 @@
-import type {Browser, Locator, Page} from '@playwright/test';
+import {type Browser, expect, type Locator, type Page} from '@playwright/test';
 
 import type {FakePosition} from '../../dev/fakes/location';
 import {STORAGE_KEYS} from '../../dev/preview/storageKeys';
 import type {Simulator} from '../../dev/simulator/createSimulator';
 import type {PhoneState} from '../../dev/simulator/phoneState';
 import type {DevServer} from './DevServer';
-import {captureScreenshots, DEFAULT_VIEWPORT} from './screenshots';
+import {
+  captureScreenshots,
+  DEFAULT_VIEWPORT,
+  setFontScale,
+} from './screenshots';
 import type {TestUser} from './TestUser';
 
 /** The app in a browser context of its own. */
@@ -88,6 +92,10 @@ export class Phone {
     );
   }
 
+  setFontScale(fontScale: number) {
+    return setFontScale(this.page, fontScale);
+  }
+
   /** Opens a `porchlight://` link. */
   openLink(url: string) {
     return this.simulate(
@@ -108,13 +116,19 @@ export class Phone {
       .fill(text);
   }
 
-  /** Presses the center of `target` while the phone's clock advances by exactly `durationMs`. */
-  async hold(target: Locator, durationMs: number) {
-    await target.hover();
+  /** Presses `target` at `position` or its center while the phone's clock advances by exactly `durationMs`. */
+  async hold(
+    target: Locator,
+    durationMs: number,
+    position?: {x: number; y: number},
+  ) {
+    await target.hover({position});
     // pauseAt rejects a time that has passed when the call reaches the page.
-    await this.page.clock.pauseAt(
-      await this.page.evaluate(() => Date.now() + 2000),
-    );
+    await expect(async () =>
+      this.page.clock.pauseAt(
+        await this.page.evaluate(() => Date.now() + 2000),
+      ),
+    ).toPass();
     await this.page.mouse.down();
     await this.page.clock.runFor(durationMs);
     await this.page.mouse.up();

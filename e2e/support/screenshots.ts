@@ -5,12 +5,11 @@ import {expect, type Page} from '@playwright/test';
 import {DARK_COLORS, LIGHT_COLORS} from '@/constants/theme';
 
 export const DEFAULT_VIEWPORT = {width: 390, height: 844};
+export const SMALL_VIEWPORT = {width: 320, height: 640};
+/** iOS's largest setting. Each Text of the app limits it. */
+export const LARGEST_FONT_SCALE = 3.571;
 
-const VIEWPORTS = [
-  {width: 320, height: 640},
-  DEFAULT_VIEWPORT,
-  {width: 430, height: 932},
-];
+const VIEWPORTS = [SMALL_VIEWPORT, DEFAULT_VIEWPORT, {width: 430, height: 932}];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const LAYOUT_DELAY_MS = 400;
 const THEME_TIMEOUT_MS = 3000;
@@ -31,7 +30,20 @@ async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   }).toPass({timeout: 10 * THEME_TIMEOUT_MS});
 }
 
-/** Writes `name`.png, which shows the screen in light and dark at three widths, side by side. */
+export function setFontScale(page: Page, fontScale: number) {
+  return page.evaluate(
+    value => window.simulator.fontScaleEmulator.setFontScale(value),
+    fontScale,
+  );
+}
+
+async function captureImageTag(page: Page): Promise<string> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  const image = await page.screenshot();
+  return `<img src="data:image/png;base64,${image.toString('base64')}">`;
+}
+
+/** Writes `name`.png: the screen in light and dark at three widths, then with the largest text. */
 export async function captureScreenshots(
   page: Page,
   outputDirectory: string,
@@ -42,15 +54,15 @@ export async function captureScreenshots(
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await setColorScheme(page, colorScheme);
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      const image = await page.screenshot();
-      imageTags.push(
-        `<img src="data:image/png;base64,${image.toString('base64')}">`,
-      );
+      imageTags.push(await captureImageTag(page));
     }
   }
-  await page.setViewportSize(DEFAULT_VIEWPORT);
   await setColorScheme(page, 'light');
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await setFontScale(page, LARGEST_FONT_SCALE);
+  imageTags.push(await captureImageTag(page));
+  await setFontScale(page, 1);
+  await page.setViewportSize(DEFAULT_VIEWPORT);
 
   const outputPath = path.resolve(outputDirectory, `${name}.png`);
   const montage = await page.context().browser()!.newPage();

@@ -9,9 +9,11 @@ import {useSimulator} from '../SimulatorProvider';
 const PLATFORM_LABELS = {android: 'Android', ios: 'iOS'};
 const COLOR_SCHEME_LABELS = {'': 'System', light: 'Light', dark: 'Dark'};
 const WIDTH_LABELS = {'320px': '320', '': '390', '430px': '430'};
+const FONT_SCALE_LABELS = {'1.0': '100%', '1.5': '150%', '2.0': '200%'};
 
 export function DeviceControls() {
-  const {appState, device, linking, network} = useSimulator();
+  const {appState, device, fontScaleEmulator, linking, network} =
+    useSimulator();
   const [link, setLink] = useState('porchlight://');
   // A frame's color-scheme sets prefers-color-scheme for the page inside it.
   const frameStyle = (window.frameElement as HTMLElement).style;
@@ -49,6 +51,14 @@ export function DeviceControls() {
         value={frameStyle.width}
         optionLabels={WIDTH_LABELS}
         onChange={width => (frameStyle.width = width)}
+      />
+      <Select<string>
+        label="Text size"
+        value={fontScaleEmulator.fontScale.toFixed(1)}
+        optionLabels={FONT_SCALE_LABELS}
+        onChange={fontScale =>
+          fontScaleEmulator.setFontScale(Number(fontScale))
+        }
       />
       <Select
         label="Platform"
