@@ -13,7 +13,7 @@ interface Props {
 export default function Badge({label, tone = 'primary'}: Props) {
   const {text, tint} = TONE_CLASSES[tone];
   return (
-    <View className={mergeClasses('rounded-md px-2 py-1', tint)}>
+    <View className={mergeClasses('max-w-full rounded-md px-2 py-1', tint)}>
       <Text className={mergeClasses('font-semibold text-sm', text)}>
         {label}
       </Text>

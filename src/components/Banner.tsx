@@ -3,6 +3,7 @@ import InfoIcon from 'lucide-react-native/icons/info';
 import {View} from 'react-native';
 
 import {type Tone, TONE_CLASSES} from '@/constants/tones';
+import {useIsTextLarge} from '@/hooks/useFontScale';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 import Icon from './Icon';
@@ -28,22 +29,36 @@ export default function Banner({
   action,
 }: Props) {
   const {text, tint} = TONE_CLASSES[tone];
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       aria-live="polite"
       className={mergeClasses(
-        'min-h-11 flex-row items-center gap-3 rounded-xl px-3.5',
+        'min-h-11 flex-row items-center gap-x-3 rounded-xl px-3.5',
+        isTextLarge && 'flex-wrap',
         tint,
       )}>
-      <Icon icon={icon} color={tone} />
-      <Text className={mergeClasses('flex-1 py-3 font-semibold text-sm', text)}>
+      {!isTextLarge && <Icon icon={icon} color={tone} />}
+      <Text
+        className={mergeClasses(
+          'py-3 font-semibold text-sm',
+          isTextLarge ? 'shrink grow' : 'flex-1',
+          text,
+        )}>
         {message}
       </Text>
       {action && (
         <Touchable
           onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[45%] justify-center py-2">
-          <Text className="text-right font-semibold text-sm text-primary">
+          className={mergeClasses(
+            'min-h-11 min-w-11 shrink justify-center py-2',
+            !isTextLarge && 'max-w-[45%]',
+          )}>
+          <Text
+            className={mergeClasses(
+              'font-semibold text-sm text-primary',
+              !isTextLarge && 'text-right',
+            )}>
             {action.label}
           </Text>
         </Touchable>

@@ -1,6 +1,9 @@
 import {View} from 'react-native';
 
 import DateTimeField from '@/components/DateTimeField';
+import {useFontScale} from '@/hooks/useFontScale';
+
+const MIN_FIELD_WIDTH = 136;
 
 interface Props {
   label: string;
@@ -17,9 +20,10 @@ export default function InstantFields({
   error,
   ...valueProps
 }: Props) {
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
     <View className="flex-row flex-wrap gap-2">
-      <View className="grow-[2] basis-[136px]">
+      <View className="grow-[2]" style={{flexBasis}}>
         <DateTimeField
           mode="date"
           label={`${label} date`}
@@ -28,7 +32,7 @@ export default function InstantFields({
         />
       </View>
       {hasTime && (
-        <View className="grow basis-[136px]">
+        <View className="grow" style={{flexBasis}}>
           <DateTimeField mode="time" label={`${label} time`} {...valueProps} />
         </View>
       )}

@@ -4,6 +4,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import type {Tone} from '@/constants/tones';
+import {useIsTextLarge} from '@/hooks/useFontScale';
+import {mergeClasses} from '@/utils/mergeClasses';
 
 import Icon from './Icon';
 import IconTile from './IconTile';
@@ -13,7 +15,7 @@ import Touchable from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** Drawn in a tile of `tone`. `leading` takes anything else, such as an Avatar. */
+  /** Drawn in a tile of `tone`, unless the text is large. `leading` takes anything else, such as an Avatar. */
   icon?: LucideIcon;
   tone?: Tone;
   leading?: ReactNode;
@@ -33,14 +35,21 @@ export default function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View className="flex-1">
-        <Text variant="label">{title}</Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      {icon ? !isTextLarge && <IconTile icon={icon} tone={tone} /> : leading}
+      <View
+        className={mergeClasses(
+          'flex-1 flex-row items-center gap-x-3 gap-y-1',
+          isTextLarge && 'flex-wrap',
+        )}>
+        <View className={isTextLarge ? 'w-full' : 'flex-1'}>
+          <Text variant="label">{title}</Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   if (!onPress) {

@@ -1,11 +1,14 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {type PropsWithChildren, type ReactNode, useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useBottomInset} from '@/hooks/useBottomInset';
 import {mergeClasses} from '@/utils/mergeClasses';
 
+import FontScaleLimit from './FontScaleLimit';
 import ScreenHeader from './ScreenHeader';
+import ScreenScrollView from './ScreenScrollView';
 
 interface Props {
   /** Without a title there is no header. */
@@ -29,32 +32,32 @@ export default function Screen({
 }: PropsWithChildren<Props>) {
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const safeAreaPadding = {
+  const bottomInset = useBottomInset();
+  const padding = {
     paddingTop: insets.top,
-    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingBottom: isTab ? 0 : bottomInset,
   };
   return (
-    <View className="flex-1 bg-surface" style={safeAreaPadding}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
-        {title !== undefined && (
+    <View testID="screen" className="flex-1 bg-surface" style={padding}>
+      {title !== undefined && (
+        <FontScaleLimit>
           <ScreenHeader title={title} isTab={isTab} trailing={headerTrailing} />
-        )}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={mergeClasses(
-              'grow gap-5 px-5 pb-6 pt-2',
-              contentClassName,
-            )}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View className={mergeClasses('flex-1', contentClassName)}>
-            {children}
-          </View>
-        )}
-        {footer ? <View className="gap-2 px-5 py-3">{footer}</View> : null}
-      </KeyboardAvoidingView>
+        </FontScaleLimit>
+      )}
+      {isScrollable ? (
+        <ScreenScrollView className={contentClassName}>
+          {children}
+        </ScreenScrollView>
+      ) : (
+        <View className={mergeClasses('flex-1', contentClassName)}>
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <View className="shrink gap-2 px-5 py-3">
+          <FontScaleLimit>{footer}</FontScaleLimit>
+        </View>
+      ) : null}
     </View>
   );
 }

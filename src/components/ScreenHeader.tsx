@@ -3,6 +3,7 @@ import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {useIsTextLarge} from '@/hooks/useFontScale';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 import IconButton from './IconButton';
@@ -16,6 +17,7 @@ interface Props {
 
 export default function ScreenHeader({title, isTab, trailing}: Props) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const hasBackButton = !isTab && navigation.canGoBack();
   return (
     <View
@@ -32,7 +34,7 @@ export default function ScreenHeader({title, isTab, trailing}: Props) {
       )}
       <Text
         variant="title"
-        numberOfLines={1}
+        numberOfLines={isTextLarge ? 2 : 1}
         className={mergeClasses('flex-1', !isTab && 'font-semibold text-xl')}>
         {title}
       </Text>

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {mergeClasses} from '@/utils/mergeClasses';
 
+import FontScaleLimit from './FontScaleLimit';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -29,13 +30,15 @@ export default function SegmentedControl<Value extends string>({
             'min-h-11 flex-1 items-center justify-center rounded-lg',
             option === value ? 'bg-surface' : 'bg-fill',
           )}>
-          <Text
-            className={mergeClasses(
-              'font-semibold text-sm',
-              option !== value && 'text-muted',
-            )}>
-            {labels[option]}
-          </Text>
+          <FontScaleLimit>
+            <Text
+              className={mergeClasses(
+                'text-center font-semibold text-sm',
+                option !== value && 'text-muted',
+              )}>
+              {labels[option]}
+            </Text>
+          </FontScaleLimit>
         </Touchable>
       ))}
     </View>

@@ -1,3 +1,4 @@
+import {use, useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {
   type Control,
   type FieldPath,
@@ -8,10 +9,15 @@ import {TextInput, type TextInputProps} from 'react-native';
 
 import {type TextSchemaName, validateText} from '@/api/formRules';
 import {useColors} from '@/hooks/useColors';
+import {useFontScale} from '@/hooks/useFontScale';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 import FieldFrame from './FieldFrame';
+import {ScrollIntoViewContext} from './ScreenScrollView';
 import {MAX_FONT_SCALE} from './Text';
+
+// Two lines of a hint or an error.
+const MESSAGE_HEIGHT = 46;
 
 interface Props<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -40,14 +46,33 @@ export default function TextField<Values extends FieldValues>({
     name,
     rules: schema && {validate: text => validateText(schema, text)},
   });
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [height, setHeight] = useState(0);
+  const messageHeight = MESSAGE_HEIGHT * useFontScale();
+  const scrollIntoView = use(ScrollIntoViewContext);
+
+  useImperativeHandle(field.ref, () => inputRef.current);
+  // `height` changes as a multiline field grows.
+  useEffect(() => {
+    if (isFocused) {
+      scrollIntoView(inputRef.current, messageHeight);
+    }
+  }, [isFocused, height, messageHeight, scrollIntoView]);
+
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
       <TextInput
-        ref={field.ref}
+        ref={inputRef}
         aria-label={label}
         value={field.value}
         onChangeText={text => field.onChange(normalizeText(text))}
-        onBlur={field.onBlur}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          field.onBlur();
+        }}
+        onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className={mergeClasses(

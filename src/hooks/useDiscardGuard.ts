@@ -3,8 +3,11 @@ import {useRef} from 'react';
 
 import {useConfirm} from '@/modals/ConfirmProvider';
 
-/** Asks before leaving a form with unsaved changes. Returns a function that leaves without asking. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+/**
+ * Asks before leaving a form with unsaved changes. Returns a function that leaves without asking,
+ * by default to the previous screen.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isSaved = useRef(false);
@@ -23,8 +26,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
     }
   });
 
-  return () => {
+  return (navigate: () => void = navigation.goBack) => {
     isSaved.current = true;
-    navigation.goBack();
+    navigate();
   };
 }

@@ -20,7 +20,7 @@ export function useFormSubmit<Values extends FieldValues>(
         if (field === undefined || !(field in values)) {
           throw error;
         }
-        form.setError(field as Path<Values>, {message});
+        form.setError(field as Path<Values>, {message}, {shouldFocus: true});
       }
     },
   });

@@ -10,12 +10,14 @@ import Countdown from '@/components/sos/Countdown';
 import Text from '@/components/Text';
 import type {PendingCheckIn} from '@/domain/checkIn';
 import {useBackButton} from '@/hooks/useBackButton';
+import {useIsTextLarge} from '@/hooks/useFontScale';
 import {useSosContacts} from '@/hooks/useSosContacts';
 import {useSession} from '@/runtime/SessionProvider';
 
 export default function CrashPrompt({checkIn}: {checkIn: PendingCheckIn}) {
   const session = useSession();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const hasNoContacts = useSosContacts()?.every(
     ({isAlertable}) => !isAlertable,
   );
@@ -31,7 +33,7 @@ export default function CrashPrompt({checkIn}: {checkIn: PendingCheckIn}) {
       className="absolute inset-0 bg-surface"
       style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
       <ScrollView contentContainerClassName="grow items-center justify-center gap-4 p-5">
-        <Icon icon={CarIcon} color="danger" size={40} />
+        {!isTextLarge && <Icon icon={CarIcon} color="danger" size={40} />}
         <Text variant="title" className="text-center">
           Were you in a crash?
         </Text>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import XIcon from 'lucide-react-native/icons/x';
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {SosEvent} from '@/api/generated';
@@ -28,6 +28,8 @@ export default function IncomingSosAlert({event}: {event: SosEvent}) {
   const {haptics} = session.services;
 
   useEffect(() => {
+    // On a small phone the keyboard would cover the buttons.
+    Keyboard.dismiss();
     haptics.trigger('warning');
     AccessibilityInfo.announceForAccessibility(headline);
   }, [haptics, headline]);
@@ -69,7 +71,7 @@ export default function IncomingSosAlert({event}: {event: SosEvent}) {
           label="I'm responding"
           variant="secondary"
           isCompact
-          className="grow"
+          className="grow px-1"
           onPress={() => {
             acknowledgeSos(session, event.id);
             openDetails();
@@ -79,7 +81,7 @@ export default function IncomingSosAlert({event}: {event: SosEvent}) {
           label="Details"
           variant="emergency"
           isCompact
-          className="grow border border-white"
+          className="grow border border-white px-1"
           onPress={openDetails}
         />
       </View>

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {use, useMemo, useSyncExternalStore} from 'react';
 
+import FontScaleLimit from '@/components/FontScaleLimit';
 import {useColors} from '@/hooks/useColors';
 import {ConfirmProvider} from '@/modals/ConfirmProvider';
 import EmergencyOverlays from '@/modals/EmergencyOverlays';
@@ -44,7 +45,7 @@ export default function RootNavigator({runtimePromise}: Props) {
             )}
           </ConfirmProvider>
           {/* Last, so that they cover every screen and sheet. */}
-          {session && <EmergencyOverlays />}
+          <FontScaleLimit>{session && <EmergencyOverlays />}</FontScaleLimit>
         </NavigationContainer>
       </SessionProvider>
     </RuntimeProvider>

@@ -4,13 +4,17 @@ import Button from '@/components/Button';
 import ErrorBanner from '@/components/ErrorBanner';
 import Screen from '@/components/Screen';
 import TextField from '@/components/TextField';
+import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useFormSubmit} from '@/hooks/useFormSubmit';
 
 interface Props {
   title: string;
   submitLabel: string;
   initialName?: string;
-  onSave(values: {name: string}): Promise<void>;
+  onSave(
+    values: {name: string},
+    leaveScreen: ReturnType<typeof useDiscardGuard>,
+  ): Promise<void>;
 }
 
 export default function CircleNameForm({
@@ -20,7 +24,10 @@ export default function CircleNameForm({
   onSave,
 }: Props) {
   const form = useForm({defaultValues: {name: initialName}});
-  const {submit, isSubmitting, error} = useFormSubmit(form, onSave);
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const {submit, isSubmitting, error} = useFormSubmit(form, values =>
+    onSave(values, leaveScreen),
+  );
   return (
     <Screen
       title={title}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
 import {type TextInputProps, View} from 'react-native';
 
+import FontScaleLimit from '@/components/FontScaleLimit';
 import Text from '@/components/Text';
 import TextField from '@/components/TextField';
 import Touchable from '@/components/Touchable';
@@ -36,7 +37,9 @@ export default function PasswordField<Values extends FieldValues>({
         aria-label={`${action} ${fieldProps.label.toLowerCase()}`}
         onPress={() => setIsVisible(!isVisible)}
         className="absolute -top-3 right-0 min-h-11 min-w-11 items-end justify-center">
-        <Text className="font-semibold text-sm text-primary">{action}</Text>
+        <FontScaleLimit>
+          <Text className="font-semibold text-sm text-primary">{action}</Text>
+        </FontScaleLimit>
       </Touchable>
     </View>
   );

@@ -7,6 +7,7 @@ import Icon from '@/components/Icon';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import {formatTimeOrDay} from '@/domain/chat/formatTimeOrDay';
+import {useIsTextLarge} from '@/hooks/useFontScale';
 import {useMemberName} from '@/hooks/useMemberName';
 import {formatUnreadCount} from '@/hooks/useThreads';
 import {mergeClasses} from '@/utils/mergeClasses';
@@ -21,6 +22,11 @@ export default function ThreadRow({thread, onPress}: Props) {
   const senderName = useMemberName(lastMessage?.senderId);
   const prefix =
     senderName && lastMessage?.senderId !== peerId ? `${senderName}: ` : '';
+  const isTextLarge = useIsTextLarge();
+  const lineCount = isTextLarge ? 2 : 1;
+  const time = lastMessage && (
+    <Text variant="footnote">{formatTimeOrDay(lastMessage.sentAt)}</Text>
+  );
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3 py-3">
       {kind === 'circle' ? (
@@ -31,22 +37,21 @@ export default function ThreadRow({thread, onPress}: Props) {
         <Avatar name={title} userId={peerId} size={48} />
       )}
       <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={lineCount}>
           {title}
         </Text>
         <Text
           variant="caption"
-          numberOfLines={1}
+          numberOfLines={lineCount}
           className={mergeClasses(
             unreadCount > 0 && 'font-semibold text-text',
           )}>
           {lastMessage ? prefix + lastMessage.text : 'No messages yet'}
         </Text>
+        {isTextLarge && time}
       </View>
       <View className="items-end gap-1">
-        {lastMessage && (
-          <Text variant="footnote">{formatTimeOrDay(lastMessage.sentAt)}</Text>
-        )}
+        {!isTextLarge && time}
         {unreadCount > 0 && (
           <View className="min-w-5 rounded-full bg-primary px-1.5 py-0.5">
             <Text

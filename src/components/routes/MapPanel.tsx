@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {type DimensionValue, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import FontScaleLimit from '@/components/FontScaleLimit';
 import {FLOATING_SHADOW} from '@/constants/theme';
 
 /** The map continues this far behind the panel's rounded corners. */
@@ -30,10 +31,12 @@ export default function MapPanel({
           paddingBottom: insets.bottom + 12,
         },
       ]}>
-      <ScrollView className="grow-0" contentContainerClassName="gap-2.5 px-5">
-        {children}
-      </ScrollView>
-      {footer ? <View className="gap-2 px-5 pt-3">{footer}</View> : null}
+      <FontScaleLimit>
+        <ScrollView className="grow-0" contentContainerClassName="gap-2.5 px-5">
+          {children}
+        </ScrollView>
+        {footer ? <View className="gap-2 px-5 pt-3">{footer}</View> : null}
+      </FontScaleLimit>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import Badge from '@/components/Badge';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import {getRiskLevel} from '@/domain/riskLevel';
+import {useIsTextLarge} from '@/hooks/useFontScale';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 interface Props {
@@ -24,6 +25,7 @@ export default function RouteOptionCard({
   isDisabled,
   onPress,
 }: Props) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       role="radio"
@@ -31,12 +33,12 @@ export default function RouteOptionCard({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={mergeClasses(
-        'flex-row items-center gap-2 rounded-xl',
+        'flex-row flex-wrap items-center gap-2 rounded-xl',
         isSelected
           ? 'border-2 border-primary bg-surface px-[13px] py-[9px]'
           : 'border border-border bg-surface px-3.5 py-2.5',
       )}>
-      <View className="flex-1">
+      <View className={isTextLarge ? 'w-full' : 'flex-1'}>
         <Text variant="label">{title}</Text>
         <Text variant="caption">{subtitle}</Text>
       </View>

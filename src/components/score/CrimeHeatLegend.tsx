@@ -25,7 +25,7 @@ export default function CrimeHeatLegend({viewport}: Props) {
   return (
     <View
       style={FLOATING_SHADOW}
-      className="pointer-events-none self-start rounded-full bg-surface px-3 py-1.5">
+      className="pointer-events-none max-w-full self-start rounded-full bg-surface px-3 py-1.5">
       {state === 'covered' ? (
         <View
           accessible
@@ -42,7 +42,9 @@ export default function CrimeHeatLegend({viewport}: Props) {
               />
             ))}
           </View>
-          <Text variant="footnote">More crime reports</Text>
+          <Text variant="footnote" className="shrink">
+            More crime reports
+          </Text>
         </View>
       ) : (
         <Text variant="footnote">{NOTICES[state]}</Text>

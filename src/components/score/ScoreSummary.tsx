@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {ScoreResult} from '@/api/generated';
 import Text from '@/components/Text';
 import {findSevereWarning, formatScoreHeadline} from '@/domain/scoreText';
+import {useIsTextLarge} from '@/hooks/useFontScale';
 import {useNow} from '@/hooks/useNow';
 import {mergeClasses} from '@/utils/mergeClasses';
 
@@ -18,14 +19,16 @@ interface Props {
 
 export default function ScoreSummary({result, caption, isCompact}: Props) {
   const nowMs = useNow();
-  const alignment = isCompact ? 'text-left' : 'text-center';
+  const isTextLarge = useIsTextLarge();
+  const isRow = isCompact && !isTextLarge;
+  const alignment = isRow ? 'text-left' : 'text-center';
   return (
     <View
-      className={
-        isCompact
-          ? 'shrink grow flex-row items-center gap-4'
-          : 'items-center gap-2'
-      }>
+      className={mergeClasses(
+        'items-center',
+        isCompact && 'shrink grow',
+        isRow ? 'flex-row gap-4' : 'gap-2',
+      )}>
       <ScoreRing
         score={result.score}
         tone={getScoreTone(result, nowMs)}

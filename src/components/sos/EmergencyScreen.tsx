@@ -4,6 +4,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import FontScaleLimit from '@/components/FontScaleLimit';
 import IconButton from '@/components/IconButton';
 import Text from '@/components/Text';
 
@@ -35,19 +36,23 @@ export default function EmergencyScreen({
             onPress={navigation.goBack}
           />
           <View className="flex-1 pt-1.5">
-            <Text
-              variant="title"
-              aria-live="polite"
-              numberOfLines={3}
-              className="text-white">
-              {title}
-            </Text>
-            <Text className="text-white">{subtitle}</Text>
+            <FontScaleLimit>
+              <Text
+                variant="title"
+                aria-live="polite"
+                numberOfLines={3}
+                className="text-white">
+                {title}
+              </Text>
+              <Text className="text-white">{subtitle}</Text>
+            </FontScaleLimit>
           </View>
         </View>
       </View>
       <ScrollView>{children}</ScrollView>
-      <View className="gap-2 px-5 py-3">{footer}</View>
+      <View className="gap-2 px-5 py-3">
+        <FontScaleLimit>{footer}</FontScaleLimit>
+      </View>
     </View>
   );
 }

@@ -9,7 +9,10 @@ export default function CreateCircleScreen() {
     <CircleNameForm
       title="Create a circle"
       submitLabel="Create circle"
-      onSave={async body => enterCircle(await api.post('/circle', {body}))}
+      onSave={async (body, leaveScreen) => {
+        const circle = await api.post('/circle', {body});
+        leaveScreen(() => enterCircle(circle));
+      }}
     />
   );
 }

@@ -79,7 +79,7 @@ export default function EventFormScreen({
         schema="EventNotes"
         multiline
         textAlignVertical="top"
-        className="min-h-24"
+        className="max-h-36 min-h-24"
       />
     </Screen>
   );

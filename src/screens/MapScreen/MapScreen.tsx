@@ -2,7 +2,9 @@ import {useAtomValue} from 'jotai';
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
+import FontScaleLimit from '@/components/FontScaleLimit';
 import SosButton from '@/components/sos/SosButton';
+import {useIsTextLarge} from '@/hooks/useFontScale';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 import {selectionAtom} from './atoms';
@@ -26,7 +28,10 @@ export default function MapScreen() {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [carouselHeight, setCarouselHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const isRowLayout = !selection && windowHeight < MIN_COLUMN_LAYOUT_HEIGHT;
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const isTextLarge = useIsTextLarge();
+  const isRowLayout =
+    !selection && (windowHeight < MIN_COLUMN_LAYOUT_HEIGHT || isTextLarge);
   const bottom = selection && sheetHeight > 0 ? sheetHeight : carouselHeight;
   const padding = {
     top: Math.min(headerHeight, windowHeight * MAX_TOP_PADDING_FRACTION),
@@ -38,14 +43,17 @@ export default function MapScreen() {
   return (
     <View className="flex-1 overflow-hidden bg-fill">
       <FamilyMap padding={padding} />
-      <MapHeader
-        isCompact={selection !== null}
-        onHeightChange={setHeaderHeight}
-      />
-      <CardCarousel
-        isHidden={selection !== null}
-        onHeightChange={setCarouselHeight}
-      />
+      <FontScaleLimit>
+        <MapHeader
+          bottomInset={bottom + controlsHeight}
+          isCompact={selection !== null}
+          onHeightChange={setHeaderHeight}
+        />
+        <CardCarousel
+          isHidden={selection !== null}
+          onHeightChange={setCarouselHeight}
+        />
+      </FontScaleLimit>
       {selection && (
         <MapSheet onHeightChange={setSheetHeight}>
           <SelectionDetails selection={selection} />
@@ -58,6 +66,9 @@ export default function MapScreen() {
           'absolute right-5 gap-2 pb-3',
           isRowLayout ? 'flex-row items-center' : 'flex-col items-end',
         )}
+        onLayout={({nativeEvent}) =>
+          setControlsHeight(nativeEvent.layout.height)
+        }
         style={{bottom}}>
         {!selection && <MapControls />}
         <SosButton />

@@ -1,12 +1,9 @@
 import {refetchResource} from '@/api/queryCache';
 import CircleNameForm from '@/components/account/CircleNameForm';
 import {useCircle} from '@/hooks/useCircle';
-import type {StackScreenProps} from '@/navigation/types';
 import {useSession} from '@/runtime/SessionProvider';
 
-export default function RenameCircleScreen({
-  navigation,
-}: StackScreenProps<'RenameCircle'>) {
+export default function RenameCircleScreen() {
   const {api, queryClient} = useSession();
   const circle = useCircle().data;
   return (
@@ -14,10 +11,10 @@ export default function RenameCircleScreen({
       title="Rename circle"
       submitLabel="Save"
       initialName={circle?.name}
-      onSave={async body => {
+      onSave={async (body, leaveScreen) => {
         await api.patch('/circle', {body});
         await refetchResource(queryClient, 'circle');
-        navigation.goBack();
+        leaveScreen();
       }}
     />
   );

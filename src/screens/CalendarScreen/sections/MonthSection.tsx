@@ -9,6 +9,8 @@ import QueryView from '@/components/QueryView';
 import Text from '@/components/Text';
 import {formatIsoDate, groupEventsByDate, listDays} from '@/domain/calendar';
 import {formatDay} from '@/domain/formatTime';
+import {useIsTextLarge} from '@/hooks/useFontScale';
+import {mergeClasses} from '@/utils/mergeClasses';
 
 import EventCard from '../components/EventCard';
 import MonthGrid from '../components/MonthGrid';
@@ -22,6 +24,7 @@ interface Props {
 
 export default function MonthSection(props: Props) {
   const {today, selectedDate, onSelect} = props;
+  const isTextLarge = useIsTextLarge();
   const month = dayjs(selectedDate).startOf('month');
   const nextMonth = month.add(1, 'month');
   const query = useEvents(month, nextMonth);
@@ -32,8 +35,15 @@ export default function MonthSection(props: Props) {
   const selectedEvents = eventsByDate.get(selectedDate) ?? [];
   return (
     <ScrollView className="-mx-5" contentContainerClassName="gap-2 px-5 pb-6">
-      <View className="-mr-2 flex-row items-center">
-        <Text variant="heading" aria-live="polite" className="flex-1">
+      <View
+        className={mergeClasses(
+          '-mr-2 flex-row items-center justify-end',
+          isTextLarge && 'flex-wrap',
+        )}>
+        <Text
+          variant="heading"
+          aria-live="polite"
+          className={isTextLarge ? 'w-full' : 'flex-1'}>
           {month.format('MMMM YYYY')}
         </Text>
         {selectedDate !== today && (

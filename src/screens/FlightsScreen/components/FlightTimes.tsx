@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import type {Flight} from '@/api/generated';
 import Badge from '@/components/Badge';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
 import {formatDay, formatTime} from '@/domain/formatTime';
@@ -15,11 +16,13 @@ export default function FlightTimes({flight}: {flight: Flight}) {
   return (
     <View>
       <View className="flex-row items-center gap-3">
-        <Text className="font-bold text-2xl">{origin.code}</Text>
-        <View className="h-px flex-1 bg-border" />
-        <Icon icon={PlaneIcon} color="primary" />
-        <View className="h-px flex-1 bg-border" />
-        <Text className="font-bold text-2xl">{destination.code}</Text>
+        <FontScaleLimit>
+          <Text className="font-bold text-2xl">{origin.code}</Text>
+          <View className="h-px flex-1 bg-border" />
+          <Icon icon={PlaneIcon} color="primary" />
+          <View className="h-px flex-1 bg-border" />
+          <Text className="font-bold text-2xl">{destination.code}</Text>
+        </FontScaleLimit>
       </View>
       <View className="flex-row gap-2">
         <View className="flex-1">

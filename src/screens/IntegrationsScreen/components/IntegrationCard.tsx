@@ -1,4 +1,5 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import {View} from 'react-native';
 
 import Card from '@/components/Card';
 import Icon from '@/components/Icon';
@@ -19,10 +20,12 @@ export default function IntegrationCard({
   return (
     <Touchable onPress={onPress}>
       <Card className="gap-1 pt-2">
-        <ListRow
-          {...rowProps}
-          trailing={<Icon icon={ChevronRightIcon} color="muted" />}
-        />
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <ListRow {...rowProps} />
+          </View>
+          <Icon icon={ChevronRightIcon} color="muted" />
+        </View>
         <Text className="text-sm">{description}</Text>
       </Card>
     </Touchable>

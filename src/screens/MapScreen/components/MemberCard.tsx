@@ -9,6 +9,7 @@ import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import {FLOATING_SHADOW} from '@/constants/theme';
 import {describeStart} from '@/domain/calendar';
+import {useIsTextLarge} from '@/hooks/useFontScale';
 import {useNextEvent} from '@/hooks/useNextEvent';
 
 import {selectionAtom} from '../atoms';
@@ -18,6 +19,7 @@ import MemberSummary from './MemberSummary';
 function MemberCard({width, ...person}: Person & {width: number}) {
   const setSelection = useSetAtom(selectionAtom);
   const nextEvent = useNextEvent(person.userId);
+  const isTextLarge = useIsTextLarge();
   const detail = nextEvent?.title ?? person.location?.address;
   return (
     <Touchable
@@ -26,7 +28,7 @@ function MemberCard({width, ...person}: Person & {width: number}) {
       style={[FLOATING_SHADOW, {width}]}
       className="justify-center gap-2.5 rounded-xl border border-border bg-surface px-4 py-3">
       <MemberSummary person={person} />
-      {detail ? (
+      {detail && !isTextLarge ? (
         <View className="flex-row items-center gap-2 border-t border-border pt-2.5">
           <Icon
             icon={nextEvent ? CalendarIcon : MapPinIcon}

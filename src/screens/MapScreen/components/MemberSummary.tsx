@@ -19,8 +19,8 @@ export default function MemberSummary({person}: {person: Person}) {
     <View className="shrink grow flex-row items-center gap-3">
       <Avatar name={name} userId={userId} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="label" numberOfLines={1} className="shrink grow">
             {name}
           </Text>
           <MemberRiskBadge person={person} />

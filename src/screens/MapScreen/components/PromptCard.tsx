@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import ListRow, {type ListRowProps} from '@/components/ListRow';
 import {FLOATING_SHADOW} from '@/constants/theme';
+import {useIsTextLarge} from '@/hooks/useFontScale';
 
 export type Prompt = Required<
   Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | 'onPress'>
@@ -9,13 +10,15 @@ export type Prompt = Required<
 
 export default function PromptCard({
   width,
+  subtitle,
   ...prompt
 }: Prompt & {width: number}) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       style={[FLOATING_SHADOW, {width}]}
       className="justify-center rounded-xl border border-border bg-surface px-4 py-1">
-      <ListRow {...prompt} />
+      <ListRow {...prompt} subtitle={isTextLarge ? undefined : subtitle} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import XIcon from 'lucide-react-native/icons/x';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 
+import FontScaleLimit from '@/components/FontScaleLimit';
 import IconButton from '@/components/IconButton';
 import Text from '@/components/Text';
 
@@ -23,11 +24,13 @@ export default function SheetContent({
   return (
     <View role="dialog" aria-label={title} className="gap-3 px-5 pb-4">
       <View className="-mr-2 flex-row items-center gap-1">
-        {header ?? (
-          <Text variant="heading" className="flex-1 text-xl">
-            {title}
-          </Text>
-        )}
+        <FontScaleLimit>
+          {header ?? (
+            <Text variant="heading" className="flex-1 text-xl">
+              {title}
+            </Text>
+          )}
+        </FontScaleLimit>
         <IconButton
           icon={XIcon}
           label="Close"

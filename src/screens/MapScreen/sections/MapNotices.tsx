@@ -1,5 +1,5 @@
 import {useAtomValue} from 'jotai';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {isClockAheadAtom} from '@/atoms/location';
 import Banner from '@/components/Banner';
@@ -33,27 +33,33 @@ export default function MapNotices() {
         <StormChips isLayerShown={layers.storms} />
         <HikeChip />
       </View>
-      <PauseBanner />
-      <StaleDataBanner query={query} />
-      <PermissionBanner
-        name="location"
-        message="Location is off, so an SOS can't say where you are."
-      />
-      {hasLocation && isSharing && (
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        className="grow-0 rounded-xl"
+        contentContainerClassName="gap-2">
+        <PauseBanner />
+        <StaleDataBanner query={query} />
         <PermissionBanner
-          name="backgroundLocation"
-          message="Your pin can stop updating when Porchlight is closed."
+          name="location"
+          message="Location is off, so an SOS can't say where you are."
         />
-      )}
-      {isClockAhead && (
-        <Banner
-          tone="moderate"
-          message="Your phone's clock is ahead, so your location can't update. Set it to automatic."
-        />
-      )}
-      {layers.cameras && viewport && (
-        <CameraLayerNotice bounds={viewport.bounds} />
-      )}
+        {hasLocation && isSharing && (
+          <PermissionBanner
+            name="backgroundLocation"
+            message="Your pin can stop updating when Porchlight is closed."
+          />
+        )}
+        {isClockAhead && (
+          <Banner
+            tone="moderate"
+            message="Your phone's clock is ahead, so your location can't update. Set it to automatic."
+          />
+        )}
+        {layers.cameras && viewport && (
+          <CameraLayerNotice bounds={viewport.bounds} />
+        )}
+      </ScrollView>
       {layers.crime && <CrimeHeatLegend viewport={viewport} />}
     </>
   );

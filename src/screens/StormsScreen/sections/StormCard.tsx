@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import type {StormFeature, StormReport} from '@/api/generated';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
@@ -35,12 +36,15 @@ export default function StormCard({storm, report, nowMs}: Props) {
         accessibilityHint="Opens the official details"
         onPress={() => setAreDetailsOpen(true)}
         className={mergeClasses('gap-1 rounded-xl p-4', tint)}>
-        <Text variant="label" className={text}>
-          {formatStormTitle(storm, nowMs)}
-        </Text>
-        <Text className={mergeClasses('font-bold text-2xl', text)}>
-          {threat.headline}
-        </Text>
+        {/* The headline must be visible without scrolling. */}
+        <FontScaleLimit>
+          <Text variant="label" className={text}>
+            {formatStormTitle(storm, nowMs)}
+          </Text>
+          <Text className={mergeClasses('font-bold text-2xl', text)}>
+            {threat.headline}
+          </Text>
+        </FontScaleLimit>
         {threat.detail && <Text variant="label">{threat.detail}</Text>}
         <View className="flex-row items-end gap-1">
           <Text className="flex-1">{threat.advice}</Text>

@@ -3,7 +3,7 @@ import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {ScrollView, TextInput, View} from 'react-native';
 
 import type {ThreadSummary} from '@/api/generated';
 import {draftsAtom} from '@/atoms/chat';
@@ -61,17 +61,26 @@ export default function Composer({thread, onSend}: Props) {
 
   return (
     <>
-      <WarningBanners
-        warnings={warnings}
-        onHold={canSend ? () => sendDraft({holdWhileDriving: true}) : undefined}
-      />
-      {refusal ? (
-        <Banner tone="danger" icon={CircleAlertIcon} message={refusal} />
-      ) : null}
-      <DraftAttachments
-        attachments={draft.attachments}
-        onRemove={removeAttachment}
-      />
+      {/* It shrinks, so that the field stays above the keyboard. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        className="-mt-2 grow-0"
+        contentContainerClassName="gap-2">
+        <WarningBanners
+          warnings={warnings}
+          onHold={
+            canSend ? () => sendDraft({holdWhileDriving: true}) : undefined
+          }
+        />
+        {refusal ? (
+          <Banner tone="danger" icon={CircleAlertIcon} message={refusal} />
+        ) : null}
+        <DraftAttachments
+          attachments={draft.attachments}
+          onRemove={removeAttachment}
+        />
+      </ScrollView>
       <View className="-ml-2.5 -mr-0.5 flex-row items-end gap-1.5">
         <IconButton
           icon={PlusIcon}
