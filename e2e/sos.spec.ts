@@ -76,6 +76,24 @@ test('acceptance 5: a hold of 1.6 s alerts a contact, whose answer the sender se
   await parentPhone.saveScreenshots('sos-details');
 });
 
+test('a contact whose phone is off shows as not reached until it connects', async ({
+  server,
+  openPhone,
+  advanceTime,
+}) => {
+  const {parent, teen} = await createSosFamily(server);
+  await parent.api.patch('/me', {body: {phone: '202 555 0101'}});
+  const phone = await openPhone(teen, {position: server.landmarks.school});
+  await teen.api.post('/sos', {body: {id: randomUUID(), type: 'sos'}});
+
+  await advanceTime(10_000);
+  await expect(phone.page.getByText('Not reached')).toBeVisible();
+  await phone.saveScreenshots('sos-unreached');
+  await openPhone(parent);
+
+  await expect(phone.page.getByText('Sent', {exact: true})).toBeVisible();
+});
+
 test('acceptance 6: an unanswered 5 g spike at 10 m/s sends the crash location after 60 s', async ({
   server,
   openPhone,

@@ -1,6 +1,6 @@
 import {act} from '@testing-library/react-native';
 
-import type {SosEvent, SosRequest} from '@/api/generated';
+import type {SosEvent, SosRecipient, SosRequest} from '@/api/generated';
 
 import type {RecordedRequest} from './FakeApi';
 import {DANA_ID, HOME, LEO_ID, MAYA_ID, START_TIME} from './fixtures';
@@ -15,6 +15,19 @@ export const RUTH = {
 };
 /** About 2 km north of HOME. */
 export const ROADSIDE = {lat: 38.92, lng: HOME.lng};
+
+export function createSosRecipient(
+  overrides: Partial<SosRecipient> = {},
+): SosRecipient {
+  return {
+    contactId: LEO_ID,
+    name: 'Leo',
+    avatarUrl: null,
+    channel: 'push',
+    delivery: 'sent',
+    ...overrides,
+  };
+}
 
 /** Dana's own SOS, which has reached Leo. */
 export function createTestSosEvent(
@@ -41,9 +54,7 @@ export function createTestSosEvent(
     startedAt: START_TIME,
     alertedAt: START_TIME,
     endedAt: null,
-    recipients: [
-      {contactId: LEO_ID, name: 'Leo', avatarUrl: null, channel: 'push'},
-    ],
+    recipients: [createSosRecipient()],
     acks: [],
     ...overrides,
   };
@@ -58,8 +69,8 @@ export function createIncomingSosEvent(
     displayName: 'Maya',
     phone: '202-555-0102',
     recipients: [
-      {contactId: DANA_ID, name: 'Dana', avatarUrl: null, channel: 'push'},
-      ...createTestSosEvent().recipients,
+      createSosRecipient({contactId: DANA_ID, name: 'Dana'}),
+      createSosRecipient(),
     ],
     ...overrides,
   });

@@ -51,6 +51,8 @@ CREATE TABLE sos_recipients (
     external_contact_id uuid,
     contact_id uuid GENERATED ALWAYS AS (coalesce(member_id, external_contact_id)) STORED,
     channel text NOT NULL CHECK (channel IN ('push', 'email', 'none')),
+    delivery text NOT NULL CHECK (delivery IN ('pending', 'sent', 'unreached')),
+    delivery_deadline_at timestamptz NOT NULL,
     token_hash bytea UNIQUE,
     acknowledged_at timestamptz,
     PRIMARY KEY (event_id, contact_id),
@@ -59,6 +61,7 @@ CREATE TABLE sos_recipients (
 );
 CREATE INDEX ON sos_recipients (user_id);
 CREATE INDEX ON sos_recipients (member_id);
+CREATE INDEX ON sos_recipients (delivery_deadline_at) WHERE delivery = 'pending';
 
 -- +goose Down
 DROP TABLE sos_recipients, sos_triggers, sos_events, sos_external_contacts, sos_contacts;

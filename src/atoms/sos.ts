@@ -2,7 +2,11 @@ import {atom} from 'jotai';
 
 import type {SosEvent} from '@/api/generated';
 import type {PendingCheckIn} from '@/domain/checkIn';
-import {deriveOwnSos, type SosAction} from '@/domain/sos';
+import {
+  deriveOwnSos,
+  describeUnreachedContacts,
+  type SosAction,
+} from '@/domain/sos';
 import type {OutboxItem} from '@/outbox/types';
 
 import {createPersistedAtom} from './createPersistedAtom';
@@ -19,6 +23,11 @@ export const unsentSosItemsAtom = atom<readonly OutboxItem<SosAction>[]>([]);
 export const ownSosAtom = atom(get =>
   deriveOwnSos(get(ownSosEventAtom), get(unsentSosItemsAtom)),
 );
+
+export const unreachedNoticeAtom = atom(get => {
+  const event = get(ownSosAtom)?.event;
+  return event ? describeUnreachedContacts(event) : null;
+});
 
 /** The open events of people who have the user as a contact. */
 export const incomingSosEventsAtom = atom<SosEvent[]>([]);

@@ -6,11 +6,12 @@ import type {
 } from '@/api/generated';
 import type {OutboxItem} from '@/outbox/types';
 
-import {truncateName} from './formatText';
+import {formatList, truncateName} from './formatText';
 import {formatAge} from './formatTime';
 import {formatDistance} from './formatUnits';
 
 const CONFIRMATION_TIMEOUT_S = 10;
+const MAX_PENDING_DELIVERY_S = 20;
 const ANSWER_TIMEOUT_S = 120;
 const MAX_LIVE_POSITION_AGE_MS = 60_000;
 const MAX_PRECISE_ACCURACY_M = 50;
@@ -20,6 +21,9 @@ export type SosAction =
   | {action: 'acknowledge' | 'stop'; id: string};
 
 export type SosDelivery = 'queued' | 'failed' | 'sent' | 'acknowledged';
+
+type SosProblem =
+  'failed' | 'unconfirmed' | 'noContacts' | 'unreached' | 'unanswered';
 
 export interface OwnSos {
   delivery: SosDelivery;
@@ -114,14 +118,24 @@ export function formatOwnSosTitle({delivery, event}: OwnSos): string {
 }
 
 export function hasReachedNoOne(event: SosEvent): boolean {
-  return event.recipients.every(recipient => recipient.channel === 'none');
+  return event.recipients.every(({delivery}) => delivery === 'unreached');
+}
+
+/** "We couldn't reach Leo", or null if there is no such contact or someone is responding. */
+export function describeUnreachedContacts(event: SosEvent): string | null {
+  const names = event.recipients
+    .filter(({delivery}) => delivery === 'unreached')
+    .map(({name}) => truncateName(name));
+  return names.length > 0 && event.state === 'active'
+    ? `We couldn't reach ${formatList(names)}`
+    : null;
 }
 
 /** Returns the reason to offer a text message, if there is one. */
 export function findDeliveryProblem(
   {delivery, event, waitingSinceMs}: OwnSos,
   nowMs: number,
-): 'failed' | 'unconfirmed' | 'noContacts' | 'unanswered' | null {
+): SosProblem | null {
   const elapsedS = (nowMs - waitingSinceMs) / 1000;
   if (delivery === 'failed') {
     return 'failed';
@@ -129,8 +143,15 @@ export function findDeliveryProblem(
   if (delivery === 'queued') {
     return elapsedS >= CONFIRMATION_TIMEOUT_S ? 'unconfirmed' : null;
   }
-  if (event && hasReachedNoOne(event)) {
+  if (event?.recipients.length === 0) {
     return 'noContacts';
+  }
+  if (event && describeUnreachedContacts(event)) {
+    return 'unreached';
+  }
+  // The server ends `pending` after 10 s, so this phone has lost its connection.
+  if (event?.recipients.every(recipient => recipient.delivery === 'pending')) {
+    return elapsedS >= MAX_PENDING_DELIVERY_S ? 'unconfirmed' : null;
   }
   return delivery === 'sent' && elapsedS >= ANSWER_TIMEOUT_S
     ? 'unanswered'

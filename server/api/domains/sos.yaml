@@ -191,7 +191,7 @@ components:
           {type: string, description: Empty outside the imported regions.}
     SosRecipient:
       type: object
-      required: [contactId, name, avatarUrl, channel]
+      required: [contactId, name, avatarUrl, channel, delivery]
       properties:
         contactId: {type: string, format: uuid}
         name: {type: string}
@@ -200,6 +200,13 @@ components:
           description: '`none` is an external contact without an email address or over its daily limit.'
           type: string
           enum: [push, email, none]
+        delivery:
+          description: >-
+            `sent`: the SMTP server accepted the email, the gateway accepted a push for a registered
+            device, or the contact's app fetched the event. `unreached`: none of these within 10 s.
+            Each change sends the event's sender `resource:changed`.
+          type: string
+          enum: [pending, sent, unreached]
     SosAck:
       type: object
       required: [sosId, contactId, at]

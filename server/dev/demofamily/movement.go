@@ -68,6 +68,12 @@ func (f *Family) moveMember(ctx context.Context, member *Member, now time.Time) 
 	if err != nil {
 		return err
 	}
+	// A phone fetches each incoming SOS, which tells its sender that it has arrived.
+	if state.suspensionCount.Load() == 0 {
+		if _, err := f.app.SOS.ListOpenEvents(ctx, member.ID); err != nil {
+			return err
+		}
+	}
 	// A paused phone uploads nothing.
 	if user.Paused || state.suspensionCount.Load() > 0 {
 		state.pendingPings, state.suspendedAt = nil, now

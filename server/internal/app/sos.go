@@ -35,6 +35,7 @@ func (a *App) wireSOS(context.Context) error {
 	a.Jobs.Schedule("checkin:raise-overdue", time.Second, a.CheckIns.RaiseOverdue)
 	a.Jobs.Schedule("checkin:delete-expired", time.Hour, a.CheckIns.DeleteExpired)
 	a.Jobs.Schedule("sos:repeat-alerts", time.Second, a.SOS.RepeatAlerts)
+	a.Jobs.Schedule("sos:expire-deliveries", time.Second, a.SOS.ExpireDeliveries)
 	a.Jobs.Schedule("sos:delete-expired", time.Hour, a.SOS.DeleteExpired)
 
 	a.handlers.SOSHandler = httpapi.SOSHandler{SOS: a.SOS, Clock: a.Clock}

@@ -108,6 +108,7 @@ func toSosRecipient(recipient sos.Recipient) api.SosRecipient {
 		Name:      recipient.Name,
 		AvatarURL: toAvatarURL(recipient.AvatarID),
 		Channel:   api.SosRecipientChannel(recipient.Channel),
+		Delivery:  api.SosRecipientDelivery(recipient.Delivery),
 	}
 }
 

@@ -73,6 +73,9 @@ func (s *Service) attemptDelivery(ctx context.Context, item record, devices []De
 	switch {
 	case err == nil:
 		result.State = finalState
+		if finalState == stateDelivered && (item.EmailAddress != nil || len(devices) > 0) {
+			s.callSendListener(ctx, item)
+		}
 	case ctx.Err() != nil:
 		// The replica is stopping, so the notification is due again at once.
 	case item.AttemptCount <= len(retryDelays):
@@ -83,6 +86,12 @@ func (s *Service) attemptDelivery(ctx context.Context, item record, devices []De
 			"notificationId", item.ID, "priority", item.Priority, "attemptCount", item.AttemptCount, "error", err)
 	}
 	return result
+}
+
+func (s *Service) callSendListener(ctx context.Context, item record) {
+	if listener, isSet := s.sendListeners[item.Data["type"]]; isSet {
+		s.logError(ctx, "call send listener", listener(context.WithoutCancel(ctx), item.UserID, item.Data))
+	}
 }
 
 func (s *Service) send(ctx context.Context, item record, devices []Device) (state, error) {

@@ -54,6 +54,10 @@ type Request struct {
 // LocationAuthorizer reports whether viewerID may receive subjectID's location.
 type LocationAuthorizer func(ctx context.Context, viewerID, subjectID uuid.UUID) (bool, error)
 
+// SendListener is told that the SMTP server accepted an email, or the gateway a push for at least one
+// device. userID is the recipient of the push or the sender of the email. A call can be repeated.
+type SendListener func(ctx context.Context, userID uuid.UUID, data map[string]string) error
+
 // Dependencies are the collaborators of Service.
 type Dependencies struct {
 	DB         *database.DB
@@ -70,12 +74,18 @@ type Service struct {
 	dependencies    Dependencies
 	store           store
 	canViewLocation LocationAuthorizer
+	sendListeners   map[string]SendListener
 	dispatchSignals map[Priority]chan struct{}
 }
 
 // NewService returns a Service, which delivers while Run is active.
 func NewService(dependencies Dependencies) *Service {
-	service := &Service{dependencies: dependencies, store: store{db: dependencies.DB}, dispatchSignals: map[Priority]chan struct{}{}}
+	service := &Service{
+		dependencies:    dependencies,
+		store:           store{db: dependencies.DB},
+		sendListeners:   map[string]SendListener{},
+		dispatchSignals: map[Priority]chan struct{}{},
+	}
 	for priority := range queueByPriority {
 		service.dispatchSignals[priority] = make(chan struct{}, 1)
 	}
@@ -88,6 +98,12 @@ func NewService(dependencies Dependencies) *Service {
 // SetLocationAuthorizer must be called before Run.
 func (s *Service) SetLocationAuthorizer(authorizer LocationAuthorizer) {
 	s.canViewLocation = authorizer
+}
+
+// SetSendListener sets the listener of the notifications whose data has dataType as "type". It must
+// be called before Run.
+func (s *Service) SetSendListener(dataType string, listener SendListener) {
+	s.sendListeners[dataType] = listener
 }
 
 // Notify stores requests in the transaction in ctx. Delivery starts when it commits.
@@ -109,8 +125,8 @@ func (s *Service) Notify(ctx context.Context, requests ...Request) error {
 
 // EnqueueAlertEmail stores an email that senderID causes, like Notify, and reports false if the
 // address has reached its daily limit. A sender's first email of the day always passes, so that
-// nobody can silence another user's alert by exhausting the limit.
-func (s *Service) EnqueueAlertEmail(ctx context.Context, senderID uuid.UUID, message mail.Message) (bool, error) {
+// nobody can silence another user's alert by exhausting the limit. data is for the SendListener.
+func (s *Service) EnqueueAlertEmail(ctx context.Context, senderID uuid.UUID, message mail.Message, data map[string]string) (bool, error) {
 	senderIDs, err := s.store.listEmailSenderIDs(ctx, message.To, s.dependencies.Clock.Now().Add(-24*time.Hour))
 	if err != nil || (len(senderIDs) >= maxEmailsPerAddressDay && lo.Contains(senderIDs, senderID)) {
 		return false, err
@@ -121,6 +137,7 @@ func (s *Service) EnqueueAlertEmail(ctx context.Context, senderID uuid.UUID, mes
 		EmailAddress: &message.To,
 		Title:        message.Subject,
 		Body:         message.Body,
+		Data:         data,
 		Priority:     PrioritySOS,
 	}})
 }

@@ -23,16 +23,12 @@ func notify(t *testing.T, server *testserver.Server, requests ...notification.Re
 	require.NoError(t, server.App.Notifications.Notify(t.Context(), requests...))
 }
 
-func registerDevice(user *testserver.User, token string) {
-	user.Put("/me/push-device", testserver.JSON{"platform": "ios", "token": token}).RequireSuccess()
-}
-
 func TestPushCarriesContentAndDevices(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	user := server.CreateUser("Dana")
-	registerDevice(user, "replaced-token")
-	registerDevice(user, "current-token")
+	user.RegisterPushDevice("replaced-token")
+	user.RegisterPushDevice("current-token")
 
 	notify(t, server, buildRequest(user))
 
@@ -51,8 +47,8 @@ func TestDeviceTokenMovesToTheUserWhoRegisteredItLast(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	previousUser := server.CreateUser("Dana")
-	registerDevice(previousUser, "token")
-	registerDevice(server.CreateUser("Maya"), "token")
+	previousUser.RegisterPushDevice("token")
+	server.CreateUser("Maya").RegisterPushDevice("token")
 
 	notify(t, server, buildRequest(previousUser))
 
@@ -63,7 +59,7 @@ func TestSignOutRemovesTheDeviceToken(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	user := server.CreateUser("Dana")
-	registerDevice(user, "token")
+	user.RegisterPushDevice("token")
 	user.Post("/auth/logout", nil).RequireSuccess()
 
 	notify(t, server, buildRequest(user))

@@ -71,18 +71,22 @@ func (s *Service) synchronizeRecipients(ctx context.Context, userID uuid.UUID) e
 			}
 		}
 	}
-	newMemberIDs := lo.Without(contacts.MemberIDs, event.listMemberIDs()...)
-	if err := s.store.insertMemberRecipients(ctx, event, newMemberIDs); err != nil {
-		return err
-	}
 	if event.State != Acknowledged || len(event.ListResponders()) > 0 {
-		return s.alertMembers(ctx, event, newMemberIDs)
+		return s.startMemberAlerts(ctx, event, lo.Without(contacts.MemberIDs, event.listMemberIDs()...))
 	}
 	event.restartAlerts(s.Clock.Now())
 	if err := s.store.updateEvent(ctx, event); err != nil {
 		return err
 	}
-	return s.alertMembers(ctx, event, contacts.MemberIDs)
+	return s.startMemberAlerts(ctx, event, contacts.MemberIDs)
+}
+
+// startMemberAlerts sends the first alert of a series, whose delivery needs new evidence.
+func (s *Service) startMemberAlerts(ctx context.Context, event Event, memberIDs []uuid.UUID) error {
+	if err := s.store.upsertMemberRecipients(ctx, event, memberIDs, s.Clock.Now().Add(deliveryTimeout)); err != nil {
+		return err
+	}
+	return s.alertMembers(ctx, event, memberIDs)
 }
 
 func (s *Service) alertMembers(ctx context.Context, event Event, memberIDs []uuid.UUID) (err error) {
@@ -93,16 +97,17 @@ func (s *Service) alertMembers(ctx context.Context, event Event, memberIDs []uui
 }
 
 func (s *Service) alertExternalContact(ctx context.Context, event Event, contact ExternalContact) error {
-	token, channel := rand.Text(), ChannelNone
+	token, recipient := rand.Text(), Recipient{ContactID: contact.ID, Channel: ChannelNone, Delivery: DeliveryUnreached}
 	if contact.Email != "" {
 		message := buildAlertEmail(event, contact, s.PublicURL+"/live/"+token)
-		isEnqueued, err := s.Notifications.EnqueueAlertEmail(ctx, event.UserID, message)
+		data := map[string]string{"type": alertEmailType, "sosId": event.ID.String(), "contactId": contact.ID.String()}
+		isEnqueued, err := s.Notifications.EnqueueAlertEmail(ctx, event.UserID, message, data)
 		if err != nil {
 			return err
 		}
 		if isEnqueued {
-			channel = ChannelEmail
+			recipient.Channel, recipient.Delivery = ChannelEmail, DeliveryPending
 		}
 	}
-	return s.store.insertExternalRecipient(ctx, event, contact.ID, channel, hashToken(token))
+	return s.store.insertExternalRecipient(ctx, event, recipient, hashToken(token), s.Clock.Now().Add(deliveryTimeout))
 }

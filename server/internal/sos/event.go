@@ -99,6 +99,7 @@ type Recipient struct {
 	Name           string
 	AvatarID       *uuid.UUID
 	Channel        Channel
+	Delivery       Delivery
 	AcknowledgedAt *time.Time
 }
 

@@ -13,8 +13,12 @@ import (
 	"porchlight.app/server/internal/timezone"
 )
 
-// A start or a position that is older than this is shown with its time.
-const maxCurrentAge = 2 * time.Minute
+const (
+	alertPushType  = "sos"
+	alertEmailType = "sos_email"
+	// A start or a position that is older than this is shown with its time.
+	maxCurrentAge = 2 * time.Minute
+)
 
 var headlineFormats = map[Cause]string{
 	CauseManual: "%s sent an SOS",
@@ -63,7 +67,7 @@ func buildAlertPushes(event Event, userIDs []uuid.UUID, now time.Time) []notific
 		sentences = append(sentences, "No one has responded yet.")
 	}
 	request.Body = strings.Join(append(sentences, "Open Porchlight to see more and respond."), " ")
-	return addressPushes(request, "sos", event, userIDs)
+	return addressPushes(request, alertPushType, event, userIDs)
 }
 
 func buildAcknowledgementPushes(event Event, responder Recipient) []notification.Request {

@@ -55,7 +55,10 @@ type Service struct {
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies, store: store{db: dependencies.DB}}
+	service := &Service{Dependencies: dependencies, store: store{db: dependencies.DB}}
+	dependencies.Notifications.SetSendListener(alertPushType, service.recordSentAlert)
+	dependencies.Notifications.SetSendListener(alertEmailType, service.recordSentEmail)
+	return service
 }
 
 // RaiseEvent opens an event for trigger, or joins trigger to its user's open event.
@@ -150,7 +153,7 @@ func (s *Service) joinEvent(ctx context.Context, event Event, trigger Trigger) e
 	event.applyTrigger(trigger)
 	if !isDuplicate {
 		event.restartAlerts(s.Clock.Now())
-		if err := s.alertMembers(ctx, event, event.listMemberIDs()); err != nil {
+		if err := s.startMemberAlerts(ctx, event, event.listMemberIDs()); err != nil {
 			return err
 		}
 	}

@@ -11,7 +11,10 @@ import (
 	"porchlight.app/server/internal/database"
 )
 
-const triggerCondition = "id = (SELECT event_id FROM sos_triggers WHERE sos_triggers.id = ?)"
+const (
+	triggerCondition         = "id = (SELECT event_id FROM sos_triggers WHERE sos_triggers.id = ?)"
+	overdueDeliveryCondition = "delivery = 'pending' AND delivery_deadline_at <= ?"
+)
 
 type liveLink struct {
 	EventID   uuid.UUID
@@ -51,7 +54,7 @@ func (s store) loadEvent(ctx context.Context, condition string, id uuid.UUID) (E
 		return Event{}, err
 	}
 	err = s.db.WithContext(ctx).Raw(`
-		SELECT contact_id, coalesce(users.display_name, external.name) AS name, users.avatar_id, channel, acknowledged_at
+		SELECT contact_id, coalesce(users.display_name, external.name) AS name, users.avatar_id, channel, delivery, acknowledged_at
 		FROM sos_recipients AS recipient
 		LEFT JOIN users ON users.id = member_id
 		LEFT JOIN sos_external_contacts AS external ON (external.user_id, external.id) = (recipient.user_id, external_contact_id)
@@ -100,21 +103,42 @@ func (s store) withdrawTrigger(ctx context.Context, eventID, triggerID uuid.UUID
 }
 
 // A client chooses an external contact's ID, so it can equal a member's. That must not fail an SOS.
-func (s store) insertMemberRecipients(ctx context.Context, event Event, memberIDs []uuid.UUID) error {
+func (s store) upsertMemberRecipients(ctx context.Context, event Event, memberIDs []uuid.UUID, deadline time.Time) error {
 	return s.db.WithContext(ctx).Exec(`
-		INSERT INTO sos_recipients (event_id, user_id, channel, member_id) SELECT ?, ?, ?, unnest(?::uuid[])
-		ON CONFLICT DO NOTHING`, event.ID, event.UserID, ChannelPush, database.NewArray(memberIDs)).Error
+		INSERT INTO sos_recipients (event_id, user_id, channel, delivery, delivery_deadline_at, member_id)
+		SELECT ?, ?, 'push', 'pending', ?, unnest(?::uuid[])
+		ON CONFLICT (event_id, contact_id) DO UPDATE SET delivery = 'pending', delivery_deadline_at = excluded.delivery_deadline_at`,
+		event.ID, event.UserID, deadline, database.NewArray(memberIDs)).Error
 }
 
-func (s store) insertExternalRecipient(ctx context.Context, event Event, contactID uuid.UUID, channel Channel, tokenHash []byte) error {
+func (s store) insertExternalRecipient(ctx context.Context, event Event, recipient Recipient, tokenHash []byte, deadline time.Time) error {
 	return s.db.WithContext(ctx).Exec(`
-		INSERT INTO sos_recipients (event_id, user_id, channel, external_contact_id, token_hash) VALUES (?, ?, ?, ?, ?)`,
-		event.ID, event.UserID, channel, contactID, tokenHash).Error
+		INSERT INTO sos_recipients (event_id, user_id, channel, delivery, delivery_deadline_at, external_contact_id, token_hash)
+		VALUES (?, ?, ?, ?, ?, ?, ?)`,
+		event.ID, event.UserID, recipient.Channel, recipient.Delivery, deadline, recipient.ContactID, tokenHash).Error
+}
+
+// setDeliverySent returns the event's sender if it changed the recipient, and otherwise no one.
+func (s store) setDeliverySent(ctx context.Context, eventID, contactID uuid.UUID) (senderIDs []uuid.UUID, err error) {
+	err = s.db.WithContext(ctx).Raw(`
+		UPDATE sos_recipients SET delivery = 'sent' WHERE event_id = ? AND contact_id = ? AND delivery <> 'sent'
+		RETURNING user_id`, eventID, contactID).Scan(&senderIDs).Error
+	return senderIDs, err
+}
+
+func (s store) listEventIDsWithOverdueDeliveries(ctx context.Context, now time.Time) (eventIDs []uuid.UUID, err error) {
+	err = s.db.WithContext(ctx).Table("sos_recipients").Where(overdueDeliveryCondition, now).Distinct().Pluck("event_id", &eventIDs).Error
+	return eventIDs, err
+}
+
+func (s store) expireDeliveries(ctx context.Context, eventID uuid.UUID, now time.Time) error {
+	return s.db.WithContext(ctx).Table("sos_recipients").
+		Where("event_id = ?", eventID).Where(overdueDeliveryCondition, now).Update("delivery", DeliveryUnreached).Error
 }
 
 func (s store) setAcknowledged(ctx context.Context, eventID, contactID uuid.UUID, at time.Time) error {
-	return s.db.WithContext(ctx).Table("sos_recipients").
-		Where("event_id = ? AND contact_id = ?", eventID, contactID).Update("acknowledged_at", at).Error
+	return s.db.WithContext(ctx).Table("sos_recipients").Where("event_id = ? AND contact_id = ?", eventID, contactID).
+		Updates(map[string]any{"acknowledged_at": at, "delivery": DeliverySent}).Error
 }
 
 func (s store) getLiveLink(ctx context.Context, tokenHash []byte) (liveLink, error) {

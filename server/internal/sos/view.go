@@ -20,6 +20,7 @@ func (s *Service) GetEvent(ctx context.Context, viewerID, triggerID uuid.UUID) (
 	if err := checkViewer(event, viewerID); err != nil {
 		return Event{}, err
 	}
+	s.recordFetch(ctx, event, viewerID)
 	return s.authorizeLocation(ctx, event, viewerID)
 }
 

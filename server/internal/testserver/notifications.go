@@ -11,6 +11,12 @@ import (
 	"porchlight.app/server/internal/notification"
 )
 
+// RegisterPushDevice sets the push token of u's session.
+func (u *User) RegisterPushDevice(token string) {
+	u.t.Helper()
+	u.Put("/me/push-device", JSON{"platform": "ios", "token": token}).RequireSuccess()
+}
+
 // WaitForDeliveries returns once no stored notification is pending.
 func (s *Server) WaitForDeliveries() {
 	s.t.Helper()

@@ -19,7 +19,11 @@ import {
 } from '@/domain/memberStatus';
 import {getRiskLevel} from '@/domain/riskLevel';
 import {findSevereWarning, NO_CRIME_DATA_TEXT} from '@/domain/scoreText';
-import {isResponding, type OwnSos} from '@/domain/sos';
+import {
+  describeUnreachedContacts,
+  isResponding,
+  type OwnSos,
+} from '@/domain/sos';
 import type {Freshness, SnapshotRow} from '@/services/companion';
 
 type RowContent = Omit<SnapshotRow, 'id' | 'title'>;
@@ -82,6 +86,10 @@ export function describeSosDelivery({delivery, event}: OwnSos): string {
   }
   if (event.recipients.length === 0) {
     return 'You have no SOS contacts. Call for help.';
+  }
+  const unreachedNotice = describeUnreachedContacts(event);
+  if (unreachedNotice) {
+    return `${unreachedNotice}. Text or call them.`;
   }
   const names = event.recipients
     .filter(({contactId}) => isResponding(event, contactId))

@@ -12,7 +12,11 @@ import {
   registerPushToken,
 } from './notifications';
 import {SOS_QUEUE} from './sosActions';
-import {announceOwnSos, synchronizeSos} from './sosState';
+import {
+  announceOwnSos,
+  announceUnreachedContacts,
+  synchronizeSos,
+} from './sosState';
 
 export const sosModule: BackgroundModule = {
   queues: [SOS_QUEUE, CHECK_IN_QUEUE],
@@ -25,6 +29,7 @@ export const sosModule: BackgroundModule = {
     remindOfCheckIns,
     confirmTimerAtHome,
     announceOwnSos,
+    announceUnreachedContacts,
     announceIncomingSos,
     displayServerNotifications,
     registerPushToken,

@@ -1,5 +1,7 @@
 import {
   createIncomingSosEvent,
+  createSosRecipient,
+  createTestSosEvent,
   SOS_ID,
   SosTestPhone,
 } from '@dev/testing/sosFixtures';
@@ -63,6 +65,17 @@ it('announces an SOS that started while the socket was closed', async () => {
   await phone.setOnline(true);
 
   expect(listDisplayed()).toMatchObject([{title: 'Maya sent an SOS'}]);
+});
+
+it('tells the sender of an unreached contact until the alert arrives', async () => {
+  const listTitles = () => listDisplayed().map(({title}) => title);
+  const recipients = [createSosRecipient({delivery: 'unreached'})];
+
+  await phone.receiveEvent(createTestSosEvent({recipients}));
+  expect(listTitles()).toContain("We couldn't reach Leo");
+
+  await phone.receiveEvent(createTestSosEvent());
+  expect(listTitles()).toEqual(['Your SOS is active']);
 });
 
 it('acknowledges from the notification', async () => {

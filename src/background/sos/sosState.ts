@@ -10,6 +10,7 @@ import {
   incomingSosEventsAtom,
   ownSosAtom,
   ownSosEventAtom,
+  unreachedNoticeAtom,
   unsentSosItemsAtom,
 } from '@/atoms/sos';
 import type {Session, SessionTask} from '@/runtime/Session';
@@ -56,6 +57,20 @@ export const synchronizeSos: SessionTask = session => {
 export const announceOwnSos: SessionTask = session =>
   observeAtom(session.store, isSosActiveAtom, isActive =>
     isActive ? showActiveSos(session) : undefined,
+  );
+
+/** The sender may have put the phone away, believing that everyone was alerted. */
+export const announceUnreachedContacts: SessionTask = session =>
+  observeAtom(session.store, unreachedNoticeAtom, title =>
+    title && !session.services.appState.isForeground()
+      ? displayNotification(session, {
+          id: 'unreachedContacts',
+          channel: 'warnings',
+          title,
+          body: 'Open Porchlight to text or call them.',
+          data: {url: SOS_URL},
+        })
+      : undefined,
   );
 
 function showActiveSos(session: Session): Unsubscribe | undefined {

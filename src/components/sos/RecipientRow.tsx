@@ -1,44 +1,79 @@
+import PhoneIcon from 'lucide-react-native/icons/phone';
+import {match} from 'ts-pattern';
+
 import type {SosEvent, SosRecipient} from '@/api/generated';
 import Avatar from '@/components/Avatar';
 import Badge from '@/components/Badge';
+import IconButton from '@/components/IconButton';
 import ListRow from '@/components/ListRow';
+import type {Tone} from '@/constants/tones';
 import {formatAge} from '@/domain/formatTime';
 import {isResponding} from '@/domain/sos';
+import {useDialer} from '@/hooks/useDialer';
 import {useNow} from '@/hooks/useNow';
 
-const UNANSWERED_STATUSES = {
-  push: {subtitle: 'No answer yet', label: 'Alerted', tone: 'primary'},
-  email: {
-    subtitle: 'Live link sent by email',
-    label: 'Alerted',
-    tone: 'primary',
-  },
-  none: {subtitle: 'Call or text them', label: 'Not alerted', tone: 'elevated'},
-} as const;
+interface Status {
+  label: string;
+  tone: Tone;
+  subtitle?: string;
+}
 
 interface Props {
   event: SosEvent;
   recipient: SosRecipient;
+  /** Offers a call if the recipient was not reached. */
+  phone?: string;
 }
 
-export default function RecipientRow({event, recipient}: Props) {
-  const now = useNow();
-  const {contactId, name, channel} = recipient;
-  const ack = event.acks.find(other => other.contactId === contactId);
-  const {subtitle, ...badgeProps} =
-    ack && isResponding(event, contactId)
-      ? ({
-          subtitle: `Answered ${formatAge(ack.at, now)}`,
-          label: 'Responding',
-          tone: 'low',
-        } as const)
-      : UNANSWERED_STATUSES[channel];
+export default function RecipientRow({event, recipient, phone}: Props) {
+  const openDialer = useDialer();
+  const {contactId, name, delivery} = recipient;
+  const {subtitle, ...badgeProps} = describeStatus(event, recipient, useNow());
   return (
     <ListRow
       title={name}
       subtitle={subtitle}
       leading={<Avatar name={name} userId={contactId} />}
-      trailing={<Badge {...badgeProps} />}
+      trailing={
+        <>
+          <Badge {...badgeProps} />
+          {delivery === 'unreached' && phone ? (
+            <IconButton
+              icon={PhoneIcon}
+              label={`Call ${name}`}
+              variant="filled"
+              onPress={() => openDialer(phone)}
+            />
+          ) : null}
+        </>
+      }
     />
   );
+}
+
+function describeStatus(
+  event: SosEvent,
+  recipient: SosRecipient,
+  nowMs: number,
+): Status {
+  const ack = event.acks.find(
+    ({contactId}) => contactId === recipient.contactId,
+  );
+  if (ack && isResponding(event, ack.contactId)) {
+    const subtitle = `Answered ${formatAge(ack.at, nowMs)}`;
+    return {label: 'Responding', tone: 'low', subtitle};
+  }
+  return match(recipient.delivery)
+    .returnType<Status>()
+    .with('pending', () => ({label: 'Alerting', tone: 'muted'}))
+    .with('unreached', () => ({label: 'Not reached', tone: 'elevated'}))
+    .with('sent', () => ({
+      label: 'Sent',
+      tone: 'primary',
+      subtitle:
+        recipient.channel === 'email'
+          ? 'By email, no answer yet'
+          : 'No answer yet',
+    }))
+    .exhaustive();
 }

@@ -1,7 +1,9 @@
 import {LEO_ID, START_TIME} from '@dev/testing/fixtures';
 import {renderScreen} from '@dev/testing/renderScreen';
 import {
+  createSosRecipient,
   createTestSosEvent,
+  RUTH,
   SOS_ID,
   SosTestPhone,
 } from '@dev/testing/sosFixtures';
@@ -31,7 +33,7 @@ it('shows queued, sent and acknowledged as different states', async () => {
   expect(screen.getAllByText('Not sent yet')).toHaveLength(2);
 
   await phone.setOnline(true);
-  expect(screen.getByText('Alerted')).toBeOnTheScreen();
+  expect(screen.getByText('Sent')).toBeOnTheScreen();
 
   await phone.receiveEvent(
     createTestSosEvent({
@@ -73,6 +75,52 @@ it('says so when no contact was alerted', async () => {
   expect(screen.getByText(/No one was alerted/)).toBeOnTheScreen();
   expect(screen.getByText('Text for help')).toBeOnTheScreen();
   expect(screen.getByText('Call 911')).toBeOnTheScreen();
+});
+
+it('does not claim an alert whose delivery is pending', async () => {
+  phone.event = createTestSosEvent({
+    recipients: [createSosRecipient({delivery: 'pending'})],
+  });
+
+  await renderActiveSos();
+
+  expect(screen.getByText('Alerting')).toBeOnTheScreen();
+  expect(screen.queryByText(/Sharing your live location/)).toBeNull();
+});
+
+it('offers a text if the connection is lost while every delivery is pending', async () => {
+  phone.event = createTestSosEvent({
+    recipients: [createSosRecipient({delivery: 'pending'})],
+  });
+  await renderActiveSos();
+
+  await phone.setOnline(false);
+  await advanceTime(20_000);
+
+  expect(screen.getByText('Text for help')).toBeOnTheScreen();
+});
+
+it('offers a text and a call once a contact turns out to be unreached', async () => {
+  await renderActiveSos();
+  phone.event = createTestSosEvent({
+    recipients: [
+      createSosRecipient(),
+      createSosRecipient({
+        contactId: RUTH.id,
+        name: RUTH.name,
+        delivery: 'unreached',
+      }),
+    ],
+  });
+
+  await phone.receiveFrame({type: 'resource:changed', data: {resource: 'sos'}});
+  fireEvent.press(screen.getByRole('button', {name: 'Call Aunt Ruth'}));
+
+  expect(
+    screen.getByText("We couldn't reach Aunt Ruth. Text or call them."),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Text for help')).toBeOnTheScreen();
+  expect(phone.services.linking.openedUrls).toEqual(['tel:2025550143']);
 });
 
 it('opens the dialer on Android', async () => {

@@ -15,6 +15,7 @@ export default function ContactList({event}: {event: SosEvent | null}) {
           key={recipient.contactId}
           event={event}
           recipient={recipient}
+          phone={contacts.find(({id}) => id === recipient.contactId)?.phone}
         />
       ))
     : contacts.map(({id, name}) => (

@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
+import {useAtomValue} from 'jotai';
 import {View} from 'react-native';
 
+import {unreachedNoticeAtom} from '@/atoms/sos';
 import {retrySos} from '@/background/sos/sosActions';
 import Button from '@/components/Button';
 import SmsFallbackButton from '@/components/sos/SmsFallbackButton';
@@ -12,8 +14,8 @@ const MESSAGES = {
   failed: 'Something went wrong. Send a text or call for help instead.',
   unconfirmed:
     "Can't reach Porchlight. We'll keep trying, but a text may get through first.",
-  noContacts:
-    'You have no SOS contacts that we can alert. Send a text or call for help.',
+  noContacts: 'You have no SOS contacts. Send a text or call for help.',
+  unreached: 'Text or call them.',
   unanswered: 'No one has answered yet. A text may reach them sooner.',
 };
 
@@ -25,6 +27,7 @@ interface Props {
 export default function DeliveryProblem({ownSos, nowMs}: Props) {
   const session = useSession();
   const navigation = useNavigation();
+  const unreachedNotice = useAtomValue(unreachedNoticeAtom);
   const problem = findDeliveryProblem(ownSos, nowMs);
   if (!problem) {
     return null;
@@ -35,6 +38,7 @@ export default function DeliveryProblem({ownSos, nowMs}: Props) {
         role="alert"
         aria-live="assertive"
         className="mb-1 font-semibold text-moderate">
+        {problem === 'unreached' && `${unreachedNotice}. `}
         {MESSAGES[problem]}
       </Text>
       <SmsFallbackButton />

@@ -17,5 +17,8 @@ export function useSharingStatus({event}: OwnSos): string {
   if (!isOnline) {
     return 'Sent, but now offline';
   }
+  if (!event.recipients.some(({delivery}) => delivery === 'sent')) {
+    return 'Alerting your contacts';
+  }
   return fix ? 'Sharing your live location' : 'Sent without a location';
 }
