@@ -1,6 +1,7 @@
 package memberalert
 
 import (
+	"cmp"
 	"encoding/binary"
 	"hash/fnv"
 	"math"
@@ -28,14 +29,14 @@ type geofence struct {
 	geo.Point
 	CircleID uuid.UUID
 	OwnerID  uuid.UUID
-	PlaceID  uuid.UUID // uuid.Nil for a Home.
+	PlaceID  uuid.NullUUID // Null for a Home.
 	IsShared bool
 	Name     string
 	RadiusM  float64
 }
 
 func (g geofence) isHome() bool {
-	return g.PlaceID == uuid.Nil
+	return !g.PlaceID.Valid
 }
 
 func (g geofence) isHomeOf(userID uuid.UUID) bool {
@@ -70,6 +71,14 @@ func (g geofence) classifyFix(fix location.Fix, isInVehicle bool) containment {
 	default:
 		return inconclusive
 	}
+}
+
+// compareGeofences puts the Homes first, and then the Spots from the smallest to the largest.
+func compareGeofences(a, b geofence) int {
+	if a.isHome() != b.isHome() {
+		return lo.Ternary(a.isHome(), -1, 1)
+	}
+	return cmp.Or(cmp.Compare(a.RadiusM, b.RadiusM), cmp.Compare(a.Name, b.Name))
 }
 
 // selectGeofences drops the Homes of those who live with subject, which would repeat each alert.

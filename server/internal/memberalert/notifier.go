@@ -52,12 +52,12 @@ func (n *Notifier) evaluateUpdates(ctx context.Context, updates []location.Updat
 	if err != nil || len(states) == 0 {
 		return nil, nil, err
 	}
-	geofences, err := store{db: n.DB}.listGeofences(ctx, lo.Uniq(lo.Map(states, func(item state, _ int) uuid.UUID { return item.CircleID })))
+	geofencesByCircle, err := store{db: n.DB}.listGeofences(ctx, lo.Uniq(lo.Map(states, func(item state, _ int) uuid.UUID { return item.CircleID })))
 	if err != nil {
 		return nil, nil, err
 	}
-	geofencesByCircle, now := lo.GroupBy(geofences, func(fence geofence) uuid.UUID { return fence.CircleID }), n.Clock.Now()
 
+	now := n.Clock.Now()
 	for _, stored := range states {
 		current := stored
 		for _, update := range updatesByUser[stored.UserID] {

@@ -151,3 +151,20 @@ func TestReplicasThatSeeTheSameArrivalSendOneAlert(t *testing.T) {
 	require.NoError(t, replicas.Wait())
 	require.Equal(t, []string{"Maya arrived home"}, family.listAlertTitles(family.parent))
 }
+
+func TestNextPingRecoversTheAlertsThatAKilledReplicaLost(t *testing.T) {
+	t.Parallel()
+	family := startFamily(t)
+	family.parent.CreateSharedPlace("School", school)
+	family.sendPings(home)
+	// A Service without listeners commits a ping and processes it no further.
+	killedReplica := location.NewService(family.App.DB, family.App.Sharing, family.Clock, family.App.Logger)
+	lostPing := location.Ping{Point: school, At: family.pingTime.Add(time.Minute), Battery: 10}
+	_, err := killedReplica.RecordPings(t.Context(), family.teen.ID, []location.Ping{lostPing})
+	require.NoError(t, err)
+
+	family.sendChangedPings(11*time.Minute, func(ping *api.Ping) { ping.Battery = 10 }, school)
+
+	expected := []string{"Maya's phone is at 10%", "Maya left home", "Maya arrived at School"}
+	require.Equal(t, expected, family.listAlertTitles(family.parent))
+}

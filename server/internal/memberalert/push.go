@@ -15,7 +15,7 @@ func (e event) isAddressedTo(viewerID uuid.UUID, mutes map[alertsetting.Mute]str
 	isMuted := func(kind alertsetting.Kind, targetID uuid.UUID) bool {
 		return lo.HasKey(mutes, alertsetting.Mute{UserID: viewerID, Topic: alertsetting.Topic{Kind: kind, TargetID: targetID}})
 	}
-	if isMuted(e.kind, e.geofence.PlaceID) || isMuted(alertsetting.Member, e.update.UserID) {
+	if isMuted(e.kind, e.geofence.PlaceID.UUID) || isMuted(alertsetting.Member, e.update.UserID) {
 		return false
 	}
 	return e.kind == alertsetting.LowBattery || e.geofence.isVisibleTo(viewerID, e.update.UserID)

@@ -26,7 +26,7 @@ type state struct {
 	UserID   uuid.UUID `json:"user_id"`
 	CircleID uuid.UUID `json:"-"`
 	// IsInsideByGeofence lacks a geofence until a fix is conclusive for it.
-	IsInsideByGeofence map[uint64]bool `json:"is_inside_by_geofence" gorm:"serializer:json"`
+	IsInsideByGeofence containmentMap `json:"is_inside_by_geofence"`
 	// IsInVehicle starts with one fast fix: stop-and-go traffic never meets the rule for driving.
 	IsInVehicle  bool      `json:"is_in_vehicle"`
 	IsBatteryLow bool      `json:"is_battery_low"`
@@ -78,7 +78,7 @@ func (s state) applyUpdate(update location.Update, geofences []geofence, now tim
 		events = append(events, event{kind: alertsetting.LowBattery, update: update})
 	}
 
-	next.IsInsideByGeofence = make(map[uint64]bool, len(geofences))
+	next.IsInsideByGeofence = make(containmentMap, len(geofences))
 	for _, fence := range geofences {
 		before, after := s.findTransition(fence, update, next.IsInVehicle, now)
 		if after != inconclusive {
