@@ -31,6 +31,8 @@ test('acceptance 11: an offline feed leaves the cached storm with its age', asyn
   await expect(phone.page.getByText('No storms nearby')).toBeVisible();
   await phone.saveScreenshots('storms-calm');
   await server.devApi.post('/storms/tornado');
+  // A request in flight would outlast the jump in time and replace the refetch after it.
+  await expect(phone.page.getByText(/Tornado warning · until/)).toBeVisible();
   await server.devApi.post('/storms/offline');
 
   await advanceTime(5 * 60_000);

@@ -111,9 +111,13 @@ export class DevServer {
   }
 
   /** Delivery is asynchronous, so assert with `expect.poll`. */
+  /** Like a gateway, it drops repeated attempts: advancing the clock ends the lease of one in progress. */
   async listPushes(user: TestUser): Promise<RecordedPush[]> {
     const {data} = await this.devApi.get<RecordedPush[]>('/pushes');
-    return data.filter(push => push.userId === user.id);
+    const pushes = data.filter(push => push.userId === user.id);
+    return [
+      ...new Map(pushes.map(push => [push.notificationId, push])).values(),
+    ];
   }
 
   async listMail(recipient: string): Promise<RecordedMail[]> {

@@ -53,9 +53,11 @@ func TestLogIsJSONWithoutSecretsEvenDuringOutages(t *testing.T) {
 		require.NoError(t, json.Unmarshal([]byte(line), &record), line)
 		messages = append(messages, record["msg"])
 		delete(record, "time") // Its digits could equal a secret.
-		for _, secret := range []string{"38.912", "77.054", sender.Token, liveToken, code, testserver.Password, "under the mat"} {
+		for _, secret := range []string{"38.912", "77.054", sender.Token, liveToken, testserver.Password, "under the mat"} {
 			require.NotContains(t, fmt.Sprint(record), secret)
 		}
+		// Six digits also occur by chance within IDs.
+		require.NotRegexp(t, `\b`+code+`\b`, fmt.Sprint(record))
 	}
 	require.Subset(t, messages, []any{"request failed", "frame failed", "redis client"})
 }

@@ -3,11 +3,13 @@
 package systemtest
 
 import (
+	"math/rand/v2"
 	"net"
 	"os"
 	"os/exec"
 	"path/filepath"
 	"strconv"
+	"sync/atomic"
 	"syscall"
 	"testing"
 	"time"
@@ -104,12 +106,22 @@ func (p *process) readLog() string {
 	return string(output)
 }
 
-func findFreePort(t testing.TB) string {
+var (
+	// The random offset separates concurrent runs on one machine.
+	firstPort      = 10_000 + rand.Int64N(20_000)
+	triedPortCount atomic.Int64
+)
+
+// findFreePort never returns a port twice, and stays below the ephemeral range (32,768 and above).
+// Otherwise another test or an outgoing connection could take the port while its process is down.
+func findFreePort(t testing.TB) (port string) {
 	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	return strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
+	waitUntil(t, "a port is free", func() bool {
+		port = strconv.FormatInt(firstPort+triedPortCount.Add(1), 10)
+		listener, err := net.Listen("tcp", "127.0.0.1:"+port)
+		return err == nil && listener.Close() == nil
+	})
+	return port
 }
 
 func waitUntil(t testing.TB, description string, condition func() bool) {

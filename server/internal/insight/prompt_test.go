@@ -105,9 +105,9 @@ func TestBriefingPrecedesAnEarlyVisitAndNamesAMissingFeed(t *testing.T) {
 func TestBriefingNamesAnIncompleteFeed(t *testing.T) {
 	t.Parallel()
 	server, feed := testserver.StartWithHazardFeed(t)
-	user := createHonoluluCommuter(server, 7*time.Hour)
 	feed.OverrideBody(fake.ZonesPath, nil)
 	feed.PublishAlert(fake.Alert{Center: home, UsesZone: true})
+	user := createHonoluluCommuter(server, 7*time.Hour)
 
 	require.Contains(t, sendPrompts(server, user, "insight_briefing")[0], "Live alerts couldn't be checked.")
 }

@@ -130,6 +130,7 @@ func TestBulkNotificationsAreEachSentOnce(t *testing.T) {
 	notify(t, server, lo.Times(200, func(int) notification.Request { return buildRequest(user) })...)
 
 	require.Len(t, server.ListPushes(user, "test"), 200)
+	require.Equal(t, 200, server.Pushes.AttemptCount())
 }
 
 func TestPushIsSentWhileRedisIsDown(t *testing.T) {

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
@@ -36,7 +37,8 @@ func (s *Server) BackdateNotifications(age time.Duration) {
 }
 
 // ListPushes returns user's pushes whose data has pushType, in the order of their creation. It
-// waits for the deliveries first, so an empty result proves that none has been stored.
+// waits for the deliveries first, so an empty result proves that none has been stored. Like a
+// gateway, it drops repeated attempts: advancing the clock ends the lease of one in progress.
 func (s *Server) ListPushes(user *User, pushType string) []notification.Push {
 	s.t.Helper()
 	s.WaitForDeliveries()
@@ -45,7 +47,7 @@ func (s *Server) ListPushes(user *User, pushType string) []notification.Push {
 	})
 	// Version 7 UUIDs increase with time.
 	slices.SortFunc(pushes, func(a, b notification.Push) int { return bytes.Compare(a.NotificationID[:], b.NotificationID[:]) })
-	return pushes
+	return lo.UniqBy(pushes, func(push notification.Push) uuid.UUID { return push.NotificationID })
 }
 
 // WaitForPush waits until user has a push of pushType and returns the newest one.
