@@ -21,7 +21,11 @@ import type {
   SplashScreenService,
 } from '@/services/device';
 
-import {isForegroundState, toBatteryPercent} from './conversions/device';
+import {
+  getVoiceOptions,
+  isForegroundState,
+  toBatteryPercent,
+} from './conversions/device';
 
 const HAPTIC_TYPES = {
   light: 'impactLight',
@@ -55,7 +59,7 @@ export const haptics: HapticsService = {
 export const speech: SpeechService = {
   speak(text) {
     Speech.stop()
-      .then(() => Speech.speak(text, {language: 'en-US', ducking: true}))
+      .then(() => Speech.speak(text, getVoiceOptions(device.platform)))
       .catch(console.warn);
   },
 

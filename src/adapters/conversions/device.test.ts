@@ -1,4 +1,4 @@
-import {isForegroundState, toBatteryPercent} from './device';
+import {getVoiceOptions, isForegroundState, toBatteryPercent} from './device';
 
 it.each([
   [0.5699999928474426, 57],
@@ -16,4 +16,11 @@ it.each([
   ['unknown', false],
 ] as const)('reads app state %s as foreground: %p', (state, expected) => {
   expect(isForegroundState(state)).toBe(expected);
+});
+
+it.each([
+  ['android', 1],
+  ['ios', 0.5],
+] as const)('speaks at the normal rate of %s, %p', (platform, expected) => {
+  expect(getVoiceOptions(platform).rate).toBe(expected);
 });
