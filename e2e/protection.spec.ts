@@ -10,7 +10,7 @@ test('the protection checklist fixes each item in one tap', async ({
     permissions: {backgroundLocation: 'denied', unrestrictedBattery: 'denied'},
   });
   await phone.openLink('porchlight://protection');
-  await expect(phone.page.getByText('7 of 9 on')).toBeVisible();
+  await expect(phone.page.getByText('8 of 10 on')).toBeVisible();
   await phone.saveScreenshots('protection-incomplete');
 
   await phone.pressButton('Allow: Location all the time');

@@ -2443,7 +2443,7 @@ components:
         body: {type: string}
         data:
           description: >-
-            Holds `type`, `priority` (normal, high or sos), the ID of the event, and `url`, the deep link that a tap opens.
+            Holds `type`, `priority` (normal, high or sos), the ID of the event, and `url`, the deep link that a tap opens. `alarm` is "true" if it should sound in silent mode.
           type: object
           additionalProperties: {type: string}
     PlaceName:

@@ -1,8 +1,8 @@
 import type {Unsubscribe} from '@/utils/Emitter';
 
-/** In descending order of urgency. */
+/** In descending order of urgency. `alarms` sounds in silent mode where the platform allows it. */
 export type NotificationChannel =
-  'emergency' | 'warnings' | 'messages' | 'updates';
+  'alarms' | 'emergency' | 'warnings' | 'messages' | 'updates';
 
 /** iOS registers actions before use, so the set is fixed. */
 export const NOTIFICATION_ACTION_TITLES = {

@@ -3,6 +3,7 @@ export const PERMISSION_NAMES = [
   'preciseLocation',
   'backgroundLocation',
   'notifications',
+  'criticalAlerts',
   'bluetooth',
   'motion',
   'unrestrictedBattery',

@@ -40,6 +40,6 @@ components:
         data:
           description: >-
             Holds `type`, `priority` (normal, high or sos), the ID of the event, and `url`, the
-            deep link that a tap opens.
+            deep link that a tap opens. `alarm` is "true" if it should sound in silent mode.
           type: object
           additionalProperties: {type: string}

@@ -42,6 +42,8 @@ type Request struct {
 	// DeduplicationKey, if set, limits the user to one push with that key.
 	DeduplicationKey string
 	Priority         Priority
+	// IsAlarm asks the phone to wake its user, also in silent mode.
+	IsAlarm bool
 	// LocationSubjectIDs are the users whose location the text reveals. The push is dropped unless
 	// its recipient may view all of them at the time of delivery. With PrioritySOS it loses only
 	// its Body.
@@ -109,6 +111,9 @@ func (s *Service) SetSendListener(dataType string, listener SendListener) {
 // Notify stores requests in the transaction in ctx. Delivery starts when it commits.
 func (s *Service) Notify(ctx context.Context, requests ...Request) error {
 	return s.enqueue(ctx, lo.Map(requests, func(request Request, _ int) record {
+		if request.IsAlarm {
+			request.Data = lo.Assign(request.Data, map[string]string{"alarm": "true"})
+		}
 		return record{
 			ID:                 uuid.Must(uuid.NewV7()),
 			UserID:             request.UserID,

@@ -30,7 +30,7 @@ func TestAlertNamesTheSenderAndTheAddress(t *testing.T) {
 	require.Equal(t, "Maya sent an SOS", push.Title)
 	require.Equal(t, "1625 P St NW. Open Porchlight to see more and respond.", push.Body)
 	require.Equal(t, map[string]string{
-		"type": "sos", "priority": "sos", "sosId": event.ID.String(), "url": "porchlight://sos/" + event.ID.String(),
+		"type": "sos", "priority": "sos", "alarm": "true", "sosId": event.ID.String(), "url": "porchlight://sos/" + event.ID.String(),
 	}, push.Data)
 }
 

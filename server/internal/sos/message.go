@@ -54,7 +54,7 @@ func buildAlertPushes(event Event, userIDs []uuid.UUID, now time.Time) []notific
 	if now.Sub(event.StartedAt) > maxCurrentAge {
 		sentences = append(sentences, fmt.Sprintf("Started at %s.", event.FormatTime(event.StartedAt)))
 	}
-	request := notification.Request{Title: event.FormatHeadline(), Priority: notification.PrioritySOS}
+	request := notification.Request{Title: event.FormatHeadline(), Priority: notification.PrioritySOS, IsAlarm: true}
 	if position := event.Position; position != nil && position.Address != "" {
 		request.LocationSubjectIDs = []uuid.UUID{event.UserID}
 		if now.Sub(position.At) > maxCurrentAge {

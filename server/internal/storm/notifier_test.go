@@ -143,6 +143,20 @@ func TestSecondHazardSendsItsOwnPush(t *testing.T) {
 	require.Len(t, f.listPushBodies(f.parent), 2)
 }
 
+func TestOnlyAnImmediateThreatIsAnAlarm(t *testing.T) {
+	t.Parallel()
+	f := startFamily(t)
+
+	for _, event := range []string{"Tornado Warning", "Tornado Watch", "Hurricane Warning"} {
+		f.feed.PublishAlert(fake.Alert{Center: washington, Event: event})
+	}
+
+	alarmByTitle := lo.Associate(f.ListPushes(f.parent, "storm"), func(push notification.Push) (string, string) {
+		return push.Title, push.Data["alarm"]
+	})
+	require.Equal(t, map[string]string{"Tornado Warning": "true", "Tornado Watch": "", "Hurricane Warning": ""}, alarmByTitle)
+}
+
 func TestAdvisoryIsListedWithoutAPush(t *testing.T) {
 	t.Parallel()
 	f := startFamily(t)

@@ -15,13 +15,13 @@ const MESSAGE: LocalNotification = {
 };
 const CRASH_PROMPT: LocalNotification = {
   ...MESSAGE,
-  channel: 'emergency',
+  channel: 'alarms',
   action: 'confirmCheckIn',
   isFullScreen: true,
 };
 
 it('opens a crash prompt full screen on Android, with an action that needs no unlock', () => {
-  const {android} = toNativeNotification(CRASH_PROMPT);
+  const {android} = toNativeNotification(CRASH_PROMPT, {});
 
   expect(android?.fullScreenAction).toEqual({
     id: 'default',
@@ -33,14 +33,53 @@ it('opens a crash prompt full screen on Android, with an action that needs no un
 });
 
 it('makes a crash prompt time-sensitive on iOS, with the category of its action', () => {
-  expect(toNativeNotification(CRASH_PROMPT).ios).toMatchObject({
+  expect(toNativeNotification(CRASH_PROMPT, {}).ios).toMatchObject({
     interruptionLevel: 'timeSensitive',
     categoryId: 'confirmCheckIn',
   });
 });
 
+it('gives an alarm the category that Do Not Disturb admits on Android', () => {
+  expect(toNativeNotification(CRASH_PROMPT, {}).android?.category).toBe(
+    'alarm',
+  );
+});
+
+it('makes an alarm critical on iOS when critical alerts are allowed', () => {
+  const {ios} = toNativeNotification(CRASH_PROMPT, {criticalAlert: true});
+
+  expect(ios).toMatchObject({
+    sound: 'alarm.wav',
+    critical: true,
+    interruptionLevel: 'critical',
+  });
+});
+
+it.each([
+  ['alarms', undefined],
+  ['alarms', false],
+  ['emergency', true],
+] as const)(
+  'keeps %s time-sensitive on iOS when criticalAlert is %p',
+  (channel, criticalAlert) => {
+    const {ios} = toNativeNotification({...MESSAGE, channel}, {criticalAlert});
+
+    expect(ios?.interruptionLevel).toBe('timeSensitive');
+    expect(ios).not.toHaveProperty('critical');
+  },
+);
+
+it.each([
+  ['Home soon', {type: 1, text: 'Home soon'}],
+  ['', undefined],
+])('gives the body %p the Android style %j', (body, expected) => {
+  expect(toNativeNotification({...MESSAGE, body}, {}).android?.style).toEqual(
+    expected,
+  );
+});
+
 it('omits the keys that a message does not use', () => {
-  const actual = toNativeNotification(MESSAGE);
+  const actual = toNativeNotification(MESSAGE, {});
 
   expect(actual).not.toHaveProperty('android.actions');
   expect(actual).not.toHaveProperty('android.fullScreenAction');

@@ -1,8 +1,13 @@
 import type {
+  AndroidCategory,
+  AndroidStyle,
   AndroidVisibility,
   EventDetail,
   Notification,
+  NotificationAndroid,
+  NotificationIOS,
 } from 'react-native-notify-kit';
+import type {NotificationSettings} from 'react-native-permissions';
 
 import {BRAND_COLORS} from '@/constants/theme';
 import {
@@ -14,44 +19,69 @@ import {
 
 const OPEN_APP_ACTION = {id: 'default', launchActivity: 'default'};
 const PUBLIC_VISIBILITY: AndroidVisibility.PUBLIC = 1;
+const BIG_TEXT_STYLE: AndroidStyle.BIGTEXT = 1;
+const ALARM_CATEGORY = 'alarm' as AndroidCategory.ALARM;
 
 // The library rejects a key whose value is undefined, so optional keys are spread in.
-export function toNativeNotification({
+export function toNativeNotification(
+  notification: LocalNotification,
+  settings: NotificationSettings,
+): Notification {
+  const {id, title, body, data} = notification;
+  return {
+    id,
+    title,
+    body,
+    data,
+    android: toAndroidOptions(notification),
+    ios: toIosOptions(notification, settings),
+  };
+}
+
+function toAndroidOptions({
   channel,
+  body,
   action,
   isFullScreen,
-  ...content
-}: LocalNotification): Notification {
-  const isUrgent = channel === 'emergency' || channel === 'warnings';
+}: LocalNotification): NotificationAndroid {
+  const isEmergency = channel === 'alarms' || channel === 'emergency';
   return {
-    ...content,
-    android: {
-      channelId: channel,
-      smallIcon: 'ic_notification',
-      color: channel === 'emergency' ? BRAND_COLORS.sos : BRAND_COLORS.navy,
-      showTimestamp: true,
-      pressAction: OPEN_APP_ACTION,
-      // Without launchActivity, an action works from the lock screen.
-      ...(action && {
-        actions: [
-          {
-            title: NOTIFICATION_ACTION_TITLES[action],
-            pressAction: {id: action},
-          },
-        ],
-      }),
-      ...(isFullScreen && {
-        fullScreenAction: OPEN_APP_ACTION,
-        loopSound: true,
-        visibility: PUBLIC_VISIBILITY,
-      }),
-    },
-    ios: {
-      sound: 'default',
-      threadId: channel,
-      interruptionLevel: isUrgent ? 'timeSensitive' : 'active',
-      ...(action && {categoryId: action}),
-    },
+    channelId: channel,
+    smallIcon: 'ic_notification',
+    color: isEmergency ? BRAND_COLORS.sos : BRAND_COLORS.navy,
+    showTimestamp: true,
+    pressAction: OPEN_APP_ACTION,
+    // Without a style, a long body cannot be expanded.
+    ...(body !== '' && {style: {type: BIG_TEXT_STYLE, text: body}}),
+    // Do Not Disturb admits this category while it allows alarms.
+    ...(channel === 'alarms' && {category: ALARM_CATEGORY}),
+    // Without launchActivity, an action works from the lock screen.
+    ...(action && {
+      actions: [
+        {title: NOTIFICATION_ACTION_TITLES[action], pressAction: {id: action}},
+      ],
+    }),
+    ...(isFullScreen && {
+      fullScreenAction: OPEN_APP_ACTION,
+      loopSound: true,
+      visibility: PUBLIC_VISIBILITY,
+    }),
+  };
+}
+
+function toIosOptions(
+  {channel, action}: LocalNotification,
+  {criticalAlert}: NotificationSettings,
+): NotificationIOS {
+  const isAlarm = channel === 'alarms';
+  const isUrgent = isAlarm || channel === 'emergency' || channel === 'warnings';
+  return {
+    sound: isAlarm ? 'alarm.wav' : 'default',
+    threadId: channel,
+    interruptionLevel: isUrgent ? 'timeSensitive' : 'active',
+    ...(isAlarm &&
+      criticalAlert && {critical: true, interruptionLevel: 'critical'}),
+    ...(action && {categoryId: action}),
   };
 }
 

@@ -1,4 +1,9 @@
-import {toAndroidStatus, toIosStatus} from './permission';
+import {
+  toAlarmChannelStatus,
+  toAndroidStatus,
+  toCriticalAlertStatus,
+  toIosStatus,
+} from './permission';
 
 it.each([
   ['limited', 'granted'],
@@ -15,4 +20,22 @@ it.each([
   ['unavailable', 'unavailable', 'granted'],
 ] as const)('reads %s and %s on Android as %s', (first, second, expected) => {
   expect(toAndroidStatus([first, second])).toBe(expected);
+});
+
+it.each([
+  [{importance: 4, bypassDnd: true}, 'granted'],
+  [{importance: 3, bypassDnd: true}, 'granted'],
+  [{importance: 4, bypassDnd: false}, 'blocked'],
+  [{importance: 2, bypassDnd: true}, 'blocked'],
+  [null, 'blocked'],
+] as const)('reads the alarm channel %j as %s', (channel, expected) => {
+  expect(toAlarmChannelStatus(channel)).toBe(expected);
+});
+
+it.each([
+  [true, 'granted'],
+  [false, 'blocked'],
+  [undefined, 'unavailable'],
+])('reads criticalAlert %p as %s', (criticalAlert, expected) => {
+  expect(toCriticalAlertStatus({criticalAlert})).toBe(expected);
 });

@@ -12,7 +12,8 @@ import {
 import type {PermissionStatus} from '@/services/permissions';
 
 import NativeAndroid from '../../../specs/NativePorchlightAndroid';
-import {toAndroidStatus} from '../conversions/permission';
+import {toAlarmChannelStatus, toAndroidStatus} from '../conversions/permission';
+import {ALARM_CHANNEL_ID, getAlarmChannel} from '../notificationChannels';
 import type {PermissionHandlers} from './types';
 
 const {
@@ -60,11 +61,15 @@ export const ANDROID_HANDLERS: PermissionHandlers = {
   notifications: {
     // The user can also switch off the channel of SOS alerts alone.
     check: async () =>
-      (await notifyKit.isChannelBlocked('emergency'))
+      (await notifyKit.isChannelBlocked(ALARM_CHANNEL_ID))
         ? 'blocked'
         : toAndroidStatus([(await checkNotifications()).status]),
     request: async () =>
       toAndroidStatus([(await requestNotifications()).status]),
+  },
+  criticalAlerts: {
+    check: async () => toAlarmChannelStatus(await getAlarmChannel()),
+    openSettings: () => notifyKit.openNotificationSettings(ALARM_CHANNEL_ID),
   },
   bluetooth: createHandler([BLUETOOTH_SCAN, BLUETOOTH_CONNECT]),
   // The accelerometer needs no permission on Android.

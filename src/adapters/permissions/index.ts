@@ -12,11 +12,13 @@ const SETTINGS_PAGES: Partial<
   Record<PermissionName, 'notifications' | 'fullscreen'>
 > = {
   notifications: 'notifications',
+  criticalAlerts: 'notifications',
   fullScreenAlerts: 'fullscreen',
 };
 
 export const permissions: PermissionService = {
   check: name => HANDLERS[name].check(),
   request: name => HANDLERS[name].request?.() ?? HANDLERS[name].check(),
-  openSettings: name => openSettings(SETTINGS_PAGES[name]),
+  openSettings: name =>
+    HANDLERS[name].openSettings?.() ?? openSettings(SETTINGS_PAGES[name]),
 };

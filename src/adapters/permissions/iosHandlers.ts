@@ -10,7 +10,7 @@ import {
 
 import type {PermissionStatus} from '@/services/permissions';
 
-import {toIosStatus} from '../conversions/permission';
+import {toCriticalAlertStatus, toIosStatus} from '../conversions/permission';
 import type {PermissionHandlers} from './types';
 
 function createHandler(permission: Permission) {
@@ -48,7 +48,20 @@ export const IOS_HANDLERS: PermissionHandlers = {
   },
   notifications: {
     check: async () => toIosStatus((await checkNotifications()).status),
-    request: async () => toIosStatus((await requestNotifications()).status),
+    // iOS ignores criticalAlert in a build without the entitlement.
+    async request() {
+      const {status} = await requestNotifications([
+        'alert',
+        'badge',
+        'sound',
+        'criticalAlert',
+      ]);
+      return toIosStatus(status);
+    },
+  },
+  criticalAlerts: {
+    check: async () =>
+      toCriticalAlertStatus((await checkNotifications()).settings),
   },
   bluetooth: createHandler(PERMISSIONS.IOS.BLUETOOTH),
   motion: createHandler(PERMISSIONS.IOS.MOTION),

@@ -33,7 +33,7 @@ function startCountdown(
   return combineSubscriptions(
     displayNotification(session, {
       id: checkIn.id,
-      channel: 'emergency',
+      channel: 'alarms',
       title: 'Were you in a crash?',
       body: "Your SOS contacts will be alerted within a minute unless you say you're OK.",
       data: {checkInId: checkIn.id},

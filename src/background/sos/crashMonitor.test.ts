@@ -35,7 +35,7 @@ it('registers the deadline as soon as the prompt opens', async () => {
     {id: getPrompt()?.id, kind: 'crash', timeoutS: 60, ...ROADSIDE},
   ]);
   expect(phone.services.notifications.displayed).toMatchObject([
-    {isFullScreen: true, action: 'confirmCheckIn'},
+    {channel: 'alarms', isFullScreen: true, action: 'confirmCheckIn'},
   ]);
 });
 

@@ -9,7 +9,7 @@ import {advanceTime} from '@dev/testing/TestPhone';
 
 import {mutedNotificationUrlAtom} from '@/atoms/notifications';
 
-const SOS_DATA = {type: 'sos', sosId: SOS_ID};
+const SOS_DATA = {type: 'sos', alarm: 'true', sosId: SOS_ID};
 
 let phone: SosTestPhone;
 
@@ -29,7 +29,9 @@ beforeEach(async () => {
 });
 
 it.each([
-  ['emergency', SOS_DATA],
+  ['alarms', SOS_DATA],
+  ['alarms', {type: 'storm', priority: 'high', alarm: 'true'}],
+  ['emergency', {type: 'sos_ended', sosId: SOS_ID}],
   ['warnings', {priority: 'high'}],
   ['messages', {threadId: 'thread'}],
   ['updates', {priority: 'normal'}],
@@ -51,7 +53,7 @@ it('does not show a retried notification again', async () => {
 it("replaces an SOS alert with the event's end", async () => {
   await receiveNotification(SOS_DATA);
 
-  await receiveNotification({...SOS_DATA, type: 'sos_ended'}, 'second');
+  await receiveNotification({type: 'sos_ended', sosId: SOS_ID}, 'second');
 
   expect(listDisplayed()).toMatchObject([
     {title: 'Title second', action: undefined},
@@ -64,7 +66,9 @@ it('announces an SOS that started while the socket was closed', async () => {
 
   await phone.setOnline(true);
 
-  expect(listDisplayed()).toMatchObject([{title: 'Maya sent an SOS'}]);
+  expect(listDisplayed()).toMatchObject([
+    {channel: 'alarms', title: 'Maya sent an SOS'},
+  ]);
 });
 
 it('tells the sender of an unreached contact until the alert arrives', async () => {

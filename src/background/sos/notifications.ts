@@ -38,7 +38,12 @@ export const announceIncomingSos: SessionTask = session => {
           id: event.id,
           title: formatSosHeadline(event),
           body: 'Open Porchlight to see more and respond.',
-          data: {type: 'sos', sosId: event.id, url: `${SOS_URL}/${event.id}`},
+          data: {
+            type: 'sos',
+            alarm: 'true',
+            sosId: event.id,
+            url: `${SOS_URL}/${event.id}`,
+          },
         });
       }
     }
@@ -86,6 +91,9 @@ function displayUnlessVisible(
 }
 
 function selectChannel(data: Record<string, string>): NotificationChannel {
+  if (data.alarm === 'true') {
+    return 'alarms';
+  }
   if (data.sosId) {
     return 'emergency';
   }

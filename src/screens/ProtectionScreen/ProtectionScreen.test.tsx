@@ -40,7 +40,7 @@ it('shows a permission that was revoked while the app was running', async () => 
   act(() => phone.services.appState.setForeground(true));
   await advanceTime();
 
-  expect(screen.getByText('8 of 9 on')).toBeOnTheScreen();
+  expect(screen.getByText('9 of 10 on')).toBeOnTheScreen();
   expect(
     screen.getByRole('button', {name: 'Allow: Location all the time'}),
   ).toBeOnTheScreen();
@@ -53,6 +53,15 @@ it('leaves out a permission that the platform lacks', async () => {
   await renderScreen(phone, ProtectionScreen);
 
   expect(screen.queryByText('Full-screen alerts')).not.toBeOnTheScreen();
+});
+
+it('warns about silent mode when critical alerts are unavailable', async () => {
+  const phone = new SosTestPhone();
+  phone.services.permissions.statuses.criticalAlerts = 'unavailable';
+
+  await renderScreen(phone, ProtectionScreen);
+
+  expect(screen.getByText(/Keep the ringer on/)).toBeOnTheScreen();
 });
 
 it('does not ask for Bluetooth on a plan without trackers', async () => {
@@ -86,5 +95,5 @@ it('does not count contacts that it could not load', async () => {
   expect(
     await screen.findByRole('button', {name: 'Retry: SOS contacts'}),
   ).toBeOnTheScreen();
-  expect(screen.getByText('8 of 9 on')).toBeOnTheScreen();
+  expect(screen.getByText('9 of 10 on')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import BluetoothIcon from 'lucide-react-native/icons/bluetooth';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import MoonIcon from 'lucide-react-native/icons/moon';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 
 import type {PermissionName} from '@/services/permissions';
@@ -36,6 +37,11 @@ export const PERMISSION_TEXT: Record<PermissionName, ItemText> = {
     title: 'Notifications',
     description: 'Alerts you to an SOS or a storm warning',
     icon: BellIcon,
+  },
+  criticalAlerts: {
+    title: 'Critical alerts',
+    description: 'Lets an SOS override Do Not Disturb',
+    icon: MoonIcon,
   },
   bluetooth: {
     title: 'Bluetooth access',
