@@ -132,6 +132,7 @@ func (s *Service) notifyOfAnswer(ctx context.Context, family circle.Circle, chec
 	push := notification.Request{
 		Title:            name + " is safe",
 		Body:             "Tap to see everyone's answers.",
+		Data:             map[string]string{"memberId": answer.UserID.String(), "status": string(answer.Status)},
 		MentionedUserIDs: []uuid.UUID{answer.UserID},
 	}
 	recipientIDs := []uuid.UUID{check.RequesterID}
@@ -148,7 +149,7 @@ func (s *Service) notifyOfAnswer(ctx context.Context, family circle.Circle, chec
 
 func (s *Service) notifyMembers(ctx context.Context, family circle.Circle, checkID uuid.UUID, push notification.Request, recipientIDs []uuid.UUID) error {
 	s.hub.PublishChange(ctx, resourceName, family.MemberIDs()...)
-	push.Data = map[string]string{"type": "safety_check", "checkId": checkID.String(), "url": "porchlight://safety-check"}
+	push.Data = lo.Assign(push.Data, map[string]string{"type": "safety_check", "checkId": checkID.String(), "url": "porchlight://safety-check"})
 	return s.notifications.Notify(ctx, lo.Map(recipientIDs, func(recipientID uuid.UUID, _ int) notification.Request {
 		push.UserID = recipientID
 		return push

@@ -98,6 +98,16 @@ func TestCallForHelpAndItsWithdrawalReachTheWholeCircle(t *testing.T) {
 	require.ElementsMatch(t, []string{"Are you safe?", "Maya needs help", "Maya is safe"}, f.listPushTitles(f.sibling))
 }
 
+func TestAnswerPushIdentifiesTheMemberAndTheStatus(t *testing.T) {
+	t.Parallel()
+	f := startFamily(t)
+
+	f.answerNow("needs_help")
+
+	expected := map[string]string{"checkId": f.checkID.String(), "memberId": f.teen.ID.String(), "status": "needs_help"}
+	require.Subset(t, f.WaitForPush(f.parent, "safety_check").Data, expected)
+}
+
 func TestSecondCallForHelpIsAnnounced(t *testing.T) {
 	t.Parallel()
 	f := startFamily(t)

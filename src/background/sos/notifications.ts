@@ -71,7 +71,7 @@ export const registerPushToken: SessionTask = ({api, realtime, services}) => {
   );
 };
 
-function displayUnlessVisible(
+export function displayUnlessVisible(
   session: Session,
   notification: UserNotification,
 ): void {
