@@ -43,6 +43,25 @@ test('acceptance 11: an offline feed leaves the cached storm with its age', asyn
   await phone.saveScreenshots('storms-feed-offline');
 });
 
+test('a stale feed without a storm is not shown as calm', async ({
+  server,
+  openPhone,
+  advanceTime,
+}) => {
+  const user = await server.createUser('Dana');
+  await server.devApi.post('/storms/offline');
+  await advanceTime(5 * 60_000);
+  const phone = await openPhone(user, {position: server.landmarks.home});
+  await expect(phone.page.getByText('Storms unknown')).toBeVisible();
+  await phone.saveScreenshots('map-storms-unknown');
+
+  await phone.pressButton('Storms unknown');
+
+  await expect(
+    phone.page.getByText("We can't check for every storm"),
+  ).toBeVisible();
+});
+
 test('an answer to "Ask who\'s safe" appears live without location sharing', async ({
   server,
   openPhone,
