@@ -63,6 +63,9 @@ export default function ExternalSosContactScreen({
         label="Name"
         schema="DisplayName"
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
         autoComplete="off"
       />
       <TextField
@@ -73,6 +76,9 @@ export default function ExternalSosContactScreen({
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('phone')}
         autoComplete="off"
       />
       <PhoneField

@@ -77,6 +77,22 @@ it('says so when no contact was alerted', async () => {
   expect(screen.getByText('Call 911')).toBeOnTheScreen();
 });
 
+it('says at once that a queued SOS has no contact to alert', async () => {
+  phone.api.respond('GET /sos/contacts', {
+    contactIds: [],
+    externalContacts: [],
+  });
+  await phone.receiveFrame({
+    type: 'resource:changed',
+    data: {resource: 'sosContacts'},
+  });
+  await phone.setOnline(false);
+
+  await renderActiveSos();
+
+  expect(screen.getByText(/You have no SOS contacts/)).toBeOnTheScreen();
+});
+
 it('does not claim an alert whose delivery is pending', async () => {
   phone.event = createTestSosEvent({
     recipients: [createSosRecipient({delivery: 'pending'})],

@@ -13,6 +13,7 @@ import Text from '@/components/Text';
 import TextField from '@/components/TextField';
 import {computeSecondsUntil} from '@/domain/checkIn';
 import {formatDay, formatDuration} from '@/domain/formatTime';
+import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useNow} from '@/hooks/useNow';
 import {useSession} from '@/runtime/SessionProvider';
 
@@ -23,6 +24,7 @@ export default function TimerForm() {
   const session = useSession();
   const now = useNow(10_000);
   const form = useForm({defaultValues: {note: ''}});
+  useDiscardGuard(form.formState.isDirty);
   // A duration in seconds, or a time of day.
   const [selection, setSelection] = useState<number | Date>(DEFAULT_DURATION_S);
   const computeTimeoutS = (nowMs: number) =>

@@ -8,6 +8,7 @@ import Button from '@/components/Button';
 import SmsFallbackButton from '@/components/sos/SmsFallbackButton';
 import Text from '@/components/Text';
 import {findDeliveryProblem, type OwnSos} from '@/domain/sos';
+import {useSosContacts} from '@/hooks/useSosContacts';
 import {useSession} from '@/runtime/SessionProvider';
 
 const MESSAGES = {
@@ -28,7 +29,11 @@ export default function DeliveryProblem({ownSos, nowMs}: Props) {
   const session = useSession();
   const navigation = useNavigation();
   const unreachedNotice = useAtomValue(unreachedNoticeAtom);
-  const problem = findDeliveryProblem(ownSos, nowMs);
+  const hasNoContacts = useSosContacts()?.length === 0;
+  const problem =
+    hasNoContacts && ownSos.delivery === 'queued'
+      ? 'noContacts'
+      : findDeliveryProblem(ownSos, nowMs);
   if (!problem) {
     return null;
   }
