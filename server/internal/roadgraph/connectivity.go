@@ -72,7 +72,6 @@ func (b *builder) findThroughEdges() []bool {
 // unless the first can turn onto the through network and the second can be entered from it, so every
 // connected edge reaches that network, and is reached from it, within its own zone.
 func (b *builder) assignZones(isThrough []bool) {
-	b.renumberNodes(isThrough)
 	isEntry := make([]bool, len(b.Edges))
 	b.visitTurns(func(from, to EdgeID) {
 		if isThrough[to] {
@@ -87,20 +86,17 @@ func (b *builder) assignZones(isThrough []bool) {
 		}
 	})
 
-	b.zoneEntryNodes = [][]NodeID{ThroughZone: nil}
+	lastZone := ThroughZone
 	for edge := range EdgeID(len(b.Edges)) {
 		if isThrough[edge] {
 			continue
 		}
 		root := &b.Edges[groups.findRoot(edge)]
 		if root.Zone == ThroughZone {
-			root.Zone = ZoneID(len(b.zoneEntryNodes))
-			b.zoneEntryNodes = append(b.zoneEntryNodes, nil)
+			lastZone++
+			root.Zone = lastZone
 		}
 		b.Edges[edge].Zone = root.Zone
-		if isEntry[edge] {
-			b.zoneEntryNodes[root.Zone] = append(b.zoneEntryNodes[root.Zone], b.Edges[edge].From)
-		}
 	}
 	for index, turn := range b.turns {
 		b.turns[index].Zone = b.Edges[turn.To].Zone
@@ -112,30 +108,6 @@ func (g *Graph) visitTurns(visit func(from, to EdgeID)) {
 		for _, turn := range g.ListTurns(from) {
 			visit(from, turn.To)
 		}
-	}
-}
-
-// renumberNodes gives the through network's nodes the lowest IDs, so that tables over them are
-// dense. The builder's own node tables are invalid afterwards.
-func (b *builder) renumberNodes(isThrough []bool) {
-	newIDs := slices.Repeat([]NodeID{-1}, len(b.nodeIDs))
-	nodeCount := 0
-	getNewID := func(node NodeID) NodeID {
-		if newIDs[node] < 0 {
-			newIDs[node] = NodeID(nodeCount)
-			nodeCount++
-		}
-		return newIDs[node]
-	}
-	for index, edge := range b.Edges {
-		if isThrough[index] {
-			getNewID(edge.From)
-			getNewID(edge.To)
-		}
-	}
-	b.ThroughNodeCount = nodeCount
-	for index, edge := range b.Edges {
-		b.Edges[index].From, b.Edges[index].To = getNewID(edge.From), getNewID(edge.To)
 	}
 }
 

@@ -3,6 +3,10 @@
 package roadgraph
 
 import (
+	"cmp"
+	"iter"
+	"slices"
+
 	"github.com/tidwall/rtree"
 
 	"porchlight.app/server/internal/geo"
@@ -62,19 +66,48 @@ type Turn struct {
 type Graph struct {
 	Links []Link
 	Edges []Edge
-	// ThroughNodeCount is the number of nodes of the through network, which have the lowest IDs.
-	ThroughNodeCount int
 
 	turns          []Turn
 	turnOffsets    []int32 // The turns of edge e are turns[turnOffsets[e]:turnOffsets[e+1]].
 	edgeCopies     map[LinkID][]EdgeID
-	zoneEntryNodes [][]NodeID
+	edgesByEndNode []EdgeID // All edges, sorted by To.
 	linkIndex      rtree.RTreeG[LinkID]
 }
 
 // ListTurns returns the permitted movements at the end of edge.
 func (g *Graph) ListTurns(edge EdgeID) []Turn {
 	return g.turns[g.turnOffsets[edge]:g.turnOffsets[edge+1]]
+}
+
+// ListThroughTurns yields each movement within the through network, with the edge that it leaves.
+func (g *Graph) ListThroughTurns() iter.Seq2[EdgeID, Turn] {
+	return func(yield func(EdgeID, Turn) bool) {
+		for from := range EdgeID(len(g.Edges)) {
+			for _, turn := range g.ListTurns(from) {
+				if g.Edges[from].Zone == ThroughZone && turn.Zone == ThroughZone && !yield(from, turn) {
+					return
+				}
+			}
+		}
+	}
+}
+
+// ListIncomingTurns yields each permitted movement onto edge, with the edge that it leaves.
+func (g *Graph) ListIncomingTurns(edge EdgeID) iter.Seq2[EdgeID, Turn] {
+	return func(yield func(EdgeID, Turn) bool) {
+		node := g.Edges[edge].From
+		index, _ := slices.BinarySearchFunc(g.edgesByEndNode, node, func(from EdgeID, node NodeID) int { return cmp.Compare(g.Edges[from].To, node) })
+		for _, from := range g.edgesByEndNode[index:] {
+			if g.Edges[from].To != node {
+				return
+			}
+			for _, turn := range g.ListTurns(from) {
+				if turn.To == edge && !yield(from, turn) {
+					return
+				}
+			}
+		}
+	}
 }
 
 // ListEdges returns one edge for each direction in which link may be driven.
@@ -92,15 +125,6 @@ func (g *Graph) ListEdges(link LinkID) []EdgeID {
 // ListEdgeCopies returns the copies that turn restrictions made of link's edges.
 func (g *Graph) ListEdgeCopies(link LinkID) []EdgeID {
 	return g.edgeCopies[link]
-}
-
-// ListEntryNodes returns nodes of the through network, one of which every route from that network
-// to edge passes.
-func (g *Graph) ListEntryNodes(edge EdgeID) []NodeID {
-	if zone := g.Edges[edge].Zone; zone != ThroughZone {
-		return g.zoneEntryNodes[zone]
-	}
-	return []NodeID{g.Edges[edge].From}
 }
 
 // IsConnected reports whether a car can both reach and leave link.

@@ -1,6 +1,9 @@
 package roadgraph
 
-import "slices"
+import (
+	"cmp"
+	"slices"
+)
 
 // Durations at 90 degrees, for traffic that keeps right. They grow with the square of the angle.
 const (
@@ -43,7 +46,9 @@ func (b *builder) addTurns(restrictions *sequenceTrie) {
 			b.turns = append(b.turns, turn)
 		}
 		b.turnOffsets = append(b.turnOffsets, int32(len(b.turns)))
+		b.edgesByEndNode = append(b.edgesByEndNode, from)
 	}
+	slices.SortFunc(b.edgesByEndNode, func(first, second EdgeID) int { return cmp.Compare(b.Edges[first].To, b.Edges[second].To) })
 }
 
 func (b *builder) copyEdge(original EdgeID) EdgeID {

@@ -1,6 +1,7 @@
 package routing
 
 import (
+	"math"
 	"time"
 
 	"porchlight.app/server/internal/closure"
@@ -12,6 +13,8 @@ const (
 	crimeShare      = 0.9
 	congestionShare = 0.1
 )
+
+const infiniteCost = math.MaxFloat32
 
 // weightLevel is an index into riskWeights.
 type weightLevel int

@@ -38,12 +38,13 @@ func visitQueries(t *testing.T, createClosures func(*town) []closure.Closure, ch
 	}
 }
 
-// runDijkstra has no landmarks, heap or early exit.
+// runDijkstra has no lower bounds, heap or early exit.
 func runDijkstra(q *query, weight float32) (bestCost float32) {
 	graph, costs, isSettled := q.graph, map[roadgraph.EdgeID]float32{}, map[roadgraph.EdgeID]bool{}
-	isZoneOpen := map[roadgraph.ZoneID]bool{roadgraph.ThroughZone: true}
+	canLeave, canEnter := map[roadgraph.ZoneID]bool{}, map[roadgraph.ZoneID]bool{}
 	for _, edge := range graph.Edges {
-		isZoneOpen[edge.Zone] = isZoneOpen[edge.Zone] || q.ends.destination.findPosition(edge.Link) != nil
+		canLeave[edge.Zone] = canLeave[edge.Zone] || q.ends.origin.findPosition(edge.Link) != nil
+		canEnter[edge.Zone] = canEnter[edge.Zone] || q.ends.destination.findPosition(edge.Link) != nil
 	}
 	bestCost = infiniteCost
 	relaxTurn := func(cost float32, turn roadgraph.Turn, startFraction float64) {
@@ -70,7 +71,8 @@ func runDijkstra(q *query, weight float32) (bestCost float32) {
 		edge := lo.MinBy(lo.Keys(costs), func(first, second roadgraph.EdgeID) bool { return costs[first] < costs[second] })
 		isSettled[edge] = true
 		for _, turn := range graph.ListTurns(edge) {
-			if zone := graph.Edges[turn.To].Zone; isZoneOpen[zone] || zone == graph.Edges[edge].Zone {
+			from, to := graph.Edges[edge].Zone, graph.Edges[turn.To].Zone
+			if from == to || lo.Ternary(to == roadgraph.ThroughZone, canLeave[from], canEnter[to]) {
 				relaxTurn(costs[edge], turn, 0)
 			}
 		}

@@ -59,9 +59,10 @@ func generateTown(random *rand.Rand) *town {
 		incidents = append(incidents, slices.Repeat([]crime.Incident{incident}, 1+random.IntN(12))...)
 	}
 	source := &region.Region{Identity: region.Identity{TimeZone: time.UTC}, Crime: crime.NewIndex(incidents, time.UTC)}
-	result.router = newRouter(source, roadgraph.Build(result.Network))
+	graph := roadgraph.Build(result.Network)
+	result.router = newRouter(source, graph, buildHierarchy(graph))
 	result.router.refreshTables(departureTime)
-	// Half of the towns are searched in another hour than that of their landmark tables.
+	// Half of the towns are searched in another hour than that of their cost tables.
 	result.departAt = departureTime.Add(time.Duration(7*random.IntN(2)) * time.Hour)
 	return result
 }

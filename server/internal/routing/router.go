@@ -15,7 +15,7 @@ type router struct {
 	region    *region.Region
 	graph     *roadgraph.Graph
 	risks     *crimeRisks
-	landmarks []roadgraph.NodeID
+	hierarchy *hierarchy
 	tables    tableCache
 
 	closures   feedMatch[closure.Snapshot, *closureIndex]
@@ -39,9 +39,11 @@ func (m *feedMatch[Snapshot, Index]) getIndex(graph *roadgraph.Graph, snapshot *
 	return m.index
 }
 
-func newRouter(source *region.Region, graph *roadgraph.Graph) *router {
-	r := &router{region: source, graph: graph, risks: computeCrimeRisks(graph, source.Crime), landmarks: selectLandmarks(graph)}
-	r.workspaces.New = func() any { return &workspace{bestCosts: make([]bestCost, len(graph.Edges))} }
+func newRouter(source *region.Region, graph *roadgraph.Graph, h *hierarchy) *router {
+	r := &router{region: source, graph: graph, risks: computeCrimeRisks(graph, source.Crime), hierarchy: h}
+	r.workspaces.New = func() any {
+		return &workspace{bestCosts: make([]bestCost, len(graph.Edges)), bounds: newLowerBounds(h)}
+	}
 	r.tables.weekly = r.buildTables(newConditions(0, r.risks.minimum))
 	r.tables.searchCounts = map[period]int{}
 	return r
@@ -65,6 +67,6 @@ func (r *router) findPath(ends *endpoints, drive *conditions, level weightLevel)
 	table := r.getTables(r.getPeriod(drive.departAt))[level]
 	memory := r.workspaces.Get().(*workspace)
 	defer r.workspaces.Put(memory)
-	run := search{workspace: memory, graph: r.graph, drive: drive, ends: ends, weight: riskWeights[level], landmarks: table}
+	run := search{workspace: memory, graph: r.graph, drive: drive, ends: ends, weight: riskWeights[level], table: table}
 	return run.findPath()
 }

@@ -72,27 +72,36 @@ type workspace struct {
 	bestCosts []bestCost // By EdgeID.
 	labels    []label
 	queue     priorityQueue[int32] // Indexes into labels.
+	bounds    lowerBounds
 }
 
-// search is one run of edge-based A* with landmark bounds (ALT).
+// search is one run of edge-based A*. With the table of its own period the lower bounds are exact,
+// so it leaves the cheapest path only to get around a closure.
 type search struct {
 	*workspace
-	graph     *roadgraph.Graph
-	drive     *conditions
-	ends      *endpoints
-	weight    float32
-	landmarks *landmarkTable
+	graph  *roadgraph.Graph
+	drive  *conditions
+	ends   *endpoints
+	weight float32
+	table  *costTable
 
-	target      potentials
-	targetZones []roadgraph.ZoneID
-	arrival     label
+	originZones      []roadgraph.ZoneID
+	destinationZones []roadgraph.ZoneID
+	// A zone that holds both endpoints can be entered and left again, which the bounds do not allow
+	// for. Such a trip is short enough to search without them.
+	hasSharedZone bool
+	arrival       label
 }
 
 // findPath returns the cheapest path, or nil if there is none.
 func (s *search) findPath() path {
 	s.searchID++
 	s.queue, s.labels, s.arrival = s.queue[:0], append(s.labels[:departureIndex], label{}), label{cost: infiniteCost}
-	s.setTarget()
+	s.originZones, s.destinationZones = s.listZones(s.ends.origin), s.listZones(s.ends.destination)
+	s.hasSharedZone = slices.ContainsFunc(s.originZones, func(zone roadgraph.ZoneID) bool {
+		return zone != roadgraph.ThroughZone && slices.Contains(s.destinationZones, zone)
+	})
+	s.bounds.setDestination(s.table, s.computeApproachCosts())
 	s.enqueueDepartures()
 	for len(s.queue) > 0 {
 		index, lowerBound := s.queue.pop()
@@ -109,15 +118,49 @@ func (s *search) findPath() path {
 	return s.tracePath()
 }
 
-func (s *search) setTarget() {
-	var entryNodes []roadgraph.NodeID
-	for _, position := range s.ends.destination {
-		for _, edge := range slices.Concat(s.graph.ListEdges(position.Link), s.graph.ListEdgeCopies(position.Link)) {
-			s.targetZones = append(s.targetZones, s.graph.Edges[edge].Zone)
-			entryNodes = append(entryNodes, s.graph.ListEntryNodes(edge)...)
+func (s *search) listEdges(position roadgraph.Position) []roadgraph.EdgeID {
+	return slices.Concat(s.graph.ListEdges(position.Link), s.graph.ListEdgeCopies(position.Link))
+}
+
+func (s *search) listZones(end endpoint) (zones []roadgraph.ZoneID) {
+	for _, position := range end {
+		for _, edge := range s.listEdges(position) {
+			zones = append(zones, s.graph.Edges[edge].Zone)
 		}
 	}
-	s.target, s.targetZones = s.landmarks.mergeTargets(entryNodes), slices.Compact(s.targetZones)
+	return slices.Compact(zones)
+}
+
+// computeApproachCosts runs Dijkstra's algorithm backward from the destination, through its zones,
+// and returns the remaining cost at the end of each through edge that it meets. It ignores closures.
+func (s *search) computeApproachCosts() map[roadgraph.EdgeID]float32 {
+	drive := *s.drive
+	drive.closures = nil
+	var queue priorityQueue[roadgraph.EdgeID]
+	enqueuePredecessors := func(edge roadgraph.EdgeID, fraction, cost float32) {
+		for from, turn := range s.graph.ListIncomingTurns(edge) {
+			queue.push(from, cost+drive.traverseEdge(&s.graph.Edges[edge], fraction, turn.DurationS, 0).computeCost(s.weight))
+		}
+	}
+	for _, position := range s.ends.destination {
+		for _, edge := range s.listEdges(position) {
+			enqueuePredecessors(edge, float32(position.GetFraction(s.graph.Edges[edge])), 0)
+		}
+	}
+	costs, isSettled := map[roadgraph.EdgeID]float32{}, map[roadgraph.EdgeID]bool{}
+	for len(queue) > 0 {
+		edge, cost := queue.pop()
+		if isSettled[edge] {
+			continue
+		}
+		isSettled[edge] = true
+		if zone := s.graph.Edges[edge].Zone; zone == roadgraph.ThroughZone {
+			costs[edge] = cost
+		} else if slices.Contains(s.destinationZones, zone) {
+			enqueuePredecessors(edge, 1, cost)
+		}
+	}
+	return costs
 }
 
 func (s *search) enqueueDepartures() {
@@ -135,10 +178,17 @@ func (s *search) enqueueDepartures() {
 func (s *search) expandLabel(index int32, edge roadgraph.EdgeID) {
 	currentZone := s.graph.Edges[edge].Zone
 	for _, turn := range s.graph.ListTurns(edge) {
-		if zone := turn.Zone; zone == roadgraph.ThroughZone || zone == currentZone || slices.Contains(s.targetZones, zone) {
+		if turn.Zone == currentZone || s.canChangeZone(currentZone, turn.Zone) {
 			s.relaxTurn(index, turn, 0)
 		}
 	}
+}
+
+func (s *search) canChangeZone(from, to roadgraph.ZoneID) bool {
+	if to == roadgraph.ThroughZone {
+		return slices.Contains(s.originZones, from)
+	}
+	return slices.Contains(s.destinationZones, to)
 }
 
 // relaxTurn drives the edge after turn from startFraction to its end, and to the destination if
@@ -159,12 +209,12 @@ func (s *search) relaxTurn(previousIndex int32, turn roadgraph.Turn, startFracti
 	index := int32(len(s.labels))
 	s.labels = append(s.labels, extended)
 	switch {
-	case edge.Zone != roadgraph.ThroughZone:
+	case edge.Zone != roadgraph.ThroughZone, s.hasSharedZone:
 		s.queue.push(index, extended.cost)
 	case edge.ThroughTurnCount == 1: // Without a choice of turns, as at a driveway, the queue can be skipped.
 		s.expandLabel(index, turn.To)
 	default:
-		s.queue.push(index, extended.cost+s.landmarks.computeLowerBound(edge.To, &s.target))
+		s.queue.push(index, extended.cost+s.bounds.computeBound(turn.To))
 	}
 }
 

@@ -82,9 +82,10 @@ func (s *Service) replaceRouters(regions []*region.Region) {
 		}
 		current, hasGraph := lo.Find(s.listRouters(), func(item *router) bool { return item.region.Roads == source.Roads })
 		if !hasGraph {
-			current = newRouter(source, roadgraph.Build(*source.Roads))
+			graph := roadgraph.Build(*source.Roads)
+			current = newRouter(source, graph, buildHierarchy(graph))
 		} else if current.region != source {
-			current = newRouter(source, current.graph)
+			current = newRouter(source, current.graph, current.hierarchy)
 		}
 		current.refreshTables(s.dependencies.Clock.Now())
 		routers = append(routers, current)

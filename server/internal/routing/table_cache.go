@@ -9,10 +9,10 @@ import (
 // This many searches on the weekly tables lose about as much time as building a period's tables takes.
 const minSearchCountForTables = 100
 
-// tableCache holds three sets of landmark tables at most. Every set gives exact routes, but a search
-// is several times faster with tables of its own period's costs.
+// tableCache holds three sets of cost tables at most. Every set gives exact routes, but a search
+// is many times faster with tables of its own period's costs.
 type tableCache struct {
-	weekly    landmarkTables // Of each edge's lowest cost of the week, so they hold for any period.
+	weekly    costTables // Of each edge's lowest cost of the week, so they hold for any period.
 	current   atomic.Pointer[periodTables]
 	requested atomic.Pointer[periodTables] // Of the other period that was last in demand.
 
@@ -23,10 +23,10 @@ type tableCache struct {
 
 type periodTables struct {
 	period period
-	tables landmarkTables
+	tables costTables
 }
 
-func (r *router) getTables(searched period) landmarkTables {
+func (r *router) getTables(searched period) costTables {
 	for _, cached := range []*periodTables{r.tables.current.Load(), r.tables.requested.Load()} {
 		if cached != nil && cached.period == searched {
 			return cached.tables
@@ -69,11 +69,11 @@ func (r *router) buildPeriodTables(target period) *periodTables {
 	return &periodTables{period: target, tables: r.buildTables(r.getPeriodConditions(target))}
 }
 
-func (r *router) buildTables(drive *conditions) (tables landmarkTables) {
+func (r *router) buildTables(drive *conditions) (tables costTables) {
 	var builds sync.WaitGroup
 	for level := range weightLevelCount {
 		if level == fastestLevel || r.risks.hasCoverage {
-			builds.Go(func() { tables[level] = buildLandmarkTable(r.graph, r.landmarks, drive, riskWeights[level]) })
+			builds.Go(func() { tables[level] = buildCostTable(r.graph, r.hierarchy, drive, riskWeights[level]) })
 		}
 	}
 	builds.Wait()
