@@ -25,11 +25,12 @@ const (
 // Road holds the attributes that the links of one OpenStreetMap way share.
 type Road struct {
 	WayID        int64
-	Name         string // The street name, else the route number, else empty.
+	Name         string // The street name or the route number; may be empty.
 	Destination  string // The text on the sign of a ramp.
 	Class        Class
 	IsRamp       bool
 	IsRoundabout bool
+	IsTunnel     bool
 
 	isAccessOnly bool
 	speedsMps    [2]float64 // Along and against the way; 0 where driving is forbidden.
@@ -98,11 +99,12 @@ func parseRoad(wayID int64, tags map[string]string) *Road {
 	}
 	road := &Road{
 		WayID:        wayID,
-		Name:         cmp.Or(tags["name"], formatList(tags["ref"])),
+		Name:         parseName(tags),
 		Destination:  formatList(cmp.Or(tags["destination"], tags["destination:street"], tags["destination:ref"])),
 		Class:        highwayType.class,
 		IsRamp:       strings.HasSuffix(tags["highway"], "_link"),
 		IsRoundabout: tags["junction"] == "roundabout" || tags["junction"] == "circular",
+		IsTunnel:     tags["tunnel"] == "yes",
 		isAccessOnly: carAccess == accessLimited || highwayType.class == Service,
 	}
 	for direction, key := range []string{"maxspeed:forward", "maxspeed:backward"} {
@@ -123,6 +125,16 @@ func parseRoad(wayID int64, tags map[string]string) *Road {
 		return nil
 	}
 	return road
+}
+
+// An Interstate's signs show its number, and its name changes every few miles.
+func parseName(tags map[string]string) string {
+	for number := range strings.SplitSeq(formatList(tags["ref"]), ", ") {
+		if tags["highway"] == "motorway" && strings.HasPrefix(number, "I ") {
+			return number
+		}
+	}
+	return cmp.Or(tags["name"], formatList(tags["ref"]))
 }
 
 // parseSpeedLimitKmh returns 0 for a value such as "none", "signals" or "DE:urban".

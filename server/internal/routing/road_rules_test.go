@@ -110,6 +110,25 @@ func TestEndpointSkipsADisconnectedFragment(t *testing.T) {
 	assert.Equal(t, directM, planOnRoads(t, roads, getPoint(0.5, 0), getPoint(2.5, -1)).DistanceM)
 }
 
+func TestDestinationSnapsToARoadWhereACarCanStop(t *testing.T) {
+	t.Parallel()
+	server, user := startWithGrid(t)
+	motorway := roadtest.Tags{"highway": "motorway", "oneway": "no"}
+	for _, testCase := range []struct {
+		name        string
+		tags        roadtest.Tags
+		destination geo.Point
+		expectedM   int
+	}{
+		{"house 30 m from a motorway", motorway, getPoint(1.4, 0.15), 130},
+		{"car on a motorway's shoulder", motorway, getPoint(1.4, 0.05), 180},
+		{"park above a tunnel", roadtest.Tags{"tunnel": "yes"}, getPoint(1.4, 0.05), 110},
+	} {
+		server.ImportRoads(newBypassMap(testCase.tags).Network)
+		assert.Equal(t, testCase.expectedM, planFastest(user, getPoint(0.5, 0), testCase.destination).DistanceM, testCase.name)
+	}
+}
+
 func TestTurnCostsPreferOneTurnToAStaircase(t *testing.T) {
 	t.Parallel()
 	_, user := startWithGrid(t)

@@ -11,6 +11,7 @@ import (
 	"porchlight.app/server/internal/closure"
 	"porchlight.app/server/internal/geo"
 	"porchlight.app/server/internal/geocoding"
+	"porchlight.app/server/internal/roadgraph"
 )
 
 const (
@@ -82,12 +83,25 @@ func (c *course) listAlerts(startLegIndex, endLegIndex int, findAlerts alertFind
 	names := findAlerts(c.getStartPoint(startLegIndex), c.drive.computeTime(c.legs[startLegIndex].startS))
 	sampledM := c.offsetsM[startLegIndex]
 	for index := startLegIndex + 1; index <= endLegIndex; index++ {
+		if c.offsetsM[index]-c.offsetsM[index-1] > alertSampleSpacingM {
+			names = append(names, c.listAlertsWithinLeg(index-1, findAlerts)...)
+		}
 		if index == endLegIndex || c.offsetsM[index]-sampledM >= alertSampleSpacingM {
 			names = append(names, findAlerts(c.getStartPoint(index), c.drive.computeTime(c.legs[index-1].endS))...)
 			sampledM = c.offsetsM[index]
 		}
 	}
 	return lo.Uniq(names)
+}
+
+func (c *course) listAlertsWithinLeg(legIndex int, findAlerts alertFinder) (names []string) {
+	current := c.legs[legIndex]
+	samples := roadgraph.SampleLine(c.points[c.pointIndexes[legIndex]:c.pointIndexes[legIndex+1]+1], alertSampleSpacingM)
+	for index, sample := range samples {
+		fraction := (float32(index) + 0.5) / float32(len(samples))
+		names = append(names, findAlerts(sample.Point, c.drive.computeTime(current.startS+fraction*(current.endS-current.startS)))...)
+	}
+	return names
 }
 
 func (c *course) listCameras(legs path, cameras cameraIndex) []camera.Summary {

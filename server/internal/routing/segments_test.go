@@ -13,6 +13,7 @@ import (
 	"porchlight.app/server/dev/fake"
 	"porchlight.app/server/internal/app"
 	"porchlight.app/server/internal/config"
+	"porchlight.app/server/internal/road/roadtest"
 	"porchlight.app/server/internal/testserver"
 	"porchlight.app/server/internal/weather"
 )
@@ -65,6 +66,19 @@ func TestAlertShowsOnlyOnSegmentsReachedAfterItStarts(t *testing.T) {
 	segments := planFastest(server.CreateUser("Dana"), getPoint(0, 0), getPoint(10, 10)).Segments
 
 	assert.Equal(t, [][]string{{}, {}, {"Flash Flood Warning"}}, lo.Map(segments, func(segment api.RouteSegment, _ int) []string { return segment.Alerts }))
+}
+
+func TestAlertBetweenTwoDistantJunctionsIsListed(t *testing.T) {
+	t.Parallel()
+	server, feed := testserver.StartWithHazardFeed(t)
+	roads := roadtest.NewMap(mapOrigin)
+	roads.AddWay(nil, getPoint(0, 0), getPoint(50, 0))
+	server.ImportRoads(roads.Network)
+	feed.PublishAlert(fake.Alert{Event: "Tornado Warning", Center: getPoint(25, 0), RadiusM: 2000})
+
+	segments := planFastest(server.CreateUser("Dana"), getPoint(0, 0), getPoint(50, 0)).Segments
+
+	assert.Equal(t, []string{"Tornado Warning"}, segments[0].Alerts)
 }
 
 func TestSegmentListsOnlyTheCamerasAlongIt(t *testing.T) {

@@ -15,6 +15,12 @@ const (
 	// A moving car is more likely on a road that runs its way, even if that is a little farther.
 	headingPenaltyM         = 30
 	maxHeadingDifferenceDeg = 45
+	// A point this near a motorway can be a stopped car. A farther one is a building beside it, which
+	// cannot be reached from there.
+	motorwayHalfWidthM  = 15
+	motorwayPenaltyPerM = 10
+	// A place above a tunnel belongs to a road on the surface.
+	tunnelPenaltyM = 300
 	// A destination avoids a road that closes this soon after the departure.
 	destinationClosureHorizonS = 3600
 )
@@ -45,7 +51,11 @@ func snapEndpoint(graph *roadgraph.Graph, drive *conditions, point geo.Point, he
 		if !graph.IsConnected(edge.Link) || drive.hasClosure(edge, closure.AllLanes, 0, openForS) {
 			return math.Inf(1)
 		}
-		return computeSnapPenaltyM(position, edge, headingDeg, maxHeadingDifferenceDeg)
+		penaltyM := computeSnapPenaltyM(position, edge, headingDeg, maxHeadingDifferenceDeg)
+		if headingDeg == nil {
+			penaltyM += computeStoppingPenaltyM(position, graph.Links[edge.Link].Road)
+		}
+		return penaltyM
 	})
 	if edge == nil {
 		return nil, false
@@ -62,6 +72,16 @@ func computeSnapPenaltyM(position roadgraph.Position, edge *roadgraph.Edge, bear
 	}
 	if bearingDeg != nil && !isAligned(position, edge, *bearingDeg, toleranceDeg) {
 		penaltyM += headingPenaltyM
+	}
+	return penaltyM
+}
+
+func computeStoppingPenaltyM(position roadgraph.Position, road *roadgraph.Road) (penaltyM float64) {
+	if road.IsTunnel {
+		penaltyM += tunnelPenaltyM
+	}
+	if road.Class == roadgraph.Motorway {
+		penaltyM += motorwayPenaltyPerM * max(0, position.DistanceM-motorwayHalfWidthM)
 	}
 	return penaltyM
 }

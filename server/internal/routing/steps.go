@@ -16,6 +16,10 @@ const (
 	junctionSizeM = 25
 	// A shorter ramp between two streets is a turning lane: one turn, not an exit and a merge.
 	maxSlipLaneM = 150
+	// A driver loses count of the exits in a longer drive around a roundabout.
+	maxExitCountingM = 100
+	// The app announces only the next step, so a mere change of name must leave this long for the one after it.
+	minNameChangeLeadS = 30
 )
 
 // buildSteps lists the maneuvers of the course, from the departure to the arrival.
@@ -29,19 +33,39 @@ func (c *course) buildSteps() []Step {
 	for index := firstIndex + 1; index < len(c.legs) && totalM-c.offsetsM[index] >= minEndLegM; {
 		step, exitIndex := c.describeJunction(index, steps[len(steps)-1].StreetName)
 		if step.Maneuver != "" {
-			step.Point, step.StartM, step.StartS = c.getStartPoint(index), roundToInt(c.offsetsM[index]), roundToInt(c.legs[index].startS)
-			steps = append(steps, step)
+			steps = append(steps, c.positionStep(step, index))
+		}
+		if step.Maneuver == Roundabout && exitIndex < len(c.legs) && c.offsetsM[exitIndex]-c.offsetsM[index] > maxExitCountingM {
+			steps = append(steps, c.positionStep(c.describeRoundaboutExit(exitIndex), exitIndex))
 		}
 		index = exitIndex + 1
 	}
-	return append(steps, Step{
+	return removeNeedlessNameChanges(append(steps, Step{
 		Maneuver:    Arrive,
 		Instruction: "Arrive at your destination",
 		StreetName:  steps[len(steps)-1].StreetName,
 		Point:       c.destination.Point,
 		StartM:      roundToInt(totalM),
 		StartS:      roundToInt(c.legs.getDurationS()),
-	})
+	}))
+}
+
+func (c *course) positionStep(step Step, legIndex int) Step {
+	step.Point, step.StartM, step.StartS = c.getStartPoint(legIndex), roundToInt(c.offsetsM[legIndex]), roundToInt(c.legs[legIndex].startS)
+	return step
+}
+
+// removeNeedlessNameChanges drops a "Continue onto" shortly before another step, and one from East
+// to West Broadway.
+func removeNeedlessNameChanges(steps []Step) (kept []Step) {
+	for index, step := range steps {
+		isNeedless := step.Maneuver == Straight && (steps[index+1].StartS-step.StartS < minNameChangeLeadS ||
+			geocoding.TrimDirections(step.StreetName) == geocoding.TrimDirections(kept[len(kept)-1].StreetName))
+		if !isNeedless {
+			kept = append(kept, step)
+		}
+	}
+	return kept
 }
 
 func (c *course) describeDeparture(legIndex int) Step {
@@ -105,7 +129,7 @@ func (c *course) findJunctionExit(entryIndex int) int {
 	for exitIndex < len(c.legs)-1 && c.getRoad(exitIndex).IsRamp {
 		exitIndex++
 	}
-	if exitIndex > entryIndex && c.offsetsM[exitIndex]-c.offsetsM[entryIndex] <= maxSlipLaneM && !c.getRoad(exitIndex).IsRoundabout {
+	if exitIndex > entryIndex && c.isTurningLane(entryIndex, exitIndex) {
 		return exitIndex
 	}
 	entryAngleDeg := c.computeAngleDeg(entryIndex)
@@ -123,6 +147,17 @@ func (c *course) findJunctionExit(entryIndex int) int {
 	return entryIndex
 }
 
+// isTurningLane is false for a jughandle, which leaves on the right to turn left.
+func (c *course) isTurningLane(entryIndex, exitIndex int) bool {
+	if c.offsetsM[exitIndex]-c.offsetsM[entryIndex] > maxSlipLaneM || c.getRoad(exitIndex).IsRoundabout {
+		return false
+	}
+	rival, rivalAngleDeg := c.findStraightestAlternative(entryIndex)
+	totalAngleDeg := c.graph.ComputeTurnAngleDeg(c.legs[entryIndex-1].edge, c.legs[exitIndex].edge)
+	leavesRight, turnsRight := c.computeAngleDeg(entryIndex) > rivalAngleDeg, totalAngleDeg > 0 && totalAngleDeg < uTurnDeg
+	return rival == nil || math.Abs(totalAngleDeg) < slightTurnDeg || leavesRight == turnsRight
+}
+
 // classifyJunction returns "" where following the road is enough.
 func (c *course) classifyJunction(legIndex int) Maneuver {
 	if c.graph.IsUTurn(c.legs[legIndex-1].edge, c.legs[legIndex].edge) {
@@ -130,8 +165,7 @@ func (c *course) classifyJunction(legIndex int) Maneuver {
 	}
 	from, to, angleDeg := c.getRoad(legIndex-1), c.getRoad(legIndex), c.computeAngleDeg(legIndex)
 	rival, rivalAngleDeg := c.findStraightestAlternative(legIndex)
-	keepsName := isSameStreet(from.Name, to.Name) && from.IsRamp == to.IsRamp
-	isRivalMinor := rival != nil && (rival.IsRamp && !to.IsRamp || rival.Class > to.Class || keepsName && rival.Name != to.Name)
+	keepsName := isContinuation(from, to)
 	switch {
 	case from.IsRamp && !to.IsRamp && to.Class == roadgraph.Motorway:
 		return Merge
@@ -141,12 +175,28 @@ func (c *course) classifyJunction(legIndex int) Maneuver {
 		return classifyAngle(angleDeg)
 	case from.Class == roadgraph.Motorway && !from.IsRamp && to.IsRamp:
 		return chooseSide(angleDeg-rivalAngleDeg, ExitLeft, ExitRight)
-	case math.Abs(angleDeg-rivalAngleDeg) < turnDeg && !isRivalMinor:
+	case math.Abs(angleDeg-rivalAngleDeg) < turnDeg && !isMinorAlternative(from, to, rival):
 		return chooseSide(angleDeg-rivalAngleDeg, KeepLeft, KeepRight)
 	case math.Abs(angleDeg) >= slightTurnDeg && (!keepsName || math.Abs(rivalAngleDeg) < math.Abs(angleDeg)):
 		return classifyAngle(angleDeg)
 	default:
 		return ""
+	}
+}
+
+func isContinuation(from, to *roadgraph.Road) bool {
+	return isSameStreet(from.Name, to.Name) && from.IsRamp == to.IsRamp
+}
+
+// isMinorAlternative reports whether a driver without an instruction would take to rather than rival.
+func isMinorAlternative(from, to, rival *roadgraph.Road) bool {
+	switch {
+	case rival.IsRamp && !to.IsRamp:
+		return true
+	case isContinuation(from, to) != isContinuation(from, rival):
+		return isContinuation(from, to)
+	default:
+		return rival.Class > to.Class
 	}
 }
 
@@ -176,13 +226,24 @@ func (c *course) describeRoundabout(entryIndex int) (step Step, exitIndex int) {
 	if exitIndex == len(c.legs) {
 		return Step{Maneuver: Roundabout, Instruction: "Enter the roundabout", StreetName: c.getRoad(entryIndex).Name}, exitIndex
 	}
-	name := c.findNextName(exitIndex)
-	preposition := "onto"
-	if c.getRoad(exitIndex).Name == "" {
-		preposition = "toward"
-	}
-	instruction := appendName("At the roundabout, take "+formatExit(exitNumber), preposition, name)
+	instruction := c.appendExitName("At the roundabout, take "+formatExit(exitNumber), exitIndex)
 	return Step{Maneuver: Roundabout, Instruction: instruction, StreetName: c.getRoad(exitIndex).Name}, exitIndex
+}
+
+func (c *course) describeRoundaboutExit(exitIndex int) Step {
+	_, circleAngleDeg := c.findStraightestAlternative(exitIndex)
+	return Step{
+		Maneuver:    chooseSide(c.computeAngleDeg(exitIndex)-circleAngleDeg, ExitLeft, ExitRight),
+		Instruction: c.appendExitName("Exit the roundabout", exitIndex),
+		StreetName:  c.getRoad(exitIndex).Name,
+	}
+}
+
+func (c *course) appendExitName(phrase string, exitIndex int) string {
+	if name := c.getRoad(exitIndex).Name; name != "" {
+		return appendName(phrase, "onto", name)
+	}
+	return appendName(phrase, "toward", c.findNextName(exitIndex))
 }
 
 func (c *course) computeAngleDeg(legIndex int) float64 {

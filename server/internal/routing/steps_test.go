@@ -67,7 +67,7 @@ func TestInterchangeNamesTheSignAndTheMerge(t *testing.T) {
 	roads := roadtest.NewMap(mapOrigin)
 	roads.AddWay(roadtest.Tags{"highway": "motorway", "oneway": "no", "ref": "I 10"}, getPoint(0, 0), getPoint(0, 2), getPoint(0, 6))
 	roads.AddWay(roadtest.Tags{"highway": "motorway_link", "destination": "Nogales;Airport"}, getPoint(0, 2), getPoint(0.2, 3), getPoint(2, 4))
-	roads.AddWay(roadtest.Tags{"highway": "motorway", "oneway": "no", "ref": "I 19"}, getPoint(1, 4), getPoint(2, 4), getPoint(6, 4))
+	roads.AddWay(roadtest.Tags{"highway": "motorway", "oneway": "no", "ref": "US 89;I 19", "name": "Nogales Highway"}, getPoint(1, 4), getPoint(2, 4), getPoint(6, 4))
 
 	route := planOnRoads(t, roads, getPoint(0, 1), getPoint(5, 4))
 
@@ -94,4 +94,50 @@ func TestTwoLeftTurnsAcrossAMedianAreAUTurn(t *testing.T) {
 	}
 
 	assert.Equal(t, []string{"Make a U-turn to stay on Broadway"}, listTurns(planOnRoads(t, roads, getPoint(0.5, 0), getPoint(0.3, 0.08))))
+}
+
+func TestJughandleSaysToLeaveOnTheRight(t *testing.T) {
+	t.Parallel()
+	roads := roadtest.NewMap(mapOrigin)
+	roads.AddWay(roadtest.Tags{"name": "Mill Road"}, getPoint(0, 0), getPoint(0, 0.8), getPoint(0, 2))
+	roads.AddWay(roadtest.Tags{"highway": "primary_link"}, getPoint(0, 0.8), getPoint(0.15, 1), getPoint(0.15, 1.2))
+	roads.AddWay(roadtest.Tags{"name": "Lake Road"}, getPoint(1, 1.2), getPoint(0.15, 1.2), getPoint(-1, 1.2))
+
+	route := planOnRoads(t, roads, getPoint(0, 0.2), getPoint(-0.8, 1.2))
+
+	assert.Equal(t, []string{"Keep right toward Lake Road", "Turn left onto Lake Road"}, listTurns(route))
+}
+
+func TestLargeRoundaboutAnnouncesItsExit(t *testing.T) {
+	t.Parallel()
+	roads := roadtest.NewMap(mapOrigin)
+	south, west := getPoint(0, -0.3), getPoint(-0.3, 0)
+	roads.AddWay(roadtest.Tags{"junction": "circular"}, south, getPoint(0.3, 0), getPoint(0, 0.3), west, south)
+	roads.AddWay(nil, south, getPoint(0, -1))
+	roads.AddWay(roadtest.Tags{"name": "P Street"}, west, getPoint(-1, 0))
+
+	route := planOnRoads(t, roads, getPoint(0, -0.9), getPoint(-0.9, 0))
+
+	assert.Equal(t, []string{"At the roundabout, take the first exit onto P Street", "Exit the roundabout onto P Street"}, listTurns(route))
+}
+
+func TestOnlyALastingChangeOfNameIsAnnounced(t *testing.T) {
+	t.Parallel()
+	roads := roadtest.NewMap(mapOrigin)
+	roads.AddWay(roadtest.Tags{"name": "West Mill Road"}, getPoint(0, 0), getPoint(2, 0))
+	roads.AddWay(roadtest.Tags{"name": "Mill Bridge"}, getPoint(2, 0), getPoint(2.5, 0))
+	roads.AddWay(roadtest.Tags{"name": "East Mill Road"}, getPoint(2.5, 0), getPoint(5, 0))
+	roads.AddWay(roadtest.Tags{"name": "Lake Road"}, getPoint(5, 0), getPoint(8, 0))
+
+	assert.Equal(t, []string{"Continue onto Lake Road"}, listTurns(planOnRoads(t, roads, getPoint(0, 0), getPoint(8, 0))))
+}
+
+func TestRampToALargerRoadIsAnnounced(t *testing.T) {
+	t.Parallel()
+	roads := roadtest.NewMap(mapOrigin)
+	roads.AddWay(roadtest.Tags{"name": "Mill Road"}, getPoint(0, 0), getPoint(0, 1), getPoint(0, 3))
+	roads.AddWay(roadtest.Tags{"highway": "trunk_link"}, getPoint(0, 1), getPoint(0.3, 2))
+	roads.AddWay(roadtest.Tags{"highway": "trunk", "name": "Lake Parkway"}, getPoint(0.3, 2), getPoint(0.6, 3))
+
+	assert.Equal(t, []string{"Keep right toward Lake Parkway"}, listTurns(planOnRoads(t, roads, getPoint(0, 0.5), getPoint(0.6, 3))))
 }
