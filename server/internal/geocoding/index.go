@@ -13,9 +13,14 @@ import (
 const (
 	maxDocumentTermCount = 32 // The width of a termMask.
 	maxLocalityDistanceM = 3_000
+	maxCityDistanceM     = 25_000
 )
 
-var localityCategories = []string{"city", "town", "village", "hamlet", "suburb", "quarter", "neighbourhood"}
+var (
+	localityCategories = []string{"city", "town", "village", "hamlet", "suburb", "quarter", "neighbourhood"}
+	// Other categories are shown and searched by their OpenStreetMap value.
+	labelsByCategory = map[string]string{"fuel": "gas station", "police": "police station", "aerodrome": "airport"}
+)
 
 // Kind says what a Result is.
 type Kind string
@@ -46,24 +51,29 @@ type document struct {
 	nameMask        termMask // The words of the name.
 	distinctiveMask termMask // The words of the name other than street types and directions.
 	requiredMask    termMask // The words that a query must contain.
+	categoryMask    termMask // The words of a place's category.
 }
 
 // Index holds a region's places, addresses, streets and intersections. It is immutable and safe
 // for concurrent use.
 type Index struct {
-	documents  []document
-	vocabulary vocabulary
-	localities pointTree
+	documents          []document
+	vocabulary         vocabulary
+	localities         pointTree
+	cities             pointTree
+	addressIDsByStreet map[string][]int32 // Indexes into documents, by abbreviated name.
 	// A business is not a label: GPS error would put someone who walks past a bar inside it.
 	labels pointTree
 }
 
 // NewIndex indexes entries, and the streets and intersections of ways.
 func NewIndex(ways []road.Way, entries []Entry) *Index {
-	index := &Index{vocabulary: vocabulary{termIDByWord: map[string]int32{}}}
-	index.localities = newPointTree(lo.FilterMap(entries, func(entry Entry, _ int) (namedPoint, bool) {
-		return namedPoint{entry.Point, entry.Name}, slices.Contains(localityCategories, entry.Category)
-	}))
+	index := &Index{
+		vocabulary:         vocabulary{termIDByWord: map[string]int32{}},
+		localities:         indexCategories(entries, localityCategories...),
+		cities:             indexCategories(entries, "city"),
+		addressIDsByStreet: map[string][]int32{},
+	}
 	for _, entry := range entries {
 		index.addEntry(entry)
 	}
@@ -72,6 +82,12 @@ func NewIndex(ways []road.Way, entries []Entry) *Index {
 		return namedPoint{item.Point, item.Name}, item.Kind != KindPlace && item.Kind != KindArea
 	}))
 	return index
+}
+
+func indexCategories(entries []Entry, categories ...string) pointTree {
+	return newPointTree(lo.FilterMap(entries, func(entry Entry, _ int) (namedPoint, bool) {
+		return namedPoint{entry.Point, entry.Name}, slices.Contains(categories, entry.Category)
+	}))
 }
 
 func (i *Index) findLocality(point geo.Point) string {
@@ -85,24 +101,26 @@ func (i *Index) addEntry(entry Entry) {
 		locality = i.findLocality(entry.Point)
 	}
 	if entry.HouseNumber != "" {
-		address = entry.HouseNumber + " " + AbbreviateStreet(entry.Street)
-		i.addDocument(Result{Kind: KindAddress, Name: address, Detail: locality, Point: entry.Point}, locality, entry.HouseNumber+" "+entry.Street)
+		street := AbbreviateStreet(entry.Street)
+		address = entry.HouseNumber + " " + street
+		i.addressIDsByStreet[street] = append(i.addressIDsByStreet[street], int32(len(i.documents)))
+		i.addDocument(Result{Kind: KindAddress, Name: address, Detail: locality, Point: entry.Point}, "", locality, entry.HouseNumber+" "+entry.Street)
 	}
 	if entry.Name == "" {
 		return
 	}
 	if slices.Contains(localityCategories, entry.Category) {
-		i.addDocument(Result{Kind: KindArea, Name: entry.Name, Detail: "Area", Point: entry.Point}, entry.Locality, entry.Name)
+		i.addDocument(Result{Kind: KindArea, Name: entry.Name, Detail: "Area", Point: entry.Point}, "", entry.Locality, entry.Name)
 		return
 	}
-	category := lo.Capitalize(strings.ReplaceAll(entry.Category, "_", " "))
+	category := lo.Capitalize(lo.CoalesceOrEmpty(labelsByCategory[entry.Category], strings.ReplaceAll(entry.Category, "_", " ")))
 	detail := strings.Join(lo.Compact([]string{category, lo.CoalesceOrEmpty(address, locality)}), " · ")
-	context := strings.Join([]string{category, entry.Street, locality}, " ")
-	i.addDocument(Result{Kind: KindPlace, Name: entry.Name, Detail: detail, Point: entry.Point}, context, entry.Name)
+	i.addDocument(Result{Kind: KindPlace, Name: entry.Name, Detail: detail, Point: entry.Point}, category, entry.Street+" "+locality, entry.Name)
 }
 
-// addDocument takes one name, or the two of an intersection. The words of context narrow a search.
-func (i *Index) addDocument(result Result, context string, names ...string) {
+// addDocument takes one name, or the two of an intersection. The words of category and
+// context, and the nearest city, narrow a search.
+func (i *Index) addDocument(result Result, category, context string, names ...string) {
 	added := document{Result: result}
 	appendWord := func(word string) termMask {
 		if len(added.termIDs) == maxDocumentTermCount {
@@ -130,6 +148,12 @@ func (i *Index) addDocument(result Result, context string, names ...string) {
 		if result.Kind == KindAddress || result.Kind == KindIntersection {
 			added.requiredMask |= distinctiveMask & -distinctiveMask
 		}
+	}
+	for _, word := range splitWords(category) {
+		added.categoryMask |= appendWord(word)
+	}
+	if city, _ := i.cities.findNearest(result.Point, maxCityDistanceM); !strings.Contains(context, city.name) {
+		context += " " + city.name
 	}
 	for _, word := range splitWords(context) {
 		appendWord(word)

@@ -16,7 +16,8 @@ const (
 
 type rankedResult struct {
 	Result
-	rank float64
+	rank  float64
+	index *Index
 }
 
 // ranking keeps the best results without duplicates, best first.
@@ -26,15 +27,15 @@ func (r *ranking) acceptsRank(rank float64) bool {
 	return len(r.results) < maxResultCount || rank > r.results[maxResultCount-1].rank
 }
 
-func (r *ranking) addResult(result Result, rank float64) {
-	if !r.acceptsRank(rank) {
+func (r *ranking) addResult(result rankedResult) {
+	if !r.acceptsRank(result.rank) {
 		return
 	}
-	duplicateIndex := slices.IndexFunc(r.results, func(other rankedResult) bool { return isDuplicate(result, other.Result) })
+	duplicateIndex := slices.IndexFunc(r.results, func(other rankedResult) bool { return isDuplicate(result.Result, other.Result) })
 	if duplicateIndex < 0 {
-		r.results = append(r.results, rankedResult{result, rank})
-	} else if rank > r.results[duplicateIndex].rank {
-		r.results[duplicateIndex] = rankedResult{result, rank}
+		r.results = append(r.results, result)
+	} else if result.rank > r.results[duplicateIndex].rank {
+		r.results[duplicateIndex] = result
 	}
 	slices.SortStableFunc(r.results, func(a, b rankedResult) int { return cmp.Compare(b.rank, a.rank) })
 	r.results = r.results[:min(len(r.results), maxResultCount)]

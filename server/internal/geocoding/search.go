@@ -44,7 +44,7 @@ func (i *Index) search(words []string, origin *geo.Point, allowsExtraWords bool,
 		if origin != nil {
 			rank -= distanceWeight * math.Log2(1+geo.ComputeDistanceM(*origin, candidate.Point)/distanceScaleM)
 		}
-		ranking.addResult(candidate.Result, rank)
+		ranking.addResult(rankedResult{candidate.Result, rank, i})
 	}
 }
 
@@ -62,6 +62,9 @@ func (i *Index) markDocuments(words []queryWord) []bool {
 }
 
 func (d *document) computeTextRank(words []queryWord, allowsExtraWords bool) (rank float64, isMatch bool) {
+	if allowsExtraWords && !d.matchesFirstDistinctiveTerm(words) {
+		return 0, false
+	}
 	var matchedMask termMask
 	var qualitySum float64
 	for wordIndex := range words {
@@ -83,8 +86,38 @@ func (d *document) computeTextRank(words []queryWord, allowsExtraWords bool) (ra
 	if matchedMask&d.nameMask == 0 && d.Kind != KindPlace {
 		return 0, false
 	}
+	// "Police" asks for the nearest station, not for a mural with that word in its title.
+	if d.matchesCategory(words) {
+		return 1 + nameCoverageWeight, true
+	}
 	nameCoverage := (matchedMask & d.nameMask).countTerms() / d.nameMask.countTerms()
 	return qualitySum/float64(len(words)) + nameCoverageWeight*nameCoverage, true
+}
+
+// matchesFirstDistinctiveTerm cheaply rules out most of the documents that share only "St" with a query.
+func (d *document) matchesFirstDistinctiveTerm(words []queryWord) bool {
+	for wordIndex := range words {
+		if d.findBestQuality(d.distinctiveMask&-d.distinctiveMask, &words[wordIndex]) != noMatch {
+			return true
+		}
+	}
+	return false
+}
+
+func (d *document) matchesCategory(words []queryWord) bool {
+	for wordIndex := range words {
+		if d.findBestQuality(d.categoryMask, &words[wordIndex]) < synonymMatch {
+			return false
+		}
+	}
+	return true
+}
+
+func (d *document) findBestQuality(mask termMask, word *queryWord) (best matchQuality) {
+	for ; mask != 0; mask &= mask - 1 {
+		best = max(best, word.qualityByTermID[d.termIDs[bits.TrailingZeros32(uint32(mask))]])
+	}
+	return best
 }
 
 // findBestTerm returns the term outside usedMask that word matches best, with a quality of 0 to 1.

@@ -1,13 +1,14 @@
 package geocoding
 
 import (
+	"strconv"
+
 	"github.com/samber/lo"
 
 	"porchlight.app/server/internal/geo"
 )
 
 const (
-	maxQueryWordCount = 12
 	exactLabelRadiusM = 75
 	maxLabelDistanceM = 1_000
 )
@@ -28,21 +29,28 @@ func (s *Service) HasMapData() bool {
 // SearchPlaces returns the best matches of query. Among similar matches the nearest to origin, if
 // it is not nil, comes first.
 func (s *Service) SearchPlaces(query string, origin *geo.Point) []Result {
-	words := splitWords(query)
+	words := parseQuery(query)
 	if len(words) == 0 {
 		return nil
 	}
-	words = words[:min(len(words), maxQueryWordCount)]
-	var best ranking
-	for _, allowsExtraWords := range []bool{false, true} {
-		for _, index := range s.listIndexes() {
-			index.search(words, origin, allowsExtraWords, &best)
-		}
-		if len(best.results) > 0 {
-			break
-		}
+	if matches := s.searchIndexes(words, origin, false); len(matches) > 0 {
+		return lo.Map(matches, func(match rankedResult, _ int) Result { return match.Result })
 	}
-	return lo.Map(best.results, func(ranked rankedResult, _ int) Result { return ranked.Result })
+	houseNumber, err := strconv.Atoi(words[0])
+	return lo.Map(s.searchIndexes(words, origin, true), func(match rankedResult, _ int) Result {
+		if err == nil && match.Kind == KindStreet {
+			return match.index.moveToHouseNumber(match.Result, houseNumber)
+		}
+		return match.Result
+	})
+}
+
+func (s *Service) searchIndexes(words []string, origin *geo.Point, allowsExtraWords bool) []rankedResult {
+	var best ranking
+	for _, index := range s.listIndexes() {
+		index.search(words, origin, allowsExtraWords, &best)
+	}
+	return best.results
 }
 
 // ReverseGeocode names point for users after the nearest address, intersection or street: "1625 P

@@ -26,6 +26,11 @@ var (
 		{HouseNumber: "12", Street: "Connecticut Avenue Northwest", Locality: "Heron", Point: north},
 		{HouseNumber: "300", Street: "14th Street Northwest", Point: north},
 		{HouseNumber: "5", Street: "Landstraße", Point: east},
+		{Name: "Heron", Category: "city", Point: geo.Point{Lat: 39, Lng: -77.1}},
+		{Name: "Ode to the Police", Category: "artwork", Point: corner},
+		{Name: "Third District", Category: "police", Point: north},
+		{Name: "Comet", Category: "fuel", Point: north},
+		{Name: "Inn at Zeke's Hardware DC", Category: "hotel", Locality: "Heron", Point: east},
 		{Name: "Café Lumière", Category: "cafe", Point: corner},
 		{Name: "Zeke's Hardware", Category: "hardware", Point: east},
 		{Name: "Saint Anne School", Category: "school", Point: east},
@@ -46,21 +51,28 @@ func searchNames(query string) []string {
 
 func TestSearchRanksFirst(t *testing.T) {
 	for name, test := range map[string]struct{ query, expected string }{
-		"abbreviated address":         {"12 connecticut ave nw", "12 Connecticut Ave NW"},
-		"full address":                {"12 Connecticut Avenue Northeast", "12 Connecticut Ave NE"},
-		"address with periods":        {"12 Conn. Ave. N.W.", "12 Connecticut Ave NW"},
-		"address with unit and state": {"12 Connecticut Ave NW, Apt 4, Heron, DC 20009", "12 Connecticut Ave NW"},
-		"unfinished address":          {"120 conn", "120 Connecticut Ave NW"},
-		"number after the street":     {"landstrasse 5", "5 Landstraße"},
-		"street of an unknown number": {"301 14th st nw", "14th St NW"},
-		"intersection":                {"14th & N", "14th St NW and N St NW"},
-		"reversed intersection":       {"n st and 14 st", "14th St NW and N St NW"},
-		"name without accents":        {"cafe lumiere", "Café Lumière"},
-		"name without apostrophe":     {"zekes", "Zeke's Hardware"},
-		"abbreviated saint":           {"st anne", "Saint Anne School"},
-		"missing letter":              {"zekes hardare", "Zeke's Hardware"},
-		"transposed letters":          {"lumeire", "Café Lumière"},
-		"category":                    {"pharmacy", "Greenleaf"},
+		"abbreviated address":          {"12 connecticut ave nw", "12 Connecticut Ave NW"},
+		"full address":                 {"12 Connecticut Avenue Northeast", "12 Connecticut Ave NE"},
+		"address with periods":         {"12 Conn. Ave. N.W.", "12 Connecticut Ave NW"},
+		"address with unit and state":  {"12 Connecticut Ave NW, Apt 4, Heron, DC 20009", "12 Connecticut Ave NW"},
+		"full postal address":          {"12 Connecticut Ave NW, Apt 4B, Heron, District of Columbia 20009-1234, United States", "12 Connecticut Ave NW"},
+		"unit that is a house number":  {"12 Connecticut Ave NW #120", "12 Connecticut Ave NW"},
+		"unit before the address":      {"Suite 120, 12 Connecticut Ave NW", "12 Connecticut Ave NW"},
+		"spelled ordinal":              {"300 Fourteenth Street", "300 14th St NW"},
+		"name with its city":           {"Zeke's Hardware, Heron DC", "Zeke's Hardware"},
+		"category before a name":       {"police", "Third District"},
+		"everyday word for a category": {"gas station", "Comet"},
+		"unfinished address":           {"120 conn", "120 Connecticut Ave NW"},
+		"number after the street":      {"landstrasse 5", "5 Landstraße"},
+		"street of an unknown number":  {"301 14th st nw", "14th St NW"},
+		"intersection":                 {"14th & N", "14th St NW and N St NW"},
+		"reversed intersection":        {"n st and 14 st", "14th St NW and N St NW"},
+		"name without accents":         {"cafe lumiere", "Café Lumière"},
+		"name without apostrophe":      {"zekes", "Zeke's Hardware"},
+		"abbreviated saint":            {"st anne", "Saint Anne School"},
+		"missing letter":               {"zekes hardare", "Zeke's Hardware"},
+		"transposed letters":           {"lumeire", "Café Lumière"},
+		"category":                     {"pharmacy", "Greenleaf"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, test.expected, lo.FirstOrEmpty(searchNames(test.query)))
@@ -70,6 +82,12 @@ func TestSearchRanksFirst(t *testing.T) {
 
 func TestSearchForStreetOmitsItsHousesAndCorners(t *testing.T) {
 	assert.Equal(t, []string{"14th St NW"}, searchNames("14th street"))
+}
+
+func TestSearchPutsUnknownHouseNumberAtClosestKnownOne(t *testing.T) {
+	actual := createService().SearchPlaces("310 14th st nw", &corner)
+
+	assert.Equal(t, []geocoding.Result{{Kind: geocoding.KindStreet, Name: "14th St NW", Detail: "Near 300 14th St NW", Point: north}}, actual)
 }
 
 func TestSearchWithoutMatchIsEmpty(t *testing.T) {
@@ -106,9 +124,27 @@ func TestReverseGeocode(t *testing.T) {
 	}
 }
 
+func TestReverseGeocodeNamesLongRoadFarFromItsMidpoint(t *testing.T) {
+	highway := road.Way{NodeIDs: []int64{1, 2, 3}, Points: []geo.Point{north, corner, east}, Tags: map[string]string{"ref": "I 10"}}
+	service := geocoding.NewService(func() []*geocoding.Index { return []*geocoding.Index{geocoding.NewIndex([]road.Way{highway}, nil)} })
+
+	assert.Equal(t, "Near I 10", service.ReverseGeocode(geo.ComputeDestination(corner, 90, 2_000)))
+}
+
+func TestTrimDirections(t *testing.T) {
+	for name, expected := range map[string]string{
+		"East Broadway Boulevard": "Broadway Blvd",
+		"North Capitol Street NE": "Capitol St",
+		"E Street Northwest":      "E St",
+	} {
+		assert.Equal(t, expected, geocoding.TrimDirections(name))
+	}
+}
+
 func TestAbbreviateStreet(t *testing.T) {
 	for name, expected := range map[string]string{
 		"14th Street Northwest":   "14th St NW",
+		"14th Street NW":          "14th St NW",
 		"East Speedway Boulevard": "E Speedway Blvd",
 		"North Street":            "North St",
 		"Court":                   "Court",

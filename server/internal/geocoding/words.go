@@ -19,7 +19,8 @@ var (
 		"North": "N", "South": "S", "East": "E", "West": "W",
 		"Northeast": "NE", "Northwest": "NW", "Southeast": "SE", "Southwest": "SW",
 	}
-	otherSynonyms = [][2]string{
+	abbreviatedDirections = slices.Collect(maps.Values(directionAbbreviations))
+	otherSynonyms         = [][2]string{
 		{"avenue", "av"},
 		{"terrace", "terr"},
 		{"saint", "st"},
@@ -31,6 +32,7 @@ var (
 		{"center", "ctr"},
 		{"center", "centre"},
 		{"theater", "theatre"},
+		{"supermarket", "grocery"},
 		{"first", "1st"},
 		{"second", "2nd"},
 		{"third", "3rd"},
@@ -41,8 +43,19 @@ var (
 		{"eighth", "8th"},
 		{"ninth", "9th"},
 		{"tenth", "10th"},
+		{"eleventh", "11th"},
+		{"twelfth", "12th"},
+		{"thirteenth", "13th"},
+		{"fourteenth", "14th"},
+		{"fifteenth", "15th"},
+		{"sixteenth", "16th"},
+		{"seventeenth", "17th"},
+		{"eighteenth", "18th"},
+		{"nineteenth", "19th"},
+		{"twentieth", "20th"},
 	}
-	stopWords = []string{"and", "at", "of", "the"}
+	// People add "DC" to a search as they would a city, but few names in Washington have it.
+	stopWords = []string{"and", "at", "of", "the", "dc"}
 
 	genericWords, synonymsByWord = buildWordTables()
 	// "Zeke's" is typed as "zekes", and "N.W." as "nw".
@@ -83,6 +96,9 @@ func splitWords(text string) []string {
 func AbbreviateStreet(name string) string {
 	words := strings.Fields(name)
 	lastIndex := len(words) - 1
+	if lastIndex > 0 && slices.Contains(abbreviatedDirections, words[lastIndex]) {
+		lastIndex--
+	}
 	for _, abbreviations := range []map[string]string{directionAbbreviations, streetTypeAbbreviations} {
 		if lastIndex > 0 && abbreviations[words[lastIndex]] != "" {
 			words[lastIndex] = abbreviations[words[lastIndex]]
@@ -92,6 +108,19 @@ func AbbreviateStreet(name string) string {
 	// In "North Street" the direction is the name itself.
 	if lastIndex > 0 && directionAbbreviations[words[0]] != "" {
 		words[0] = directionAbbreviations[words[0]]
+	}
+	return strings.Join(words, " ")
+}
+
+// TrimDirections abbreviates name and drops its directions: "East Broadway Boulevard" becomes "Broadway Blvd".
+func TrimDirections(name string) string {
+	words := strings.Fields(AbbreviateStreet(name))
+	// In "E St" and "Avenue E" the letter is the name itself.
+	if len(words) > 2 && slices.Contains(abbreviatedDirections, words[len(words)-1]) {
+		words = words[:len(words)-1]
+	}
+	if len(words) > 2 && slices.Contains(abbreviatedDirections, words[0]) {
+		words = words[1:]
 	}
 	return strings.Join(words, " ")
 }
