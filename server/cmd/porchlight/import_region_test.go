@@ -124,7 +124,7 @@ func TestRegionDeleteRemovesIncidents(t *testing.T) {
 	_, err := importCrimeText(t, server, crimeExport)
 	require.NoError(t, err)
 
-	_, err = runCommand(t, server, "region", "delete", "heron")
+	_, err = runCommand(t, server, "region", "delete", "Heron")
 
 	require.NoError(t, err)
 	assert.Zero(t, countLoadedIncidents(t, server))

@@ -46,6 +46,15 @@ func Read(source io.Reader, options Options) (*Export, error) {
 	if len(rows) == 0 {
 		return nil, errors.New("the file has a header but no data rows")
 	}
+	export, err := parseRowsInLikelyZone(header, rows, options)
+	if err != nil {
+		return nil, err
+	}
+	export.Warnings = lo.Compact(append(export.Warnings, checkLongitude(export.Incidents), checkNewestDate(export.Incidents)))
+	return export, nil
+}
+
+func parseRowsInLikelyZone(header *header, rows []row, options Options) (*Export, error) {
 	export, err := parseRows(header, rows, options)
 	if err != nil || options.SourceTimeZone != nil || hasPlausibleHours(export.Incidents) {
 		return export, err

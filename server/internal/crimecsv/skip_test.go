@@ -61,6 +61,7 @@ func TestReadRefusesFileWithCause(t *testing.T) {
 		"empty":            {"", "the file has no CSV rows"},
 		"header only":      {chicagoHeader, "the file has a header but no data rows"},
 		"workbook":         {"PK\x03\x04", "the file is a workbook or a ZIP archive"},
+		"gzip":             {"\x1f\x8b\x08\x00", "the file is not text"},
 		"unknown header":   {"Title\nWhen,North,lng\n1,2,3\n", "pass --date-column, --lat-column with names from it: When, North, lng"},
 		"state plane feet": {"date,lat,lng\n2023-07-14 10:00,1030000,884000\n", `coordinates not in degrees of latitude and longitude in 1 of 1 rows (first at line 2, lat "1030000", lng "884000")`},
 		"month only":       {buildFile("date", "2024-01"), `no time of day in 1 of 1 rows (first at line 2, date "2024-01")`},

@@ -48,6 +48,9 @@ func readTable(source io.Reader, overrides Columns) (*header, []row, error) {
 		text = bytes.ReplaceAll(text, []byte("\r"), []byte("\n"))
 	}
 	header, reader, err := findHeader(text, overrides)
+	if err != nil && bytes.ContainsRune(text, 0) {
+		return nil, nil, errors.New("the file is not text; save it as CSV in UTF-8, or end its name in .gz if it is gzipped")
+	}
 	if err != nil {
 		return nil, nil, err
 	}

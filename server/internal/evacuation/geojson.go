@@ -89,12 +89,18 @@ func decodeFeatures(reader io.Reader) ([]zoneFeature, error) {
 	var collection struct {
 		Type     string
 		Features []zoneFeature
+		// ArcGIS sets one of these on a query's result that it has cut off.
+		ExceededTransferLimit bool
+		Properties            struct{ ExceededTransferLimit bool }
 	}
 	if err := json.Unmarshal(content, &collection); err != nil {
 		return nil, fmt.Errorf("the file is not a GeoJSON FeatureCollection: %w", err)
 	}
 	if collection.Type != "FeatureCollection" {
 		return nil, fmt.Errorf("the file is not a GeoJSON FeatureCollection: its type is %q", collection.Type)
+	}
+	if collection.ExceededTransferLimit || collection.Properties.ExceededTransferLimit {
+		return nil, fmt.Errorf("the file has exceededTransferLimit set, so it holds only %d of the layer's features; download the whole layer", len(collection.Features))
 	}
 	if len(collection.Features) == 0 {
 		return nil, errors.New("the file has no features")

@@ -66,6 +66,14 @@ func TestUnusableFileIsRefusedWithItsCause(t *testing.T) {
 	}
 }
 
+func TestFirstPageOfAnArcGISLayerIsRefused(t *testing.T) {
+	for _, marker := range []string{`"exceededTransferLimit":true`, `"properties":{"exceededTransferLimit":true}`} {
+		_, err := parseText(strings.Replace(formatCollection(formatFeature(`"A"`, triangle)), "{", "{"+marker+",", 1))
+
+		require.ErrorContains(t, err, "holds only 1 of the layer's features")
+	}
+}
+
 func FuzzParseZoneFile(f *testing.F) {
 	f.Add(formatCollection(formatFeature(`"ZONE A"`, triangle)))
 	f.Fuzz(func(t *testing.T, text string) {

@@ -30,10 +30,11 @@ type collector struct {
 	outlines          []*outline
 	outlinesByWayID   map[int64][]*outline
 	requiredNodesByID map[int64]nodeState
+	roadIDs           map[osm.WayID]bool
 }
 
 func newCollector() *collector {
-	return &collector{outlinesByWayID: map[int64][]*outline{}, requiredNodesByID: map[int64]nodeState{}}
+	return &collector{outlinesByWayID: map[int64][]*outline{}, requiredNodesByID: map[int64]nodeState{}, roadIDs: map[osm.WayID]bool{}}
 }
 
 func (c *collector) addElement(element osm.Object) {
@@ -61,6 +62,9 @@ func (c *collector) addRelation(relation *osm.Relation) {
 }
 
 func (c *collector) addWay(way *osm.Way) {
+	if c.roadIDs[way.ID] {
+		return // Merged extracts repeat the roads on their common border.
+	}
 	outlines, isRoad := c.outlinesByWayID[int64(way.ID)], isDrivable(way.Tags)
 	if entry, ok := parseEntry(way.Tags); ok && !isRoad {
 		polygon := &outline{entry: entry}
@@ -79,6 +83,7 @@ func (c *collector) addWay(way *osm.Way) {
 		polygon.nodeIDs = append(polygon.nodeIDs, nodeIDs...)
 	}
 	if isRoad {
+		c.roadIDs[way.ID] = true
 		c.network.Ways = append(c.network.Ways, road.Way{ID: int64(way.ID), NodeIDs: nodeIDs, Tags: toRoadTags(way.Tags)})
 	}
 }

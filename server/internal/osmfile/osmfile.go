@@ -2,13 +2,14 @@
 package osmfile
 
 import (
+	"bufio"
+	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"os"
-	"path/filepath"
 	"runtime"
-	"strings"
 
 	"github.com/paulmach/osm"
 	"github.com/paulmach/osm/osmpbf"
@@ -33,20 +34,23 @@ type Extract struct {
 	IncompleteWayCount int
 }
 
-// Read parses the file at path: XML if its extension is .osm or .xml, and PBF otherwise. It copies
-// the bytes of every pass to progress.
+// Read parses the PBF or XML file at path. It copies the bytes of every pass to progress.
 func Read(ctx context.Context, path string, progress io.Writer) (Extract, error) {
 	elements := newCollector()
 	for _, elementType := range passes {
 		if err := scanFile(ctx, path, elementType, progress, elements.addElement); err != nil {
-			return Extract{}, err
+			return Extract{}, fmt.Errorf("read %s as an OpenStreetMap extract: %w", path, err)
 		}
 	}
 	extract := elements.buildExtract()
-	if len(extract.Network.Ways) == 0 {
+	switch {
+	case len(extract.Network.Ways) > 0:
+		return extract, nil
+	case extract.IncompleteWayCount > 0:
+		return Extract{}, fmt.Errorf("%s has %d roads but not their nodes; export it with the referenced nodes", path, extract.IncompleteWayCount)
+	default:
 		return Extract{}, fmt.Errorf("%s contains no drivable roads", path)
 	}
-	return extract, nil
 }
 
 func scanFile(ctx context.Context, path string, elementType osm.Type, progress io.Writer, visit func(osm.Object)) error {
@@ -55,28 +59,36 @@ func scanFile(ctx context.Context, path string, elementType osm.Type, progress i
 		return err
 	}
 	defer file.Close()
-	scanner := newScanner(ctx, path, elementType, io.TeeReader(file, progress))
+	scanner, err := newScanner(ctx, elementType, bufio.NewReader(io.TeeReader(file, progress)))
+	if err != nil {
+		return err
+	}
 	defer scanner.Close()
 	for scanner.Scan() {
 		if element := scanner.Object(); getElementType(element) == elementType {
 			visit(element)
 		}
 	}
-	if err := scanner.Err(); err != nil {
-		return fmt.Errorf("read %s as an OpenStreetMap extract (.osm.pbf or .osm): %w", path, err)
-	}
-	return nil
+	return scanner.Err()
 }
 
-func newScanner(ctx context.Context, path string, elementType osm.Type, reader io.Reader) osm.Scanner {
-	if extension := strings.ToLower(filepath.Ext(path)); extension == ".osm" || extension == ".xml" {
-		return osmxml.New(ctx, reader)
+// newScanner goes by the content, since a download from Overpass has no extension.
+func newScanner(ctx context.Context, elementType osm.Type, reader *bufio.Reader) (osm.Scanner, error) {
+	start, err := reader.Peek(reader.Size())
+	switch {
+	case err != nil && !errors.Is(err, io.EOF):
+		return nil, err
+	case bytes.Contains(start, []byte("OSMHeader")):
+		scanner := osmpbf.New(ctx, reader, runtime.GOMAXPROCS(0))
+		scanner.SkipNodes = elementType != osm.TypeNode
+		scanner.SkipWays = elementType != osm.TypeWay
+		scanner.SkipRelations = elementType != osm.TypeRelation
+		return scanner, nil
+	case bytes.Contains(start, []byte("<osm")):
+		return osmxml.New(ctx, reader), nil
+	default:
+		return nil, fmt.Errorf("the file is neither PBF nor OSM XML in UTF-8 (it starts with %.16q); decompress a .bz2, .gz or .zip file first", start)
 	}
-	scanner := osmpbf.New(ctx, reader, runtime.GOMAXPROCS(0))
-	scanner.SkipNodes = elementType != osm.TypeNode
-	scanner.SkipWays = elementType != osm.TypeWay
-	scanner.SkipRelations = elementType != osm.TypeRelation
-	return scanner
 }
 
 // osm.ObjectID.Type panics on the negative IDs that editors give to new elements.

@@ -1,11 +1,13 @@
 package osmfile_test
 
 import (
+	"bytes"
 	"io"
 	"os"
 	"path/filepath"
 	"testing"
 
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -70,16 +72,34 @@ func TestReadFindsEntriesInNodesWaysAndRelations(t *testing.T) {
 	assert.Equal(t, expected, readTown(t).Entries)
 }
 
-func TestReadRefusesEmptyFile(t *testing.T) {
-	_, err := readContent(t, "empty.osm.pbf", nil)
+func TestReadAcceptsXMLWithoutExtension(t *testing.T) {
+	actual, err := readContent(t, "map", lo.Must(os.ReadFile(townPath)))
 
-	assert.ErrorContains(t, err, "contains no drivable roads")
+	require.NoError(t, err)
+	assert.Equal(t, readTown(t), actual)
 }
 
-func TestReadRefusesOtherFormat(t *testing.T) {
-	_, err := readContent(t, "page.osm.pbf", []byte("<html>Not found</html>"))
+func TestReadKeepsRepeatedRoadOnce(t *testing.T) {
+	repeatedWay := []byte(`<way id="1"><nd ref="1"/><nd ref="2"/><tag k="highway" v="residential"/></way></osm>`)
 
-	assert.ErrorContains(t, err, "as an OpenStreetMap extract (.osm.pbf or .osm)")
+	actual, err := readContent(t, "merged.osm", bytes.Replace(lo.Must(os.ReadFile(townPath)), []byte("</osm>"), repeatedWay, 1))
+
+	require.NoError(t, err)
+	assert.Len(t, actual.Network.Ways, 3)
+}
+
+func TestReadRefusesUnusableFileWithItsCause(t *testing.T) {
+	for content, expected := range map[string]string{
+		"":                       `neither PBF nor OSM XML in UTF-8 (it starts with "")`,
+		"<html>Not found</html>": `it starts with "<html>Not found<"`,
+		"BZh91AY&SY":             "decompress a .bz2, .gz or .zip file first",
+		"<osm></osm>":            "contains no drivable roads",
+		`<osm><way id="1"><nd ref="1"/><tag k="highway" v="primary"/></way></osm>`: "has 1 roads but not their nodes",
+	} {
+		_, err := readContent(t, "city.osm.pbf", []byte(content))
+
+		assert.ErrorContains(t, err, expected)
+	}
 }
 
 func FuzzRead(f *testing.F) {

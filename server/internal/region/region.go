@@ -26,12 +26,16 @@ type Identity struct {
 
 // ParseIdentity ignores the name's case and extra spaces, so that "Tucson" replaces "tucson".
 func ParseIdentity(name, timeZoneName string) (Identity, error) {
-	normalizedName := strings.ToLower(textutil.CollapseSpaces(name))
+	normalizedName := normalizeName(name)
 	if normalizedName == "" || utf8.RuneCountInString(normalizedName) > maxNameLength {
 		return Identity{}, fmt.Errorf("region name %q must have 1 to %d characters", name, maxNameLength)
 	}
 	timeZone, err := timezone.Load(timeZoneName)
 	return Identity{Name: normalizedName, TimeZone: timeZone}, err
+}
+
+func normalizeName(name string) string {
+	return strings.ToLower(textutil.CollapseSpaces(name))
 }
 
 // Region is an immutable snapshot. After an import, the parts that it left unchanged keep their

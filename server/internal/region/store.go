@@ -73,7 +73,7 @@ func (s *Store) ListNames(ctx context.Context) ([]string, error) {
 
 // DeleteRegion removes the region called name with all its data.
 func (s *Store) DeleteRegion(ctx context.Context, name string) error {
-	result := s.db.WithContext(ctx).Exec("DELETE FROM regions WHERE name = ?", name)
+	result := s.db.WithContext(ctx).Exec("DELETE FROM regions WHERE name = ?", normalizeName(name))
 	if result.Error == nil && result.RowsAffected == 0 {
 		return fmt.Errorf("no region has the name %q", name)
 	}
