@@ -34,6 +34,8 @@ export interface Track {
 }
 
 export interface TrackPosition {
+  /** The point of the route that the car is taken to be at. */
+  point: Coordinate;
   traveledM: number;
   isOffRoute: boolean;
   hasArrived: boolean;
@@ -70,7 +72,12 @@ export function locateOnTrack(
   fix: Fix,
   previousM: number,
 ): TrackPosition {
-  let best = {traveledM: previousM, distanceM: Infinity, isWrongWay: false};
+  let best = {
+    point: {lat: fix.lat, lng: fix.lng},
+    traveledM: previousM,
+    distanceM: Infinity,
+    isWrongWay: false,
+  };
   let bestScore = Infinity;
   for (const line of track.lines) {
     const match = projectOntoLine(line, fix);
@@ -88,6 +95,7 @@ export function locateOnTrack(
     best.distanceM <= Math.max(MIN_OFF_ROUTE_DISTANCE_M, 2 * fix.accuracyM);
   const remainingM = track.route.distanceM - best.traveledM;
   return {
+    point: best.point,
     traveledM: best.traveledM,
     isOffRoute: !isNearRoute || best.isWrongWay,
     hasArrived: isNearRoute && remainingM <= ARRIVAL_DISTANCE_M,
@@ -105,6 +113,10 @@ function projectOntoLine({from, to, startM, lengthM}: TrackLine, fix: Fix) {
   const fraction = Math.min(Math.max(projection, 0), 1);
   const heading = getHeading(fix);
   return {
+    point: {
+      lat: from.lat + fraction * (to.lat - from.lat),
+      lng: from.lng + fraction * (to.lng - from.lng),
+    },
     traveledM: startM + fraction * lengthM,
     distanceM: Math.hypot(fixX - fraction * lineX, fixY - fraction * lineY),
     isWrongWay:

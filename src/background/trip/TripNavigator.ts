@@ -26,6 +26,7 @@ import type {Fix} from '@/services/location';
 import {endTrip, replanTrip} from './tripActions';
 
 const OFF_ROUTE_FIX_COUNT = 3;
+const COARSE_ARRIVAL_FIX_COUNT = 3;
 const MIN_REPLAN_INTERVAL_MS = 10_000;
 // A car that is parked away from the road would otherwise get the same route again and again.
 const MIN_REPLAN_DISTANCE_M = 30;
@@ -37,6 +38,7 @@ const UTTERANCE_DURATION_MS = 5000;
 /** Follows one trip from fix to fix: progress, speech, replanning and arrival. */
 export class TripNavigator {
   private offRouteCount = 0;
+  private arrivalCount = 0;
   private spokenKeys = new Set<string>();
   private spokenAtMs = 0;
   private plannedFrom: Coordinate | null;
@@ -64,15 +66,22 @@ export class TripNavigator {
       computeDistanceM(fix, getDestination(trip)) <= ARRIVAL_DISTANCE_M;
     store.set(carHeadingAtom, heading => getHeading(fix) ?? heading);
     if (position.hasArrived || isAtDestination) {
-      this.finishTrip(trip);
-    } else if (position.isOffRoute) {
+      this.handleArrival(trip, fix);
+      return;
+    }
+    this.arrivalCount = 0;
+    if (position.isOffRoute) {
       this.handleDeviation(fix);
     } else {
       this.offRouteCount = 0;
       store.set(isOffRouteAtom, false);
       store.set(traveledMAtom, position.traveledM);
       this.announceStep(track.route, position.traveledM, fix.speedMps ?? 0);
-      this.refreshRoute(track.route, position.traveledM, fix);
+      // From the fix itself, the server could start the new route on a parallel road.
+      this.refreshRoute(track.route, position.traveledM, {
+        ...fix,
+        ...position.point,
+      });
     }
   }
 
@@ -128,7 +137,14 @@ export class TripNavigator {
     }
   }
 
-  private finishTrip({destName}: Trip): void {
+  // An arrival cannot be undone, so one coarse fix that jumps past the last turns is not enough.
+  private handleArrival({destName}: Trip, {accuracyM}: Fix): void {
+    if (
+      accuracyM > ARRIVAL_DISTANCE_M &&
+      ++this.arrivalCount < COARSE_ARRIVAL_FIX_COUNT
+    ) {
+      return;
+    }
     this.speakText("You've arrived");
     this.session.store.set(arrivalNameAtom, destName);
     endTrip(this.session);

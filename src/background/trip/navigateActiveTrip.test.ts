@@ -84,6 +84,14 @@ it('refreshes the route every five minutes without repeating the departure', asy
   expect(phone.services.speech.utterances).toHaveLength(1);
 });
 
+it('refreshes from the route when the fixes drift toward a parallel road', async () => {
+  const phone = await startTestTrip();
+
+  await moveCar(phone, createCarFix(35, 0), 6 * 60_000);
+
+  expect(listReplans(phone)).toMatchObject([{originLng: getPoint(0, 0).lng}]);
+});
+
 it('keeps the route while offline and replans on reconnection', async () => {
   const phone = await startTestTrip();
   await phone.setOnline(false);
@@ -115,6 +123,17 @@ it('ends the trip on arrival', async () => {
 
   expect(phone.services.speech.utterances.at(-1)).toBe("You've arrived");
   expect(countEnds(phone)).toBe(1);
+});
+
+it.each([
+  ['keeps the trip after one coarse fix', 0, 0],
+  ['ends the trip after three coarse fixes', 3000, 1],
+])('%s at the destination', async (_, durationMs, expectedCount) => {
+  const phone = await startTestTrip();
+
+  await moveCar(phone, createCarFix(1000, 1000, {accuracyM: 90}), durationMs);
+
+  expect(countEnds(phone)).toBe(expectedCount);
 });
 
 it('switches with the last heading while the car waits at a light', async () => {

@@ -128,6 +128,21 @@ it('sends no position while paused until the user agrees', async () => {
   expect(phone.api.listRequests('POST /routes')).toHaveLength(1);
 });
 
+it('asks a paused user before a trip from a chosen starting point', async () => {
+  const phone = createRoutingPhone();
+  phone.api.respond('GET /me', {...phone.user, paused: true});
+  await renderScreen(phone, RoutePlannerScreen, {
+    destination: LIBRARY,
+    origin: {name: 'Work', lat: 38.95, lng: -77.05},
+  });
+  await pressButton('Start');
+  expect(phone.api.listRequests('POST /trips')).toEqual([]);
+
+  await pressButton('Use my location for this trip');
+
+  expect(phone.api.listRequests('POST /trips')).toHaveLength(1);
+});
+
 it('plans from a chosen starting point when the phone has no position', async () => {
   const phone = createRoutingPhone();
   phone.services.geolocation.setPosition(null);

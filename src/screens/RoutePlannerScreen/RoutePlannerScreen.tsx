@@ -12,14 +12,23 @@ import type {NamedPlace} from '@/domain/geo';
 import {usePermission} from '@/hooks/usePermission';
 import {usePlacePicker} from '@/hooks/usePlacePicker';
 import {useRouteOrigin} from '@/hooks/useRouteOrigin';
+import {useConfirm} from '@/modals/ConfirmProvider';
 import type {StackScreenProps} from '@/navigation/types';
 
 import Planner from './sections/Planner';
+
+const PAUSED_TEXT = {
+  title: 'Your location is paused',
+  message:
+    "Directions need to send it to Porchlight. Your circle still won't see it.",
+};
+const CONSENT_LABEL = 'Use my location for this trip';
 
 export default function RoutePlannerScreen({
   route: {params},
 }: StackScreenProps<'RoutePlanner'>) {
   const pickPlace = usePlacePicker();
+  const confirm = useConfirm();
   const permission = usePermission('location');
   const fix = useRouteOrigin();
   const [chosenOrigin, setChosenOrigin] = useState<NamedPlace | null>(null);
@@ -32,6 +41,13 @@ export default function RoutePlannerScreen({
     setChosenOrigin(await pickPlace({title: 'Starting point'}));
   }
 
+  // A trip replans from the phone's position, whichever starting point it was planned from.
+  async function confirmLocationUse() {
+    return (
+      !needsConsent || confirm({...PAUSED_TEXT, confirmLabel: CONSENT_LABEL})
+    );
+  }
+
   if (origin) {
     // The key keeps the routes to a previous destination from showing under this one's name.
     return (
@@ -40,6 +56,7 @@ export default function RoutePlannerScreen({
         {...params}
         origin={origin}
         originName={namedOrigin?.name}
+        confirmStart={confirmLocationUse}
       />
     );
   }
@@ -60,10 +77,9 @@ export default function RoutePlannerScreen({
       {needsConsent ? (
         <EmptyState
           icon={PauseIcon}
-          title="Your location is paused"
-          message="Directions need to send it to Porchlight. Your circle still won't see it."
+          {...PAUSED_TEXT}
           action={{
-            label: 'Use my location for this trip',
+            label: CONSENT_LABEL,
             onPress: () => setHasConsent(true),
           }}
         />

@@ -30,6 +30,7 @@ import PlannerMap from './PlannerMap';
 type Props = Omit<RoutingParams['RoutePlanner'], 'origin'> & {
   origin: Origin;
   originName?: string;
+  confirmStart(): Promise<boolean>;
 };
 
 export default function Planner({
@@ -38,6 +39,7 @@ export default function Planner({
   destination,
   departAt,
   isEvacuation,
+  confirmStart,
 }: Props) {
   const session = useSession();
   const navigation = useNavigation();
@@ -65,6 +67,11 @@ export default function Planner({
       }),
   });
   const openDrive = () => navigation.dispatch(StackActions.replace('Drive'));
+  async function handleStart() {
+    if (await confirmStart()) {
+      start.mutate(undefined, {onSuccess: openDrive});
+    }
+  }
   const startControls = (
     <>
       <ErrorBanner error={start.error} />
@@ -72,7 +79,7 @@ export default function Planner({
         label={departAt ? 'Start now' : 'Start'}
         icon={NavigationIcon}
         isLoading={start.isPending}
-        onPress={() => start.mutate(undefined, {onSuccess: openDrive})}
+        onPress={handleStart}
       />
     </>
   );
