@@ -1,5 +1,19 @@
 import {expect, test} from './support/fixtures';
 
+test('an open sheet does not cover the SOS screen that a link opens', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await server.createUser('Dana'));
+  await phone.openLink('porchlight://settings');
+  await phone.pressButton('Sign out');
+  await phone.page.getByRole('button', {name: 'Cancel'}).click({trial: true});
+
+  await phone.openLink('porchlight://sos');
+
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a sheet that closes before its opening animation leaves the screen', async ({
   server,
   openPhone,

@@ -4,8 +4,16 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import {NavigationContainerRefContext} from '@react-navigation/native';
 import XIcon from 'lucide-react-native/icons/x';
-import {type PropsWithChildren, useLayoutEffect, useRef} from 'react';
+import {
+  type PropsWithChildren,
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -25,6 +33,19 @@ function renderBackdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+function useRouteChange(onChange: () => void) {
+  const navigation = use(NavigationContainerRefContext);
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    const routeKey = navigation?.getCurrentRoute()?.key;
+    return navigation?.addListener('state', () => {
+      if (navigation.getCurrentRoute()?.key !== routeKey) {
+        handleChange();
+      }
+    });
+  }, [navigation]);
+}
+
 /** A bottom sheet that is open for as long as it is mounted. A form belongs on its own screen. */
 export default function Sheet({
   title,
@@ -36,6 +57,8 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
 
   useBackButton(onClose);
+  // A sheet is above the navigator, so it would cover the screen that an SOS or a link opens.
+  useRouteChange(onClose);
   useLayoutEffect(() => {
     const sheet = sheetRef.current;
     Keyboard.dismiss();
