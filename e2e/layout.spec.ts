@@ -78,6 +78,25 @@ test.describe('with the largest text', () => {
     await expectPressable(phone, "I'm responding", 'Dismiss', 'SOS');
   });
 
+  test('a failed list scrolls to its retry button', async ({
+    server,
+    openPhone,
+  }) => {
+    const {parent} = await server.createFamily();
+    const phone = await openPhone(parent);
+    const {page} = phone;
+    await enlargeText(phone);
+    await phone.setOnline(false);
+    await phone.openLink('porchlight://calendar?view=tasks');
+
+    await page.getByText("That didn't load").hover();
+    await page.mouse.wheel(0, 500);
+
+    await expect(page.getByLabel('Try again', {exact: true})).toBeInViewport({
+      ratio: 1,
+    });
+  });
+
   test('the crash prompt shows its countdown and both answers', async ({
     server,
     openPhone,
@@ -122,6 +141,21 @@ test.describe('with the keyboard open', () => {
 
     await expect(
       phone.page.getByText(/Check your connection/).last(),
+    ).toBeInViewport({ratio: 1});
+  });
+
+  test("a form shows a picker's error", async ({server, openPhone}) => {
+    const {parent} = await server.createFamily();
+    const phone = await openPhone(parent);
+    await phone.openLink('porchlight://spots');
+    await phone.pressButton('Add a Spot');
+    await phone.page.setViewportSize(KEYBOARD_VIEWPORT);
+    await phone.fillField('Name', 'School');
+
+    await phone.pressButton('Save');
+
+    await expect(
+      phone.page.getByText('This Spot needs a location.'),
     ).toBeInViewport({ratio: 1});
   });
 

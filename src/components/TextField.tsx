@@ -1,4 +1,4 @@
-import {use, useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {useImperativeHandle, useRef, useState} from 'react';
 import {
   type Control,
   type FieldPath,
@@ -9,15 +9,11 @@ import {TextInput, type TextInputProps} from 'react-native';
 
 import {type TextSchemaName, validateText} from '@/api/formRules';
 import {useColors} from '@/hooks/useColors';
-import {useFontScale} from '@/hooks/useFontScale';
+import {useVisibleField} from '@/hooks/useVisibleField';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 import FieldFrame from './FieldFrame';
-import {ScrollIntoViewContext} from './ScreenScrollView';
 import {MAX_FONT_SCALE} from './Text';
-
-// Two lines of a hint or an error.
-const MESSAGE_HEIGHT = 46;
 
 interface Props<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -48,17 +44,9 @@ export default function TextField<Values extends FieldValues>({
   });
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const [height, setHeight] = useState(0);
-  const messageHeight = MESSAGE_HEIGHT * useFontScale();
-  const scrollIntoView = use(ScrollIntoViewContext);
+  const handleLayout = useVisibleField(inputRef, isFocused);
 
   useImperativeHandle(field.ref, () => inputRef.current);
-  // `height` changes as a multiline field grows.
-  useEffect(() => {
-    if (isFocused) {
-      scrollIntoView(inputRef.current, messageHeight);
-    }
-  }, [isFocused, height, messageHeight, scrollIntoView]);
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
@@ -72,7 +60,7 @@ export default function TextField<Values extends FieldValues>({
           setIsFocused(false);
           field.onBlur();
         }}
-        onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+        onLayout={handleLayout}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className={mergeClasses(

@@ -14,14 +14,17 @@ import Text from '@/components/Text';
 import {FLOATING_SHADOW} from '@/constants/theme';
 import {formatAge} from '@/domain/formatTime';
 import {describePosition, formatSosHeadline, getAlertKey} from '@/domain/sos';
+import {useIsTextLarge} from '@/hooks/useFontScale';
 import {useNow} from '@/hooks/useNow';
 import {useSession} from '@/runtime/SessionProvider';
+import {mergeClasses} from '@/utils/mergeClasses';
 
 /** Covers only the top, so that a driver's directions and the SOS button stay within reach. */
 export default function IncomingSosAlert({event}: {event: SosEvent}) {
   const session = useSession();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const now = useNow();
   const setSeenKeys = useSetAtom(seenAlertKeysAtom);
   const headline = formatSosHeadline(event);
@@ -51,10 +54,16 @@ export default function IncomingSosAlert({event}: {event: SosEvent}) {
       style={[FLOATING_SHADOW, {top: insets.top + 8}]}>
       <View className="-mr-2 -mt-1 flex-row">
         <View className="flex-1 pl-1 pt-2">
-          <Text variant="heading" className="text-xl text-white">
+          <Text
+            variant="heading"
+            className={mergeClasses(
+              'text-white',
+              isTextLarge ? 'text-lg' : 'text-xl',
+            )}>
             {headline}
           </Text>
-          <Text className="text-white">
+          <Text
+            className={mergeClasses('text-white', isTextLarge && 'text-sm')}>
             {describePosition(event.position, now).title} ·{' '}
             {formatAge(event.startedAt, now)}
           </Text>

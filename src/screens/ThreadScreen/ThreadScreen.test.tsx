@@ -44,6 +44,18 @@ it('shows a message as sending before the server answers', async () => {
   expect(screen.getByText('Sending…')).toBeOnTheScreen();
 });
 
+it('says that the history is missing above a queued message', async () => {
+  const phone = createChatPhone();
+  phone.api.refuse('GET /threads/{id}', 503, {});
+  await openThread(phone);
+  await screen.findByText("That didn't load");
+
+  typeMessage('On my way');
+  await pressButton('Send');
+
+  expect(screen.getByText("Can't load earlier messages.")).toBeOnTheScreen();
+});
+
 it('shows the reason for a refusal', async () => {
   const phone = await openThread();
   typeMessage('Hello');

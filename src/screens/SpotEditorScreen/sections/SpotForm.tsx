@@ -3,6 +3,7 @@ import {useController, useForm} from 'react-hook-form';
 import {v4 as generateUuid} from 'uuid';
 
 import {savePlace} from '@/api/places';
+import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import ErrorBanner from '@/components/ErrorBanner';
 import Screen from '@/components/Screen';
@@ -43,9 +44,14 @@ export default function SpotForm(params: StackParams['SpotEditor']) {
       leaveScreen();
     },
   );
+  // A picker cannot take the focus, so its own message may be behind the keyboard.
+  const isPositionMissing = form.formState.errors.position !== undefined;
   const footer = (
     <>
       <ErrorBanner error={error} />
+      {isPositionMissing && (
+        <Banner tone="danger" message="This Spot needs a location." />
+      )}
       <Button label="Save" isLoading={isSubmitting} onPress={submit} />
     </>
   );

@@ -1,10 +1,12 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ArrowDownIcon from 'lucide-react-native/icons/arrow-down';
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 
 import type {ThreadSummary} from '@/api/generated';
+import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import IconButton from '@/components/IconButton';
@@ -74,6 +76,14 @@ export default function MessageList({
     <View className="flex-1">
       <View className="px-5">
         <StaleDataBanner query={query} />
+        {query.isLoadingError && (
+          <Banner
+            tone="moderate"
+            icon={CloudOffIcon}
+            message="Can't load earlier messages."
+            action={{label: 'Retry', onPress: query.refetch}}
+          />
+        )}
       </View>
       <FlashList
         ref={listRef}
