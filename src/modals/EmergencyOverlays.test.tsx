@@ -46,6 +46,13 @@ it('sends the crash SOS at once after "Need help"', async () => {
   expect(screen.queryByText('Were you in a crash?')).toBeNull();
 });
 
+it('speaks an incoming SOS once', async () => {
+  await phone.receiveEvent(createIncomingSosEvent());
+  await phone.receiveEvent(createIncomingSosEvent({position: null}));
+
+  expect(phone.services.speech.utterances).toEqual(['Maya sent an SOS']);
+});
+
 it('acknowledges an incoming SOS and opens its details', async () => {
   await phone.receiveEvent(createIncomingSosEvent());
 

@@ -28,14 +28,18 @@ export default function IncomingSosAlert({event}: {event: SosEvent}) {
   const now = useNow();
   const setSeenKeys = useSetAtom(seenAlertKeysAtom);
   const headline = formatSosHeadline(event);
-  const {haptics} = session.services;
+  const {appState, haptics, speech} = session.services;
 
   useEffect(() => {
     // On a small phone the keyboard would cover the buttons.
     Keyboard.dismiss();
     haptics.trigger('warning');
     AccessibilityInfo.announceForAccessibility(headline);
-  }, [haptics, headline]);
+    // No notification sounds in the foreground, where a driver's phone can be in its mount.
+    if (appState.isForeground()) {
+      speech.speak(headline);
+    }
+  }, [appState, haptics, speech, headline]);
 
   function dismissAlert() {
     setSeenKeys(keys => [...keys, getAlertKey(event)]);
