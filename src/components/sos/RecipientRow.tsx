@@ -4,7 +4,7 @@ import {match} from 'ts-pattern';
 import type {SosEvent, SosRecipient} from '@/api/generated';
 import Avatar from '@/components/Avatar';
 import Badge from '@/components/Badge';
-import IconButton from '@/components/IconButton';
+import Button from '@/components/Button';
 import ListRow from '@/components/ListRow';
 import type {Tone} from '@/constants/tones';
 import {formatAge} from '@/domain/formatTime';
@@ -29,23 +29,24 @@ export default function RecipientRow({event, recipient, phone}: Props) {
   const openDialer = useDialer();
   const {contactId, name, delivery} = recipient;
   const {subtitle, ...badgeProps} = describeStatus(event, recipient, useNow());
+  const offersCall = delivery === 'unreached' && phone;
   return (
     <ListRow
       title={name}
-      subtitle={subtitle}
+      subtitle={offersCall ? badgeProps.label : subtitle}
       leading={<Avatar name={name} userId={contactId} />}
       trailing={
-        <>
+        offersCall ? (
+          <Button
+            label="Call"
+            accessibilityLabel={`Call ${name}`}
+            icon={PhoneIcon}
+            isCompact
+            onPress={() => openDialer(phone)}
+          />
+        ) : (
           <Badge {...badgeProps} />
-          {delivery === 'unreached' && phone ? (
-            <IconButton
-              icon={PhoneIcon}
-              label={`Call ${name}`}
-              variant="filled"
-              onPress={() => openDialer(phone)}
-            />
-          ) : null}
-        </>
+        )
       }
     />
   );

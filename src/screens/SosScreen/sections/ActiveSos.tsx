@@ -2,6 +2,7 @@ import {useAtomValue} from 'jotai';
 import {View} from 'react-native';
 
 import {latestFixAtom} from '@/atoms/location';
+import {unreachedNoticeAtom} from '@/atoms/sos';
 import PermissionBanner from '@/components/PermissionBanner';
 import EmergencyCallButton from '@/components/sos/EmergencyCallButton';
 import EmergencyScreen from '@/components/sos/EmergencyScreen';
@@ -19,6 +20,7 @@ import {useSharingStatus} from '../hooks/useSharingStatus';
 export default function ActiveSos({ownSos}: {ownSos: OwnSos}) {
   const user = useCurrentUser();
   const fix = useAtomValue(latestFixAtom);
+  const unreachedNotice = useAtomValue(unreachedNoticeAtom);
   const now = useNow(1000);
   const elapsedS = (now - Date.parse(ownSos.startedAt)) / 1000;
   const sharingStatus = useSharingStatus(ownSos);
@@ -33,7 +35,8 @@ export default function ActiveSos({ownSos}: {ownSos: OwnSos}) {
         </>
       }>
       <DeliveryProblem ownSos={ownSos} nowMs={now} />
-      {fix && (
+      {/* On a small phone, the map would push the contacts' call buttons out of view. */}
+      {fix && !unreachedNotice && (
         <SosMap userId={user.id} name={user.displayName} position={fix} />
       )}
       <View className="gap-4 p-5">
