@@ -3156,7 +3156,7 @@ components:
           type: boolean
     StormFeature:
       type: object
-      required: [id, kind, level, severity, name, advice, instruction, requiresShelterNow, issuedBy, startsAt, expires, geometry, track, coversHome, timeToHomeS, homeArrivalAt, memberIdsInPath]
+      required: [id, kind, level, severity, name, advice, instruction, requiresShelterNow, isAlarm, issuedBy, startsAt, expires, geometry, track, coversHome, timeToHomeS, homeArrivalAt, memberIdsInPath]
       properties:
         id: {type: string, description: Stable across updates.}
         kind: {type: string, enum: [cone, warning]}
@@ -3167,6 +3167,9 @@ components:
         instruction: {type: string, description: The publisher's text. Can be empty.}
         requiresShelterNow:
           description: Driving away is more dangerous than staying indoors.
+          type: boolean
+        isAlarm:
+          description: Its notification sounds as an alarm.
           type: boolean
         issuedBy: {type: string}
         startsAt: {type: string, format: date-time}

@@ -91,6 +91,7 @@ components:
           advice,
           instruction,
           requiresShelterNow,
+          isAlarm,
           issuedBy,
           startsAt,
           expires,
@@ -112,6 +113,9 @@ components:
           {type: string, description: The publisher's text. Can be empty.}
         requiresShelterNow:
           description: Driving away is more dangerous than staying indoors.
+          type: boolean
+        isAlarm:
+          description: Its notification sounds as an alarm.
           type: boolean
         issuedBy: {type: string}
         startsAt: {type: string, format: date-time}

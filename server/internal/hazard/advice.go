@@ -1,5 +1,7 @@
 package hazard
 
+import "slices"
+
 type guidance struct {
 	advice             string
 	requiresShelterNow bool
@@ -29,6 +31,10 @@ var adviceByLevel = map[Level]string{
 	LevelAdvisory: "Take extra care if you're heading out.",
 }
 
+// These NWS events leave only minutes to act. Severity would also select hurricane warnings, which
+// are issued 36 hours ahead.
+var alarmHazardNames = []string{"Tornado Warning", "Extreme Wind Warning", "Tsunami Warning"}
+
 // Advice returns what to do, in one line for the user.
 func (h *Hazard) Advice() string {
 	if entry, ok := guidanceByName[h.Name]; ok {
@@ -40,4 +46,9 @@ func (h *Hazard) Advice() string {
 // RequiresShelterNow reports whether driving away is more dangerous than staying indoors.
 func (h *Hazard) RequiresShelterNow() bool {
 	return guidanceByName[h.Name].requiresShelterNow
+}
+
+// IsAlarm reports whether the hazard's notification sounds through silent mode.
+func (h *Hazard) IsAlarm() bool {
+	return slices.Contains(alarmHazardNames, h.Name)
 }

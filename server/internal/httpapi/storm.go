@@ -62,6 +62,7 @@ func toStormFeature(source storm.Feature, now time.Time) api.StormFeature {
 		Advice:             source.Advice(),
 		Instruction:        source.Instruction,
 		RequiresShelterNow: source.RequiresShelterNow(),
+		IsAlarm:            source.IsAlarm(),
 		IssuedBy:           source.IssuedBy,
 		StartsAt:           source.StartsAt,
 		Expires:            source.EndsAt,

@@ -19,17 +19,13 @@ var areaNameByLevel = map[hazard.Level]string{
 	hazard.LevelAdvisory: "the alert area",
 }
 
-// These NWS events leave only minutes to act. Severity would also select hurricane warnings, which
-// are issued 36 hours ahead.
-var alarmHazardNames = []string{"Tornado Warning", "Extreme Wind Warning", "Tsunami Warning"}
-
 func (e *exposure) buildPush() notification.Request {
 	request := notification.Request{
 		UserID:           e.userID,
 		Title:            e.hazard.Name,
 		DeduplicationKey: "storm:" + e.hazardID,
 		Priority:         lo.Ternary(e.hazard.IsSevereWarning(), notification.PriorityHigh, notification.PriorityNormal),
-		IsAlarm:          slices.Contains(alarmHazardNames, e.hazard.Name),
+		IsAlarm:          e.hazard.IsAlarm(),
 		Data: map[string]string{
 			"type":    "storm",
 			"stormId": e.hazardID,

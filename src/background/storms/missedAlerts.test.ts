@@ -51,6 +51,7 @@ it('announces a warning that was issued while the socket was closed', async () =
 
   expect(phone.services.notifications.displayed).toMatchObject([
     {
+      channel: 'alarms',
       title: 'Tornado Warning',
       body: "Shelter now on the lowest floor, away from windows. You're in the warning area.",
     },

@@ -94,7 +94,7 @@ function listWarnings(session: Session): Alert[] {
       data: {
         type: 'storm',
         priority: 'high',
-        alarm: String(storm.requiresShelterNow && storm.severity === 'extreme'),
+        alarm: String(storm.isAlarm),
         stormId: storm.id,
         url: `porchlight://storms?stormId=${encodeURIComponent(storm.id)}`,
       },
