@@ -28,7 +28,7 @@ type AccountServices struct {
 func (a *App) wireAccounts(context.Context) error {
 	mailQueue := mail.NewQueue(a.MailSender, a.Logger)
 	a.Files = filestore.New(a.config.UploadDirectory)
-	a.RateLimiter = ratelimit.NewLimiter(a.Redis, a.Logger)
+	a.RateLimiter = ratelimit.NewLimiter(a.Redis, a.Clock, a.Logger)
 	a.Plans = plan.NewService(a.DB, a.Hub)
 	a.Circles = circle.NewService(a.DB, a.Hub, a.Clock)
 	billingService := billing.NewService(a.BillingProvider, a.Plans, a.Circles)

@@ -1,5 +1,6 @@
 // Package ratelimit counts attempts per fixed window in Redis, so a limit spans all replicas.
-// While Redis is unreachable every attempt is allowed: an outage must not lock a family out.
+// While Redis is unreachable each replica counts in its own memory, so an outage neither locks a
+// family out nor allows unlimited guessing.
 package ratelimit
 
 import (
@@ -11,6 +12,7 @@ import (
 	"math"
 	"time"
 
+	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
 
 	"porchlight.app/server/internal/apperror"
@@ -63,44 +65,50 @@ func (l Limit) ForSubject(subject string) Counter {
 
 // Limiter enforces limits.
 type Limiter struct {
-	redis  *redis.Client
-	logger *slog.Logger
+	redis    *redis.Client
+	fallback *memoryStore
+	logger   *slog.Logger
 }
 
 // NewLimiter returns a Limiter.
-func NewLimiter(redisClient *redis.Client, logger *slog.Logger) *Limiter {
-	return &Limiter{redis: redisClient, logger: logger}
+func NewLimiter(redisClient *redis.Client, clock clockwork.Clock, logger *slog.Logger) *Limiter {
+	return &Limiter{redis: redisClient, fallback: newMemoryStore(clock), logger: logger}
 }
 
 // CountAttempt adds one attempt to every counter, or returns ErrLimitExceeded and adds none.
 func (l *Limiter) CountAttempt(ctx context.Context, counters ...Counter) error {
-	retryDelay := time.Duration(l.runScript(ctx, consumeScript, counters)) * time.Millisecond
-	if retryDelay == 0 {
-		return nil
-	}
-	refusal := ErrLimitExceeded.WithDetail("the rate limit resets in %.0f s", retryDelay.Seconds())
-	if retryDelay <= time.Hour {
-		refusal.Message = fmt.Sprintf("Too many tries. Try again in %.0f min.", math.Ceil(retryDelay.Minutes()))
-	}
-	return refusal
+	_, err := l.consumeAttempt(ctx, counters)
+	return err
 }
 
 // LimitFailures runs operation unless a counter is exhausted, and counts the attempt only if
 // operation returns countedError. The attempt is counted first and refunded afterwards, so
 // concurrent attempts cannot exceed a limit.
 func (l *Limiter) LimitFailures(ctx context.Context, counters []Counter, countedError error, operation func() error) error {
-	if err := l.CountAttempt(ctx, counters...); err != nil {
+	refundAttempt, err := l.consumeAttempt(ctx, counters)
+	if err != nil {
 		return err
 	}
-	err := operation()
+	err = operation()
 	if !errors.Is(err, countedError) {
-		l.runScript(ctx, refundScript, counters)
+		refundAttempt()
 	}
 	return err
 }
 
-// runScript returns 0 if Redis fails. A client's disconnection does not cancel the script.
-func (l *Limiter) runScript(ctx context.Context, script *redis.Script, counters []Counter) int64 {
+// refundAttempt addresses the store that counted the attempt.
+func (l *Limiter) consumeAttempt(ctx context.Context, counters []Counter) (refundAttempt func(), err error) {
+	retryDelayMs, err := l.runScript(ctx, consumeScript, counters)
+	if err != nil {
+		l.logger.WarnContext(ctx, "rate limit applied per replica", "error", err)
+		return func() { l.fallback.refundAttempt(counters) }, buildRefusal(l.fallback.consumeAttempt(counters))
+	}
+	// A failed refund costs the subject one attempt.
+	return func() { _, _ = l.runScript(ctx, refundScript, counters) }, buildRefusal(time.Duration(retryDelayMs) * time.Millisecond)
+}
+
+// A client's disconnection does not cancel the script.
+func (l *Limiter) runScript(ctx context.Context, script *redis.Script, counters []Counter) (int64, error) {
 	var keys []string
 	var arguments []any
 	for _, counter := range counters {
@@ -109,9 +117,17 @@ func (l *Limiter) runScript(ctx context.Context, script *redis.Script, counters 
 	}
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), redisTimeout)
 	defer cancel()
-	result, err := script.Run(ctx, l.redis, keys, arguments...).Int64()
-	if err != nil {
-		l.logger.WarnContext(ctx, "rate limit not applied", "error", err)
+	return script.Run(ctx, l.redis, keys, arguments...).Int64()
+}
+
+// buildRefusal returns nil for a retryDelay of 0.
+func buildRefusal(retryDelay time.Duration) error {
+	if retryDelay == 0 {
+		return nil
 	}
-	return result
+	refusal := ErrLimitExceeded.WithDetail("the rate limit resets in %.0f s", retryDelay.Seconds())
+	if retryDelay <= time.Hour {
+		refusal.Message = fmt.Sprintf("Too many tries. Try again in %.0f min.", math.Ceil(retryDelay.Minutes()))
+	}
+	return refusal
 }

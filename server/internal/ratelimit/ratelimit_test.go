@@ -3,12 +3,11 @@ package ratelimit_test
 import (
 	"errors"
 	"log/slog"
-	"sync"
-	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
+	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 
@@ -22,10 +21,31 @@ var (
 	errMismatch        = errors.New("mismatch")
 )
 
-func createLimiter(t *testing.T, server *miniredis.Miniredis) *ratelimit.Limiter {
-	client := redis.NewClient(&redis.Options{Addr: server.Addr()})
+type testLimiter struct {
+	*ratelimit.Limiter
+	server *miniredis.Miniredis
+	clock  *clockwork.FakeClock
+}
+
+func createLimiter(t *testing.T, server *miniredis.Miniredis) testLimiter {
+	client, clock := redis.NewClient(&redis.Options{Addr: server.Addr()}), clockwork.NewFakeClock()
 	t.Cleanup(func() { client.Close() })
-	return ratelimit.NewLimiter(client, slog.New(slog.DiscardHandler))
+	return testLimiter{Limiter: ratelimit.NewLimiter(client, clock, slog.New(slog.DiscardHandler)), server: server, clock: clock}
+}
+
+func (l testLimiter) advanceTime(duration time.Duration) {
+	l.server.FastForward(duration)
+	l.clock.Advance(duration)
+}
+
+func runWithAndWithoutRedis(t *testing.T, test func(t *testing.T, limiter testLimiter)) {
+	for name, redisError := range map[string]string{"with Redis": "", "without Redis": "ERR unavailable"} {
+		t.Run(name, func(t *testing.T) {
+			server := miniredis.RunT(t)
+			server.SetError(redisError)
+			test(t, createLimiter(t, server))
+		})
+	}
 }
 
 func TestLimitSpansReplicas(t *testing.T) {
@@ -36,60 +56,56 @@ func TestLimitSpansReplicas(t *testing.T) {
 }
 
 func TestRefusalStatesTheRemainingTime(t *testing.T) {
-	server := miniredis.RunT(t)
-	limiter := createLimiter(t, server)
-	require.NoError(t, limiter.CountAttempt(t.Context(), counter))
-	server.FastForward(270 * time.Second)
+	runWithAndWithoutRedis(t, func(t *testing.T, limiter testLimiter) {
+		require.NoError(t, limiter.CountAttempt(t.Context(), counter))
+		limiter.advanceTime(270 * time.Second)
 
-	refusal, _ := errors.AsType[*apperror.Error](limiter.CountAttempt(t.Context(), counter))
+		refusal, _ := errors.AsType[*apperror.Error](limiter.CountAttempt(t.Context(), counter))
 
-	require.Equal(t, "Too many tries. Try again in 11 min.", refusal.Message)
+		require.Equal(t, "Too many tries. Try again in 11 min.", refusal.Message)
+	})
 }
 
 func TestCounterResetsAfterItsWindow(t *testing.T) {
-	server := miniredis.RunT(t)
-	limiter := createLimiter(t, server)
-	require.NoError(t, limiter.CountAttempt(t.Context(), counter))
+	runWithAndWithoutRedis(t, func(t *testing.T, limiter testLimiter) {
+		require.NoError(t, limiter.CountAttempt(t.Context(), counter))
 
-	server.FastForward(15 * time.Minute)
+		limiter.advanceTime(15 * time.Minute)
 
-	require.NoError(t, limiter.CountAttempt(t.Context(), counter))
+		require.NoError(t, limiter.CountAttempt(t.Context(), counter))
+	})
 }
 
 func TestRefusedAttemptIncrementsNoCounter(t *testing.T) {
-	limiter := createLimiter(t, miniredis.RunT(t))
-	otherCounter := singleAttemptLimit.ForSubject("maya@example.com")
-	require.NoError(t, limiter.CountAttempt(t.Context(), counter))
+	runWithAndWithoutRedis(t, func(t *testing.T, limiter testLimiter) {
+		otherCounter := singleAttemptLimit.ForSubject("maya@example.com")
+		require.NoError(t, limiter.CountAttempt(t.Context(), counter))
 
-	require.Error(t, limiter.CountAttempt(t.Context(), otherCounter, counter))
+		require.Error(t, limiter.CountAttempt(t.Context(), otherCounter, counter))
 
-	require.NoError(t, limiter.CountAttempt(t.Context(), otherCounter))
+		require.NoError(t, limiter.CountAttempt(t.Context(), otherCounter))
+	})
 }
 
 func TestLimitFailuresCountsNeitherSuccessesNorOtherErrors(t *testing.T) {
-	limiter := createLimiter(t, miniredis.RunT(t))
+	runWithAndWithoutRedis(t, func(t *testing.T, limiter testLimiter) {
+		for _, expectedError := range []error{nil, errors.New("database is down"), nil} {
+			actualError := limiter.LimitFailures(t.Context(), []ratelimit.Counter{counter}, errMismatch, func() error { return expectedError })
 
-	for _, expectedError := range []error{nil, errors.New("database is down"), nil} {
-		actualError := limiter.LimitFailures(t.Context(), []ratelimit.Counter{counter}, errMismatch, func() error { return expectedError })
-
-		require.Equal(t, expectedError, actualError)
-	}
+			require.Equal(t, expectedError, actualError)
+		}
+	})
 }
 
 func TestConcurrentFailuresCannotExceedTheLimit(t *testing.T) {
-	limiter := createLimiter(t, miniredis.RunT(t))
-	var callCount atomic.Int32
+	runWithAndWithoutRedis(t, func(t *testing.T, limiter testLimiter) {
+		var concurrentError error
 
-	var attempts sync.WaitGroup
-	for range 8 {
-		attempts.Go(func() {
-			_ = limiter.LimitFailures(t.Context(), []ratelimit.Counter{counter}, errMismatch, func() error {
-				callCount.Add(1)
-				return errMismatch
-			})
+		_ = limiter.LimitFailures(t.Context(), []ratelimit.Counter{counter}, errMismatch, func() error {
+			concurrentError = limiter.LimitFailures(t.Context(), []ratelimit.Counter{counter}, errMismatch, func() error { return errMismatch })
+			return errMismatch
 		})
-	}
-	attempts.Wait()
 
-	require.EqualValues(t, 1, callCount.Load())
+		require.ErrorIs(t, concurrentError, ratelimit.ErrLimitExceeded)
+	})
 }
