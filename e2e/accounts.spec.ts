@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {type DevServer, TEST_PASSWORD} from './support/DevServer';
 import {expect, test} from './support/fixtures';
+import type {Phone} from './support/Phone';
 import {TestUser} from './support/TestUser';
 
 function getMapTab(page: Page) {
@@ -12,6 +13,15 @@ async function readMailedCode(server: DevServer, email: string) {
   await expect.poll(() => server.listMail(email)).toHaveLength(1);
   const [message] = await server.listMail(email);
   return message?.body.match(/\d{6}/)?.[0] ?? '';
+}
+
+async function submitMailedCode(server: DevServer, phone: Phone, email: string) {
+  await phone.pressButton('I have an account');
+  await phone.fillField('Email', email);
+  await phone.pressButton('Email me a code instead');
+  await phone.pressButton('Send code');
+  await phone.fillField('6-digit code', await readMailedCode(server, email));
+  await phone.pressButton('Sign in');
 }
 
 test('a new user signs up, allows permissions, sets Home and reaches the map', async ({
@@ -56,22 +66,53 @@ test('a new user signs up, allows permissions, sets Home and reaches the map', a
   await phone.saveScreenshots('home');
 });
 
-test('a mailed code signs in', async ({server, openPhone}) => {
-  const user = await server.createUser('Dana');
-  await user.setHome(server.landmarks.home);
-  const phone = await openPhone(null);
+test('a mailed code signs in and keeps the grants of an unconfirmed account', async ({server, openPhone}) => {
+  const {parent, teen} = await server.createFamily();
+  await teen.setHome(server.landmarks.home);
+  await teen.setGrant(parent, true);
+  const phone = await openPhone(null, {position: server.landmarks.home});
 
-  await phone.pressButton('I have an account');
-  await phone.fillField('Email', user.email);
-  await phone.pressButton('Email me a code instead');
-  await phone.pressButton('Send code');
-  await phone.fillField(
-    '6-digit code',
-    await readMailedCode(server, user.email),
-  );
-  await phone.pressButton('Sign in');
+  await submitMailedCode(server, phone, teen.email);
+  await phone.fillField('New password', 'a new password');
+  await phone.saveScreenshots('ownership-question');
+  await phone.pressButton('Yes, I created it');
 
   await expect(getMapTab(phone.page)).toBeVisible();
+  await expect
+    .poll(async () => (await parent.api.get('/circle/map')).members)
+    .toContainEqual(expect.objectContaining({userId: teen.id, status: 'home'}));
+});
+
+test("a mailbox's owner replaces an account that someone else created", async ({server, openPhone}) => {
+  const creator = await server.createUser('Dana');
+  const phone = await openPhone(null);
+
+  await submitMailedCode(server, phone, creator.email);
+  await phone.pressButton("No, it isn't mine");
+  await phone.pressButton('Delete it and start fresh');
+  await phone.fillField('Name', 'Alex');
+  await phone.fillField('Password', 'a new password');
+  await phone.pressButton('Create account');
+
+  await expect(phone.page.getByText("Where's Home?")).toBeVisible();
+  await expect(creator.api.get('/me')).rejects.toMatchObject({status: 401});
+});
+
+test('a signed-in user confirms their email', async ({server, openPhone}) => {
+  const user = await server.createUser('Dana');
+  const phone = await openPhone(user);
+  await phone.openLink('porchlight://settings');
+  await phone.page.getByText(user.email).click();
+  await phone.saveScreenshots('account');
+
+  await phone.pressButton('Send me a code');
+  await phone.fillField('6-digit code', await readMailedCode(server, user.email));
+  await phone.saveScreenshots('confirm-email');
+  await phone.pressButton('Confirm');
+
+  await expect
+    .poll(() => user.api.get('/me'))
+    .toMatchObject({isEmailConfirmed: true});
 });
 
 test('a mailed code resets a forgotten password', async ({
@@ -95,6 +136,7 @@ test('a mailed code resets a forgotten password', async ({
   await phone.fillField('New password', 'a new password');
   await phone.saveScreenshots('password-reset');
   await phone.pressButton('Save and sign in');
+  await phone.pressButton('Yes, I created it');
 
   await expect(phone.page.getByText("Where's Home?")).toBeVisible();
   const body = {email, password: 'a new password'};

@@ -27,6 +27,7 @@ export function createTestUser(overrides: Partial<User> = {}): User {
   return {
     id: DANA_ID,
     email: 'dana@example.com',
+    isEmailConfirmed: true,
     displayName: 'Dana',
     phone: '202-555-0101',
     avatarUrl: null,

@@ -2,6 +2,7 @@
 CREATE TABLE users (
     id uuid PRIMARY KEY,
     email text NOT NULL UNIQUE,
+    is_email_confirmed boolean NOT NULL DEFAULT false,
     password_hash bytea NOT NULL,
     display_name text NOT NULL,
     phone text NOT NULL DEFAULT '',

@@ -35,7 +35,7 @@ func TestLogIsJSONWithoutSecretsEvenDuringOutages(t *testing.T) {
 		sender.Get("/score?lat=38.912345&lng=-277.054321")
 		sender.Get("/live/" + liveToken)
 		sender.Post("/auth/login", testserver.JSON{"email": sender.Email, "password": testserver.Password})
-		sender.Post("/auth/code/verify", testserver.JSON{"email": sender.Email, "code": code})
+		sender.Post("/auth/code/check", testserver.JSON{"email": sender.Email, "code": code})
 		socket.SendFrame("message:send", testserver.JSON{"id": uuid.New(), "threadId": threadID, "kind": "text", "body": "The key is under the mat"})
 	}
 

@@ -36,6 +36,18 @@ paths:
       responses:
         '204': {description: The password is changed.}
         default: {$ref: '#/components/responses/Failure'}
+  /me/email-confirmation:
+    post:
+      operationId: confirmEmail
+      summary: Confirms the caller's email with a one-time code, and revokes nothing. Idempotent.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EmailConfirmation'}
+      responses:
+        '204': {description: The email is confirmed.}
+        default: {$ref: '#/components/responses/Failure'}
   /me/deletion:
     post:
       operationId: deleteAccount
@@ -115,6 +127,7 @@ components:
       required:
         - id
         - email
+        - isEmailConfirmed
         - displayName
         - phone
         - avatarUrl
@@ -129,6 +142,7 @@ components:
       properties:
         id: {type: string, format: uuid}
         email: {type: string}
+        isEmailConfirmed: {type: boolean}
         displayName: {type: string}
         phone: {type: string}
         avatarUrl: {type: string, nullable: true}
@@ -163,6 +177,11 @@ components:
       properties:
         currentPassword: {$ref: '#/components/schemas/CurrentPassword'}
         newPassword: {$ref: '#/components/schemas/Password'}
+    EmailConfirmation:
+      type: object
+      required: [code]
+      properties:
+        code: {$ref: '#/components/schemas/OneTimeCode'}
     AccountDeletion:
       type: object
       required: [currentPassword]

@@ -41,7 +41,10 @@ paths:
   /auth/code/verify:
     post:
       operationId: verifyOneTimeCode
-      summary: Creates a session from a one-time code.
+      summary: Creates a session from a one-time code, and confirms the email.
+      description: >-
+        If the email was unconfirmed, the previous password and every other session end. Call
+        checkOneTimeCode first, and ask the user whether an unconfirmed account is theirs.
       security: []
       requestBody:
         required: true
@@ -50,6 +53,36 @@ paths:
             schema: {$ref: '#/components/schemas/OneTimeCodeVerification'}
       responses:
         '200': {$ref: '#/components/responses/SignedIn'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/code/check:
+    post:
+      operationId: checkOneTimeCode
+      summary: Verifies a one-time code without consuming it.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OneTimeCodeCredentials'}
+      responses:
+        '200':
+          description: The code is valid.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OneTimeCodeCheck'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/code/account-deletion:
+    post:
+      operationId: deleteUnconfirmedAccount
+      summary: Deletes an account that someone else created with the caller's email.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OneTimeCodeCredentials'}
+      responses:
+        '204': {description: The email is free for a sign-up.}
         default: {$ref: '#/components/responses/Failure'}
   /auth/refresh:
     post:
@@ -124,6 +157,27 @@ components:
       required: [email]
       properties:
         email: {$ref: '#/components/schemas/Email'}
+    OneTimeCodeCredentials:
+      type: object
+      required: [email, code]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        code: {$ref: '#/components/schemas/OneTimeCode'}
+    OneTimeCodeCheck:
+      description: '`unconfirmedAccount` is absent if the email is confirmed.'
+      type: object
+      properties:
+        unconfirmedAccount: {$ref: '#/components/schemas/UnconfirmedAccount'}
+    UnconfirmedAccount:
+      type: object
+      required: [displayName, createdAt, recipientNames]
+      properties:
+        displayName: {type: string}
+        createdAt: {type: string, format: date-time}
+        recipientNames:
+          description: The members who have a grant, and the SOS contacts.
+          type: array
+          items: {type: string}
     OneTimeCodeVerification:
       description: newPassword resets the password and revokes every other session.
       type: object

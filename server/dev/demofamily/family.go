@@ -96,6 +96,9 @@ func (f *Family) createAccount(ctx context.Context, member *Member) error {
 		return err
 	}
 	member.ID = user.ID
+	if err := f.app.Accounts.ConfirmEmail(ctx, member.ID); err != nil {
+		return err
+	}
 	home := f.Landmarks[member.profile.home]
 	_, err = f.app.Accounts.UpdateProfile(ctx, member.ID, account.ProfileUpdate{
 		Phone: &member.profile.phone, HomeLat: &home.Lat, HomeLng: &home.Lng, TimeZone: new(f.TimeZone.String()),

@@ -69,6 +69,11 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (User, error) {
 	return s.store.getUser(ctx, userID)
 }
 
+// LockUser is GetUser, and excludes changes to the user until the transaction in ctx ends.
+func (s *Service) LockUser(ctx context.Context, userID uuid.UUID) (User, error) {
+	return s.store.lockUser(ctx, userID)
+}
+
 // GetUserByEmail returns the user or ErrUserNotFound.
 func (s *Service) GetUserByEmail(ctx context.Context, email string) (User, error) {
 	return s.store.GetUserByEmail(ctx, email)
@@ -105,6 +110,14 @@ func (s *Service) DeleteHome(ctx context.Context, userID uuid.UUID) error {
 // SetPasswordHash replaces userID's password.
 func (s *Service) SetPasswordHash(ctx context.Context, userID uuid.UUID, passwordHash []byte) error {
 	return s.store.updateColumns(ctx, userID, map[string]any{"password_hash": passwordHash})
+}
+
+// ConfirmEmail records that the holder of userID's credentials also reads its mailbox.
+func (s *Service) ConfirmEmail(ctx context.Context, userID uuid.UUID) error {
+	if err := s.store.updateColumns(ctx, userID, map[string]any{"is_email_confirmed": true}); err != nil {
+		return err
+	}
+	return s.circles.PublishChange(ctx, "currentUser", userID)
 }
 
 // DeleteUser leaves userID's circle and deletes their row, from which every other row cascades.

@@ -15,19 +15,20 @@ const defaultHomeRadiusM = 150
 
 // User is a row of users.
 type User struct {
-	ID           uuid.UUID
-	Email        string
-	PasswordHash []byte
-	DisplayName  string
-	Phone        string
-	AvatarID     *uuid.UUID
-	HomeLat      *float64
-	HomeLng      *float64
-	HomeRadiusM  int
-	TimeZone     string
-	Tier         plan.Tier
-	Paused       bool
-	CreatedAt    time.Time
+	ID               uuid.UUID
+	Email            string
+	IsEmailConfirmed bool
+	PasswordHash     []byte
+	DisplayName      string
+	Phone            string
+	AvatarID         *uuid.UUID
+	HomeLat          *float64
+	HomeLng          *float64
+	HomeRadiusM      int
+	TimeZone         string
+	Tier             plan.Tier
+	Paused           bool
+	CreatedAt        time.Time
 }
 
 // Home returns nil until the user sets one.

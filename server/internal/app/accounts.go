@@ -46,7 +46,7 @@ func (a *App) wireAccounts(context.Context) error {
 	a.workers = append(a.workers, mailQueue.Run)
 	a.Jobs.Schedule(auth.ExpiryJobName, time.Minute, a.Auth.DeleteExpiredCredentials)
 
-	a.handlers.AuthHandler = httpapi.AuthHandler{Auth: a.Auth, Plans: a.Plans, Limiter: a.RateLimiter}
+	a.handlers.AuthHandler = httpapi.AuthHandler{Auth: a.Auth, Accounts: a.Accounts, Plans: a.Plans, Limiter: a.RateLimiter}
 	a.handlers.AccountHandler = httpapi.AccountHandler{Accounts: a.Accounts, Plans: a.Plans}
 	a.handlers.CircleHandler = httpapi.CircleHandler{Circles: a.Circles, Limiter: a.RateLimiter}
 	a.handlers.PlanHandler = httpapi.PlanHandler{Billing: billingService}

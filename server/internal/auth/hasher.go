@@ -24,9 +24,9 @@ func (h Hasher) hashSecret(secret string) ([]byte, error) {
 	return bcrypt.GenerateFromPassword([]byte(secret), h.Cost)
 }
 
-// verifySecret takes as long for a nil hash as for a real one, so timing reveals no account.
+// verifySecret takes as long for an empty hash, which matches nothing, as for a real one, so timing reveals no account.
 func (h Hasher) verifySecret(hash []byte, secret string) bool {
-	if hash == nil {
+	if len(hash) == 0 {
 		_, _ = h.hashSecret(secret)
 		return false
 	}

@@ -26,7 +26,7 @@ const (
 
 const codeEmailTemplate = `Your Porchlight code is %s
 
-Enter it in the app to sign in or to choose a new password. It works once, for %.0f minutes.
+Enter it in the app to sign in, choose a new password or confirm your email. It works once, for %.0f minutes.
 
 Don't share it with anyone: it gives access to your account and your family's locations. If you didn't ask for it, you can ignore this email.
 `
@@ -72,41 +72,55 @@ func (s *Service) RequestCode(ctx context.Context, email string) error {
 	return err
 }
 
-// VerifyCode consumes a one-time code and creates a session.
+// VerifyCode consumes a one-time code and creates a session. If that confirms the email, it ends the
+// previous password and sessions even without a NewPassword, since anyone may have created them.
 func (s *Service) VerifyCode(ctx context.Context, request CodeVerification) (result SignInResult, err error) {
-	var passwordHash []byte
+	passwordHash := []byte{}
 	if request.NewPassword != "" {
 		if passwordHash, err = s.hashNewPassword(request.NewPassword); err != nil {
 			return SignInResult{}, err
 		}
 	}
-	// The attempt is committed before the comparison, so concurrent guesses cannot exceed the limit.
-	pending, err := s.store.claimCodeAttempt(ctx, account.NormalizeEmail(request.Email), s.clock.Now())
-	if err != nil {
-		return SignInResult{}, err
-	}
-	if !s.hasher.verifySecret(pending.CodeHash, strings.Join(strings.Fields(request.Code), "")) {
-		return SignInResult{}, ErrInvalidCode.WithDetail("email and code match no pending one-time code")
-	}
-	err = s.db.RunInTransaction(ctx, func(ctx context.Context) error {
-		result, err = s.redeemCode(ctx, pending, passwordHash, request.DeviceName)
+	err = s.redeemCode(ctx, request.Email, request.Code, func(ctx context.Context, user account.User) error {
+		if request.NewPassword != "" || !user.IsEmailConfirmed {
+			if err := s.replacePassword(ctx, user.ID, passwordHash, uuid.Nil); err != nil {
+				return err
+			}
+		}
+		if err := s.accounts.ConfirmEmail(ctx, user.ID); err != nil {
+			return err
+		}
+		user.IsEmailConfirmed = true
+		result, err = s.createSession(ctx, user, request.DeviceName)
 		return err
 	})
 	return result, err
 }
 
-func (s *Service) redeemCode(ctx context.Context, code oneTimeCode, passwordHash []byte, deviceName string) (SignInResult, error) {
-	if err := s.store.deleteCode(ctx, code); err != nil {
-		return SignInResult{}, err
+// matchCode costs one of the code's attempts. That is committed before the comparison, so
+// concurrent guesses cannot exceed the limit.
+func (s *Service) matchCode(ctx context.Context, email, code string) (oneTimeCode, error) {
+	pending, err := s.store.claimCodeAttempt(ctx, account.NormalizeEmail(email), s.clock.Now())
+	if err == nil && !s.hasher.verifySecret(pending.CodeHash, strings.Join(strings.Fields(code), "")) {
+		return oneTimeCode{}, ErrInvalidCode.WithDetail("email and code match no pending one-time code")
 	}
-	if passwordHash != nil {
-		if err := s.replacePassword(ctx, code.UserID, passwordHash, uuid.Nil); err != nil {
-			return SignInResult{}, err
-		}
-	}
-	user, err := s.accounts.GetUser(ctx, code.UserID)
+	return pending, err
+}
+
+// redeemCode runs operation in the transaction that consumes code.
+func (s *Service) redeemCode(ctx context.Context, email, code string, operation func(context.Context, account.User) error) error {
+	pending, err := s.matchCode(ctx, email, code)
 	if err != nil {
-		return SignInResult{}, err
+		return err
 	}
-	return s.createSession(ctx, user, deviceName)
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := s.store.deleteCode(ctx, pending); err != nil {
+			return err
+		}
+		user, err := s.accounts.GetUser(ctx, pending.UserID)
+		if err != nil {
+			return err
+		}
+		return operation(ctx, user)
+	})
 }

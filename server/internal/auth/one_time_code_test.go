@@ -186,7 +186,7 @@ func TestCodeResetsAForgottenPassword(t *testing.T) {
 }
 
 func TestPasswordResetRevokesEarlierSessions(t *testing.T) {
-	server, user := startServerWithUser(t)
+	server, user := startServerWithConfirmedUser(t)
 
 	resetPassword(server, receiveCode(t, server, server.Mail), "a new password").RequireSuccess()
 

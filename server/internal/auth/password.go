@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"bytes"
 	"context"
 	"errors"
 
@@ -30,7 +31,7 @@ func (s *Service) SignUp(ctx context.Context, email, password, displayName, devi
 }
 
 // LogIn creates a session. An unknown email and a wrong password are indistinguishable.
-func (s *Service) LogIn(ctx context.Context, email, password, deviceName string) (SignInResult, error) {
+func (s *Service) LogIn(ctx context.Context, email, password, deviceName string) (result SignInResult, err error) {
 	user, err := s.accounts.GetUserByEmail(ctx, email)
 	if err != nil && !errors.Is(err, account.ErrUserNotFound) {
 		return SignInResult{}, err
@@ -38,26 +39,37 @@ func (s *Service) LogIn(ctx context.Context, email, password, deviceName string)
 	if !s.hasher.verifySecret(user.PasswordHash, password) {
 		return SignInResult{}, ErrInvalidCredentials.WithDetail("email and password match no account")
 	}
-	return s.createSession(ctx, user, deviceName)
+	err = s.runIfPasswordUnchanged(ctx, user, ErrInvalidCredentials, func(ctx context.Context) error {
+		result, err = s.createSession(ctx, user, deviceName)
+		return err
+	})
+	return result, err
 }
 
 // ChangePassword replaces the caller's password and revokes their other sessions.
 func (s *Service) ChangePassword(ctx context.Context, caller Identity, currentPassword, newPassword string) error {
-	if err := s.confirmPassword(ctx, caller.UserID, currentPassword); err != nil {
+	user, err := s.confirmPassword(ctx, caller.UserID, currentPassword)
+	if err != nil {
 		return err
 	}
 	passwordHash, err := s.hashNewPassword(newPassword)
 	if err != nil {
 		return err
 	}
-	return s.replacePassword(ctx, caller.UserID, passwordHash, caller.SessionID)
+	return s.runIfPasswordUnchanged(ctx, user, ErrIncorrectPassword, func(ctx context.Context) error {
+		return s.replacePassword(ctx, caller.UserID, passwordHash, caller.SessionID)
+	})
 }
 
 // DeleteAccount deletes userID with all their data and closes their sockets.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID, currentPassword string) error {
-	if err := s.confirmPassword(ctx, userID, currentPassword); err != nil {
+	if _, err := s.confirmPassword(ctx, userID, currentPassword); err != nil {
 		return err
 	}
+	return s.deleteUser(ctx, userID)
+}
+
+func (s *Service) deleteUser(ctx context.Context, userID uuid.UUID) error {
 	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
 		if err := s.revokeSessionsExcept(ctx, userID, uuid.Nil); err != nil {
 			return err
@@ -66,12 +78,27 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID, currentPa
 	})
 }
 
-func (s *Service) confirmPassword(ctx context.Context, userID uuid.UUID, currentPassword string) error {
+func (s *Service) confirmPassword(ctx context.Context, userID uuid.UUID, currentPassword string) (account.User, error) {
 	user, err := s.accounts.GetUser(ctx, userID)
 	if err == nil && !s.hasher.verifySecret(user.PasswordHash, currentPassword) {
-		return ErrIncorrectPassword.WithDetail("currentPassword does not match the account")
+		return account.User{}, ErrIncorrectPassword.WithDetail("currentPassword does not match the account")
 	}
-	return err
+	return user, err
+}
+
+// bcrypt runs outside any lock. Without this check, a request that verified the old password during
+// a reset would outlive the reset's revocation.
+func (s *Service) runIfPasswordUnchanged(ctx context.Context, verified account.User, refusal *apperror.Error, operation func(context.Context) error) error {
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		current, err := s.accounts.LockUser(ctx, verified.ID)
+		if err != nil {
+			return err
+		}
+		if !bytes.Equal(current.PasswordHash, verified.PasswordHash) {
+			return refusal.WithDetail("a concurrent request replaced the password")
+		}
+		return operation(ctx)
+	})
 }
 
 func (s *Service) hashNewPassword(newPassword string) ([]byte, error) {
@@ -82,11 +109,10 @@ func (s *Service) hashNewPassword(newPassword string) ([]byte, error) {
 	return passwordHash, err
 }
 
+// ctx must hold a transaction.
 func (s *Service) replacePassword(ctx context.Context, userID uuid.UUID, passwordHash []byte, retainedSessionID uuid.UUID) error {
-	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
-		if err := s.accounts.SetPasswordHash(ctx, userID, passwordHash); err != nil {
-			return err
-		}
-		return s.revokeSessionsExcept(ctx, userID, retainedSessionID)
-	})
+	if err := s.accounts.SetPasswordHash(ctx, userID, passwordHash); err != nil {
+		return err
+	}
+	return s.revokeSessionsExcept(ctx, userID, retainedSessionID)
 }

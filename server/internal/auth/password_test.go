@@ -1,6 +1,7 @@
 package auth_test
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"strings"
@@ -128,6 +129,36 @@ func TestPasswordChangeRevokesOnlyTheOtherSessions(t *testing.T) {
 
 	otherDevice.Get("/me").RequireError(http.StatusUnauthorized, "invalid_session")
 	user.Get("/me").RequireSuccess()
+}
+
+func TestOldPasswordIsRefusedIfItIsReplacedDuringTheRequest(t *testing.T) {
+	t.Parallel()
+	for expectedStatus, sendRequest := range map[int]func(*testserver.Server, *testserver.User) testserver.Response{
+		http.StatusUnauthorized: func(server *testserver.Server, user *testserver.User) testserver.Response {
+			return logIn(server, user.Email, testserver.Password)
+		},
+		http.StatusForbidden: func(_ *testserver.Server, user *testserver.User) testserver.Response {
+			return changePassword(user, testserver.Password, "a new password")
+		},
+	} {
+		t.Run(http.StatusText(expectedStatus), func(t *testing.T) {
+			server, user := startServerWithUser(t)
+			statuses := make(chan int, 1)
+
+			require.NoError(t, server.App.DB.RunInTransaction(t.Context(), func(ctx context.Context) error {
+				require.NoError(t, server.App.Accounts.SetPasswordHash(ctx, user.ID, []byte("another hash")))
+				go func() { statuses <- sendRequest(server, user).Status }()
+				testserver.WaitUntil(t, func() (isBlocking bool) {
+					query := "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
+					require.NoError(t, server.App.DB.WithContext(ctx).Raw(query).Scan(&isBlocking).Error)
+					return isBlocking || len(statuses) > 0
+				})
+				return nil
+			}))
+
+			require.Equal(t, expectedStatus, <-statuses)
+		})
+	}
 }
 
 func TestPasswordChangeRequiresTheCurrentPassword(t *testing.T) {

@@ -2,6 +2,7 @@ package auth
 
 import (
 	"context"
+	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
@@ -73,6 +74,11 @@ func (s store) claimCodeAttempt(ctx context.Context, email string, now time.Time
 	return code, err
 }
 
+func (s store) refundCodeAttempt(ctx context.Context, code oneTimeCode) error {
+	return s.db.WithContext(ctx).Exec(
+		"UPDATE one_time_codes SET attempt_count = attempt_count - 1 WHERE user_id = ? AND code_hash = ?", code.UserID, code.CodeHash).Error
+}
+
 func (s store) deleteCode(ctx context.Context, code oneTimeCode) error {
 	result := s.db.WithContext(ctx).Delete(&oneTimeCode{}, "user_id = ? AND code_hash = ?", code.UserID, code.CodeHash)
 	if result.Error == nil && result.RowsAffected == 0 {
@@ -83,4 +89,16 @@ func (s store) deleteCode(ctx context.Context, code oneTimeCode) error {
 
 func (s store) deleteExpiredCodes(ctx context.Context, now time.Time) error {
 	return s.db.WithContext(ctx).Delete(&oneTimeCode{}, "expires_at <= ?", now).Error
+}
+
+func (s store) listLocationRecipientNames(ctx context.Context, userID uuid.UUID) (names []string, err error) {
+	err = s.db.WithContext(ctx).Raw(`
+		SELECT display_name AS name FROM users WHERE id IN (
+			SELECT viewer_id FROM share_grants WHERE subject_id = @userID
+			UNION SELECT contact_id FROM sos_contacts WHERE user_id = @userID
+		)
+		UNION ALL SELECT name FROM sos_external_contacts WHERE user_id = @userID
+		ORDER BY name`,
+		sql.Named("userID", userID)).Scan(&names).Error
+	return names, err
 }

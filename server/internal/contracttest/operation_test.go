@@ -91,7 +91,7 @@ func TestOnlyTheExpectedOperationsArePublic(t *testing.T) {
 	actual := lo.Keys(lo.PickBy(operations, func(_ string, item operation) bool { return item.isPublic }))
 
 	require.ElementsMatch(t, []string{
-		"getHealth", "signUp", "logIn", "requestOneTimeCode", "verifyOneTimeCode",
+		"getHealth", "signUp", "logIn", "requestOneTimeCode", "verifyOneTimeCode", "checkOneTimeCode", "deleteUnconfirmedAccount",
 		"getSosLivePage", "acknowledgeSosLivePage", "receiveDoorbellRing",
 	}, actual)
 }

@@ -74,19 +74,20 @@ func buildUser(ctx context.Context, plans *plan.Service, user account.User) (api
 		return api.User{}, err
 	}
 	return api.User{
-		ID:          user.ID,
-		Email:       user.Email,
-		DisplayName: user.DisplayName,
-		Phone:       user.Phone,
-		AvatarURL:   toAvatarURL(user.AvatarID),
-		HomeLat:     user.HomeLat,
-		HomeLng:     user.HomeLng,
-		HomeRadiusM: user.HomeRadiusM,
-		TimeZone:    user.TimeZone,
-		Tier:        api.Tier(user.Tier),
-		Features:    toPlanFeatures(entitlement),
-		Paused:      user.Paused,
-		CreatedAt:   user.CreatedAt,
+		ID:               user.ID,
+		Email:            user.Email,
+		IsEmailConfirmed: user.IsEmailConfirmed,
+		DisplayName:      user.DisplayName,
+		Phone:            user.Phone,
+		AvatarURL:        toAvatarURL(user.AvatarID),
+		HomeLat:          user.HomeLat,
+		HomeLng:          user.HomeLng,
+		HomeRadiusM:      user.HomeRadiusM,
+		TimeZone:         user.TimeZone,
+		Tier:             api.Tier(user.Tier),
+		Features:         toPlanFeatures(entitlement),
+		Paused:           user.Paused,
+		CreatedAt:        user.CreatedAt,
 	}, nil
 }
 

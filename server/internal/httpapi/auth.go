@@ -14,9 +14,10 @@ import (
 
 // AuthHandler serves /auth, /sessions and the operations that ask for the password again.
 type AuthHandler struct {
-	Auth    *auth.Service
-	Plans   *plan.Service
-	Limiter *ratelimit.Limiter
+	Auth     *auth.Service
+	Accounts *account.Service
+	Plans    *plan.Service
+	Limiter  *ratelimit.Limiter
 }
 
 func (h *AuthHandler) SignUp(ctx context.Context, request api.SignUpRequestObject) (api.SignUpResponseObject, error) {
@@ -54,6 +55,41 @@ func (h *AuthHandler) VerifyOneTimeCode(ctx context.Context, request api.VerifyO
 		})
 	})
 	return api.VerifyOneTimeCode200JSONResponse{SignedInJSONResponse: response}, err
+}
+
+func (h *AuthHandler) CheckOneTimeCode(ctx context.Context, request api.CheckOneTimeCodeRequestObject) (api.CheckOneTimeCodeResponseObject, error) {
+	var response api.CheckOneTimeCode200JSONResponse
+	err := h.limitCodeFailures(ctx, request.Body.Email, func() error {
+		found, err := h.Auth.FindUnconfirmedAccount(ctx, request.Body.Email, request.Body.Code)
+		if found != nil {
+			response.UnconfirmedAccount = &api.UnconfirmedAccount{
+				DisplayName:    found.DisplayName,
+				CreatedAt:      found.CreatedAt.UTC(),
+				RecipientNames: lo.CoalesceSliceOrEmpty(found.RecipientNames),
+			}
+		}
+		return err
+	})
+	return response, err
+}
+
+func (h *AuthHandler) DeleteUnconfirmedAccount(
+	ctx context.Context, request api.DeleteUnconfirmedAccountRequestObject,
+) (api.DeleteUnconfirmedAccountResponseObject, error) {
+	return api.DeleteUnconfirmedAccount204Response{}, h.limitCodeFailures(ctx, request.Body.Email, func() error {
+		return h.Auth.DeleteUnconfirmedAccount(ctx, request.Body.Email, request.Body.Code)
+	})
+}
+
+// ConfirmEmail shares the email's counter, so a session adds no guesses at its code.
+func (h *AuthHandler) ConfirmEmail(ctx context.Context, request api.ConfirmEmailRequestObject) (api.ConfirmEmailResponseObject, error) {
+	user, err := h.Accounts.GetUser(ctx, getUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return api.ConfirmEmail204Response{}, h.Limiter.LimitFailures(ctx, codeFailureLimits.getCounters(ctx, user.Email), auth.ErrIncorrectCode, func() error {
+		return h.Auth.ConfirmEmail(ctx, user, request.Body.Code)
+	})
 }
 
 func (h *AuthHandler) RefreshToken(ctx context.Context, _ api.RefreshTokenRequestObject) (api.RefreshTokenResponseObject, error) {
@@ -115,4 +151,9 @@ func (h *AuthHandler) attemptSignIn(
 func (h *AuthHandler) limitPasswordFailures(ctx context.Context, operation func() error) error {
 	counters := passwordFailureLimits.getCounters(ctx, getUserID(ctx).String())
 	return h.Limiter.LimitFailures(ctx, counters, auth.ErrIncorrectPassword, operation)
+}
+
+func (h *AuthHandler) limitCodeFailures(ctx context.Context, email string, operation func() error) error {
+	counters := codeFailureLimits.getCounters(ctx, account.NormalizeEmail(email))
+	return h.Limiter.LimitFailures(ctx, counters, auth.ErrInvalidCode, operation)
 }

@@ -4,6 +4,7 @@ import ChangePasswordScreen from '@/screens/ChangePasswordScreen';
 import CircleScreen from '@/screens/CircleScreen';
 import CodeEntryScreen from '@/screens/CodeEntryScreen';
 import CodeRequestScreen from '@/screens/CodeRequestScreen';
+import ConfirmEmailScreen from '@/screens/ConfirmEmailScreen';
 import CreateCircleScreen from '@/screens/CreateCircleScreen';
 import DeleteAccountScreen from '@/screens/DeleteAccountScreen';
 import DevicesScreen from '@/screens/DevicesScreen';
@@ -25,6 +26,7 @@ export type AccountParams = {
   Home: undefined;
   Devices: undefined;
   Account: undefined;
+  ConfirmEmail: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Circle: undefined;
@@ -40,6 +42,7 @@ export const ACCOUNT_ROUTES: StackRoute[] = [
   {name: 'Home', component: HomeScreen, path: 'settings/home'},
   {name: 'Devices', component: DevicesScreen},
   {name: 'Account', component: AccountScreen},
+  {name: 'ConfirmEmail', component: ConfirmEmailScreen},
   {name: 'ChangePassword', component: ChangePasswordScreen},
   {name: 'DeleteAccount', component: DeleteAccountScreen},
   {name: 'Circle', component: CircleScreen, path: 'circle'},
@@ -54,7 +57,7 @@ type CodeParams = {email: string; isPasswordReset: boolean};
 export type SignedOutParams = {
   Welcome: undefined;
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: {email: string} | undefined;
   CodeRequest: CodeParams;
   CodeEntry: CodeParams;
 };

@@ -8,12 +8,15 @@ import Screen from '@/components/Screen';
 import {useCurrentUser} from '@/hooks/useCurrentUser';
 import type {StackScreenProps} from '@/navigation/types';
 
+import ConfirmEmailCard from './components/ConfirmEmailCard';
+
 export default function AccountScreen({
   navigation,
 }: StackScreenProps<'Account'>) {
-  const {email} = useCurrentUser();
+  const {email, isEmailConfirmed} = useCurrentUser();
   return (
     <Screen title="Account">
+      {!isEmailConfirmed && <ConfirmEmailCard email={email} />}
       <View>
         <ListRow icon={MailIcon} title="Email" subtitle={email} />
         <ListRow

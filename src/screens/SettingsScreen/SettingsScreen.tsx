@@ -111,6 +111,7 @@ export default function SettingsScreen({
           icon={KeyRoundIcon}
           title="Account"
           subtitle={user.email}
+          trailing={!user.isEmailConfirmed && <Badge label="Confirm" tone="moderate" />}
           onPress={() => navigation.navigate('Account')}
         />
       </Section>

@@ -9,13 +9,14 @@ import Text from '@/components/Text';
 import TextField from '@/components/TextField';
 import {useFormSubmit} from '@/hooks/useFormSubmit';
 import {useSignIn} from '@/hooks/useSignIn';
+import type {StackScreenProps} from '@/navigation/types';
 import {useRuntime} from '@/runtime/RuntimeProvider';
 
-export default function SignUpScreen() {
+export default function SignUpScreen({route}: StackScreenProps<'SignUp'>) {
   const {publicApi} = useRuntime();
   const signIn = useSignIn();
   const form = useForm({
-    defaultValues: {displayName: '', email: '', password: ''},
+    defaultValues: {displayName: '', email: route.params?.email ?? '', password: ''},
   });
   const {submit, isSubmitting, error} = useFormSubmit(form, values =>
     signIn(deviceName =>
