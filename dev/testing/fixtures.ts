@@ -36,6 +36,7 @@ export function createTestUser(overrides: Partial<User> = {}): User {
     homeRadiusM: 150,
     timeZone: 'America/New_York',
     tier: 'free',
+    familyPlan: 'none',
     features: ALL_FEATURES,
     paused: false,
     createdAt: '2026-01-01T00:00:00Z',

@@ -1540,6 +1540,7 @@ components:
       pattern: '^\s*$|^[\s(]*\+?([\s()./-]*\d){7,15}\s*$'
       x-message: Enter a phone number with its area code.
     User:
+      description: '`tier` and `familyPlan` are what the user holds; their circle may have more.'
       type: object
       required:
         - id
@@ -1553,6 +1554,7 @@ components:
         - homeRadiusM
         - timeZone
         - tier
+        - familyPlan
         - features
         - paused
         - createdAt
@@ -1568,6 +1570,7 @@ components:
         homeRadiusM: {type: integer}
         timeZone: {type: string, description: IANA name.}
         tier: {$ref: '#/components/schemas/Tier'}
+        familyPlan: {$ref: '#/components/schemas/CirclePlan'}
         features:
           description: The gated features that the user's effective plan includes.
           type: array
@@ -2102,6 +2105,10 @@ components:
         name: {type: string}
         ownerId: {type: string, format: uuid}
         planType: {$ref: '#/components/schemas/CirclePlan'}
+        planEndsAt:
+          description: Present after the member who holds the plan has left.
+          type: string
+          format: date-time
         inviteCode: {type: string}
         maxMembers: {type: integer}
         members:

@@ -12,10 +12,14 @@ CREATE TABLE users (
     home_radius_m integer NOT NULL,
     time_zone text NOT NULL DEFAULT 'UTC',
     tier text NOT NULL CHECK (tier IN ('free', 'core', 'plus')),
+    family_plan text NOT NULL DEFAULT 'none' CHECK (family_plan IN ('none', 'family_core', 'family_plus')),
+    -- A plan change that the user's phones have yet to be told of.
+    plan_notice text CHECK (plan_notice IN ('changed', 'sharing_ended')),
     paused boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL,
     CHECK ((home_lat IS NULL) = (home_lng IS NULL))
 );
+CREATE INDEX ON users (id) WHERE plan_notice IS NOT NULL;
 
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,

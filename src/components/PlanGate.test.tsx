@@ -57,7 +57,7 @@ it('shows a declined payment inline', async () => {
 
 it('offers a Family Core owner only the plan that keeps the family map', async () => {
   const phone = new TestPhone({
-    user: {features: []},
+    user: {features: [], familyPlan: 'family_core'},
     circle: {planType: 'family_core'},
   });
 

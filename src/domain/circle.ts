@@ -1,14 +1,18 @@
-import type {Circle} from '@/api/generated';
+import type {Circle, User} from '@/api/generated';
 
-/** What happens to `circle` when `userId` leaves it. */
-export function describeDeparture(circle: Circle, userId: string): string {
-  const successor = circle.members.find(member => member.userId !== userId);
+/** What happens to `circle` when `user` leaves it. */
+export function describeDeparture(circle: Circle, user: User): string {
+  const successor = circle.members.find(member => member.userId !== user.id);
   if (!successor) {
     return `You're the only one in ${circle.name}, so it will be deleted.`;
   }
-  return circle.ownerId === userId
-    ? `${successor.displayName} will become the owner of ${circle.name}.`
-    : `You'll need an invite code to join ${circle.name} again.`;
+  const membershipText =
+    circle.ownerId === user.id
+      ? `${successor.displayName} will become the owner of ${circle.name}.`
+      : `You'll need an invite code to join ${circle.name} again.`;
+  return user.familyPlan === 'none'
+    ? membershipText
+    : `${membershipText} Your plan covers the others for one more week.`;
 }
 
 export function formatInvitation({name, inviteCode}: Circle): string {

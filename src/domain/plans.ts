@@ -1,10 +1,8 @@
-import type {Circle, Feature, PlanId, PlanOffer, User} from '@/api/generated';
+import type {Feature, PlanId, PlanOffer, User} from '@/api/generated';
 
-/** The plan that `user` pays for and that a purchase replaces. A Family plan is its owner's. */
-export function getHeldPlanId(user: User, circle: Circle | null): PlanId {
-  return circle?.ownerId === user.id && circle.planType !== 'none'
-    ? circle.planType
-    : user.tier;
+/** The plan that the user pays for and that a purchase replaces. */
+export function getHeldPlanId({familyPlan, tier}: User): PlanId {
+  return familyPlan === 'none' ? tier : familyPlan;
 }
 
 /** The features of `heldPlanId` that `offer` lacks. */

@@ -123,6 +123,7 @@ components:
       pattern: '^\s*$|^[\s(]*\+?([\s()./-]*\d){7,15}\s*$'
       x-message: Enter a phone number with its area code.
     User:
+      description: '`tier` and `familyPlan` are what the user holds; their circle may have more.'
       type: object
       required:
         - id
@@ -136,6 +137,7 @@ components:
         - homeRadiusM
         - timeZone
         - tier
+        - familyPlan
         - features
         - paused
         - createdAt
@@ -151,6 +153,7 @@ components:
         homeRadiusM: {type: integer}
         timeZone: {type: string, description: IANA name.}
         tier: {$ref: '#/components/schemas/Tier'}
+        familyPlan: {$ref: '#/components/schemas/CirclePlan'}
         features:
           description: The gated features that the user's effective plan includes.
           type: array

@@ -100,6 +100,10 @@ components:
         name: {type: string}
         ownerId: {type: string, format: uuid}
         planType: {$ref: '#/components/schemas/CirclePlan'}
+        planEndsAt:
+          description: Present after the member who holds the plan has left.
+          type: string
+          format: date-time
         inviteCode: {type: string}
         maxMembers: {type: integer}
         members:

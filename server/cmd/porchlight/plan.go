@@ -14,8 +14,8 @@ func newPlanCommand() *cobra.Command {
 	command.AddCommand(&cobra.Command{
 		Use:   "set EMAIL free|core|plus|family_core|family_plus",
 		Short: "Set a user's tier or their circle's Family plan",
-		Long: "core and plus set the user's own tier. family_core and family_plus set the plan of the user's circle.\n" +
-			"free resets the user's tier and, if they own a circle, ends its Family plan.",
+		Long: "core and plus set the user's own tier. family_core and family_plus set the plan of the user's circle, which its owner holds.\n" +
+			"free resets the user's tier and ends the Family plan that they hold.",
 		Args: cobra.ExactArgs(2),
 		RunE: func(command *cobra.Command, arguments []string) error {
 			return setPlan(command, arguments[0], strings.ToLower(arguments[1]))
@@ -40,7 +40,7 @@ func setPlan(command *cobra.Command, email, planID string) error {
 		return err
 	}
 	plans := plan.NewStore(db)
-	if _, err := plans.AssignPlan(ctx, user.ID, assigned); err != nil {
+	if err := plans.AssignPlan(ctx, user.ID, assigned); err != nil {
 		return err
 	}
 	entitlement, err := plans.GetEntitlement(ctx, user.ID)

@@ -26,6 +26,18 @@ func TestPlanSetAssignsEachKindOfPlan(t *testing.T) {
 	}
 }
 
+func TestPlanSetMakesTheMembersPhonesRefetch(t *testing.T) {
+	server := testserver.Start(t)
+	parent, teen := server.CreateFamily()
+	socket := teen.OpenSocket()
+
+	_, err := runCommand(t, server, "plan", "set", parent.Email, "family_plus")
+	require.NoError(t, err)
+	server.RunJob(plan.NoticeJob)
+
+	require.Len(t, socket.DrainFrames("resync"), 1)
+}
+
 func TestPlanSetNamesTheCauseOfARefusal(t *testing.T) {
 	server := testserver.Start(t)
 	server.CreateUser("Dana")

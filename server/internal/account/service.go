@@ -59,6 +59,7 @@ func (s *Service) CreateUser(ctx context.Context, email, displayName string, pas
 		HomeRadiusM:  defaultHomeRadiusM,
 		TimeZone:     time.UTC.String(),
 		Tier:         plan.Free,
+		FamilyPlan:   plan.NoCirclePlan,
 		CreatedAt:    s.clock.Now(),
 	}
 	return user, s.store.insertUser(ctx, user)

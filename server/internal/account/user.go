@@ -27,6 +27,7 @@ type User struct {
 	HomeRadiusM      int
 	TimeZone         string
 	Tier             plan.Tier
+	FamilyPlan       plan.CirclePlan
 	Paused           bool
 	CreatedAt        time.Time
 }

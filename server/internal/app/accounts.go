@@ -29,7 +29,7 @@ func (a *App) wireAccounts(context.Context) error {
 	mailQueue := mail.NewQueue(a.MailSender, a.Logger)
 	a.Files = filestore.New(a.config.UploadDirectory)
 	a.RateLimiter = ratelimit.NewLimiter(a.Redis, a.Clock, a.Logger)
-	a.Plans = plan.NewService(a.DB, a.Hub)
+	a.Plans = plan.NewService(a.DB, a.Hub, a.Notifications, a.Clock)
 	a.Circles = circle.NewService(a.DB, a.Hub, a.Clock)
 	billingService := billing.NewService(a.BillingProvider, a.Plans, a.Circles)
 	a.Accounts = account.NewService(a.DB, a.Circles, billingService, a.Notifications, a.Files, a.Clock)
@@ -43,8 +43,12 @@ func (a *App) wireAccounts(context.Context) error {
 		Clock:     a.Clock,
 	})
 
+	a.Circles.AddJoinListener(a.Plans.ApplyMemberPlan)
+	a.Circles.AddLeaveListener(a.Plans.StartGracePeriod)
 	a.workers = append(a.workers, mailQueue.Run)
 	a.Jobs.Schedule(auth.ExpiryJobName, time.Minute, a.Auth.DeleteExpiredCredentials)
+	a.Jobs.Schedule(plan.NoticeJob, 5*time.Second, a.Plans.SendNotices)
+	a.Jobs.Schedule(plan.GraceJob, time.Minute, a.Plans.EndGracePeriods)
 
 	a.handlers.AuthHandler = httpapi.AuthHandler{Auth: a.Auth, Accounts: a.Accounts, Plans: a.Plans, Limiter: a.RateLimiter}
 	a.handlers.AccountHandler = httpapi.AccountHandler{Accounts: a.Accounts, Plans: a.Plans}

@@ -20,6 +20,7 @@ type Circle struct {
 	Name       string
 	OwnerID    uuid.UUID
 	PlanType   plan.CirclePlan
+	PlanEndsAt *time.Time
 	InviteCode string
 	Members    []Member `gorm:"-"`
 }

@@ -85,6 +85,7 @@ func buildUser(ctx context.Context, plans *plan.Service, user account.User) (api
 		HomeRadiusM:      user.HomeRadiusM,
 		TimeZone:         user.TimeZone,
 		Tier:             api.Tier(user.Tier),
+		FamilyPlan:       api.CirclePlan(user.FamilyPlan),
 		Features:         toPlanFeatures(entitlement),
 		Paused:           user.Paused,
 		CreatedAt:        user.CreatedAt,

@@ -77,6 +77,7 @@ func toCircleResponse(source circle.Circle) api.CurrentCircleJSONResponse {
 		Name:       source.Name,
 		OwnerID:    source.OwnerID,
 		PlanType:   api.CirclePlan(source.PlanType),
+		PlanEndsAt: source.PlanEndsAt,
 		InviteCode: source.InviteCode,
 		MaxMembers: circle.MaxMembers,
 		Members:    convertSlice(source.Members, toMember),

@@ -31,6 +31,10 @@ const (
 
 var familyPlanTiers = map[CirclePlan]Tier{FamilyCore: Core, FamilyPlus: Plus}
 
+func (p CirclePlan) includes(other CirclePlan) bool {
+	return other == NoCirclePlan || (p != NoCirclePlan && familyPlanTiers[p].includes(familyPlanTiers[other]))
+}
+
 // Feature is a gated capability. Whatever has no Feature, SOS above all, is free.
 type Feature string
 
@@ -68,7 +72,7 @@ var gates = []gate{
 	{feature: Insights, minTier: Plus},
 }
 
-// Entitlement is a user's own tier together with their circle's plan.
+// Entitlement is a user's own tier together with their circle's plan or, without a circle, their own Family plan.
 type Entitlement struct {
 	Tier       Tier
 	CirclePlan CirclePlan

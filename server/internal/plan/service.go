@@ -4,12 +4,16 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
+	"github.com/jonboulle/clockwork"
 
 	"porchlight.app/server/internal/apperror"
 	"porchlight.app/server/internal/database"
+	"porchlight.app/server/internal/notification"
 	"porchlight.app/server/internal/realtime"
 )
+
+// NoticeJob is the name under which SendNotices is scheduled.
+const NoticeJob = "plan:send-notices"
 
 // The refusals of Service.
 var (
@@ -19,18 +23,25 @@ var (
 
 // Service reads and changes plans.
 type Service struct {
-	store Store
-	hub   *realtime.Hub
+	store         Store
+	hub           *realtime.Hub
+	notifications *notification.Service
+	clock         clockwork.Clock
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, hub *realtime.Hub) *Service {
-	return &Service{store: NewStore(db), hub: hub}
+func NewService(db *database.DB, hub *realtime.Hub, notifications *notification.Service, clock clockwork.Clock) *Service {
+	return &Service{store: NewStore(db), hub: hub, notifications: notifications, clock: clock}
 }
 
 // GetEntitlement returns userID's current entitlement.
 func (s *Service) GetEntitlement(ctx context.Context, userID uuid.UUID) (Entitlement, error) {
 	return s.store.GetEntitlement(ctx, userID)
+}
+
+// GetEntitlements returns the current entitlements of userIDs, by user.
+func (s *Service) GetEntitlements(ctx context.Context, userIDs []uuid.UUID) (map[uuid.UUID]Entitlement, error) {
+	return s.store.queryEntitlements(ctx, "users.id = ANY(?)", database.NewKeyArray(userIDs))
 }
 
 // RequireFeature returns ErrPlanRequired unless userID has feature.
@@ -47,32 +58,47 @@ func (s *Service) RequireFeature(ctx context.Context, userID uuid.UUID, feature 
 
 // SetTier changes userID's own tier.
 func (s *Service) SetTier(ctx context.Context, userID uuid.UUID, tier Tier) error {
-	if err := s.store.updateTier(ctx, userID, tier); err != nil {
-		return err
-	}
-	s.hub.PublishResync(ctx, userID)
-	return nil
+	return s.runAndSendNotices(ctx, func(ctx context.Context) error { return s.store.updateTier(ctx, userID, tier) })
 }
 
-// SetCirclePlan changes the plan of userID's circle.
+// SetCirclePlan changes the Family plan that the owner of userID's circle holds.
 func (s *Service) SetCirclePlan(ctx context.Context, userID uuid.UUID, circlePlan CirclePlan) error {
-	memberIDs, err := s.store.updateCirclePlan(ctx, userID, circlePlan)
-	if err != nil {
-		return err
-	}
-	s.hub.PublishResync(ctx, memberIDs...)
-	return nil
+	return s.runAndSendNotices(ctx, func(ctx context.Context) error { return s.store.assignCirclePlan(ctx, userID, circlePlan) })
 }
 
-// ReplacePlan ends what userID holds, their tier and their own circle's plan, and assigns next.
+// ReplacePlan ends what userID holds, their tier and their Family plan, and assigns next.
 func (s *Service) ReplacePlan(ctx context.Context, userID uuid.UUID, next Plan) error {
+	return s.runAndSendNotices(ctx, func(ctx context.Context) error { return s.store.replacePlan(ctx, userID, next) })
+}
+
+// SendNotices makes the phones of each user whose plan changed refetch, and pushes the end of sharing.
+func (s *Service) SendNotices(ctx context.Context) error {
 	return s.store.db.RunInTransaction(ctx, func(ctx context.Context) error {
-		previousUserIDs, err := s.store.AssignPlan(ctx, userID, freePlan)
+		notices, err := s.store.claimNotices(ctx)
 		if err != nil {
 			return err
 		}
-		nextUserIDs, err := s.store.AssignPlan(ctx, userID, next)
-		s.hub.PublishResync(ctx, lo.Union(previousUserIDs, nextUserIDs)...)
-		return err
+		var pushes []notification.Request
+		for _, current := range notices {
+			s.hub.PublishResync(ctx, current.UserID)
+			if current.Kind == sharingEnded {
+				body := "Your circle's Family plan has ended. SOS and crash check-in still work."
+				pushes = append(pushes, buildPush(current.UserID, "plan_ended", "Location sharing has stopped", body))
+			}
+		}
+		return s.notifications.Notify(ctx, pushes...)
 	})
+}
+
+func (s *Service) runAndSendNotices(ctx context.Context, change func(context.Context) error) error {
+	return s.store.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := change(ctx); err != nil {
+			return err
+		}
+		return s.SendNotices(ctx)
+	})
+}
+
+func buildPush(userID uuid.UUID, pushType, title, body string) notification.Request {
+	return notification.Request{UserID: userID, Title: title, Body: body, Data: map[string]string{"type": pushType, "url": "porchlight://plan"}}
 }

@@ -2,6 +2,7 @@ package plan
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -9,64 +10,71 @@ import (
 	"porchlight.app/server/internal/database"
 )
 
-// Store changes plans without notifying phones, for commands that have no connection to Redis.
+type noticeKind string
+
+const (
+	planChanged  noticeKind = "changed"
+	sharingEnded noticeKind = "sharing_ended"
+)
+
+type notice struct {
+	UserID uuid.UUID
+	Kind   noticeKind
+}
+
+// Store changes plans with PostgreSQL alone, so a command can use it. Each change leaves notices,
+// which Service.SendNotices delivers.
 type Store struct{ db *database.DB }
 
 // NewStore returns a Store.
 func NewStore(db *database.DB) Store { return Store{db: db} }
 
-// AssignPlan sets the plan of userID's circle for a Family plan, and userID's own tier otherwise.
-// Free also ends the Family plan of a circle that userID owns. It returns the affected users.
-func (s Store) AssignPlan(ctx context.Context, userID uuid.UUID, assigned Plan) ([]uuid.UUID, error) {
-	if assigned.IsFamily() {
-		return s.updateCirclePlan(ctx, userID, assigned.CirclePlan)
-	}
-	if err := s.updateTier(ctx, userID, assigned.Tier); err != nil || assigned.Tier != Free {
-		return []uuid.UUID{userID}, err
-	}
-	memberIDs, err := s.clearOwnedCirclePlan(ctx, userID)
-	return lo.Uniq(append(memberIDs, userID)), err
+// AssignPlan gives a Family plan to the owner of userID's circle, and any other to userID. Free
+// also ends the Family plan that userID holds.
+func (s Store) AssignPlan(ctx context.Context, userID uuid.UUID, assigned Plan) error {
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		switch {
+		case assigned.IsFamily():
+			return s.assignCirclePlan(ctx, userID, assigned.CirclePlan)
+		case assigned == freePlan:
+			return s.replacePlan(ctx, userID, freePlan)
+		default:
+			return s.updateTier(ctx, userID, assigned.Tier)
+		}
+	})
 }
 
 // GetEntitlement returns userID's current entitlement.
 func (s Store) GetEntitlement(ctx context.Context, userID uuid.UUID) (Entitlement, error) {
-	entitlement := Entitlement{Tier: Free, CirclePlan: NoCirclePlan}
-	err := s.db.WithContext(ctx).Table("users").
-		Select("users.tier, COALESCE(circles.plan_type, ?) AS circle_plan", NoCirclePlan).
-		Joins("LEFT JOIN memberships ON memberships.user_id = users.id").
-		Joins("LEFT JOIN circles ON circles.id = memberships.circle_id").
-		Where("users.id = ?", userID).
-		Find(&entitlement).Error
-	return entitlement, err
+	entitlements, err := s.queryEntitlements(ctx, "users.id = ?", userID)
+	return lo.ValueOr(entitlements, userID, freePlan.Entitlement), err
+}
+
+func (s Store) queryEntitlements(ctx context.Context, condition string, argument any) (map[uuid.UUID]Entitlement, error) {
+	type entry = lo.Entry[uuid.UUID, Entitlement]
+	query := s.db.WithContext(ctx).Raw(`
+		SELECT users.id, tier, COALESCE(plan_type, family_plan)
+		FROM users LEFT JOIN memberships ON user_id = users.id LEFT JOIN circles ON circles.id = circle_id
+		WHERE `+condition,
+		argument)
+	entries, err := database.ScanRows(query, func(row *entry) []any { return []any{&row.Key, &row.Value.Tier, &row.Value.CirclePlan} })
+	return lo.FromEntries(entries), err
 }
 
 func (s Store) updateTier(ctx context.Context, userID uuid.UUID, tier Tier) error {
-	return s.db.WithContext(ctx).Table("users").Where("id = ?", userID).Update("tier", tier).Error
+	return s.db.WithContext(ctx).Exec("UPDATE users SET tier = ?, plan_notice = COALESCE(plan_notice, ?) WHERE id = ?", tier, planChanged, userID).Error
 }
 
-// updateCirclePlan returns the members of the updated circle.
-func (s Store) updateCirclePlan(ctx context.Context, userID uuid.UUID, circlePlan CirclePlan) ([]uuid.UUID, error) {
-	var memberIDs []uuid.UUID
-	err := s.db.WithContext(ctx).Raw(`
-		WITH updated AS (
-			UPDATE circles SET plan_type = ?
-			WHERE id = (SELECT circle_id FROM memberships WHERE user_id = ?)
-			RETURNING id
-		)
-		SELECT user_id FROM memberships JOIN updated ON updated.id = circle_id`,
-		circlePlan, userID).Scan(&memberIDs).Error
-	if err == nil && len(memberIDs) == 0 {
-		return nil, ErrNeedsCircle.WithDetail("plan %q needs a circle, and user %s has none", circlePlan, userID)
-	}
-	return memberIDs, err
+func (s Store) claimNotices(ctx context.Context) (notices []notice, err error) {
+	err = s.db.WithContext(ctx).Raw(`
+		UPDATE users SET plan_notice = NULL
+		FROM (SELECT id, plan_notice FROM users WHERE plan_notice IS NOT NULL FOR NO KEY UPDATE SKIP LOCKED) AS pending
+		WHERE users.id = pending.id
+		RETURNING pending.id AS user_id, pending.plan_notice AS kind`).Scan(&notices).Error
+	return notices, err
 }
 
-// clearOwnedCirclePlan returns the members of the updated circle, or none if ownerID owns none.
-func (s Store) clearOwnedCirclePlan(ctx context.Context, ownerID uuid.UUID) ([]uuid.UUID, error) {
-	var memberIDs []uuid.UUID
-	err := s.db.WithContext(ctx).Raw(`
-		WITH updated AS (UPDATE circles SET plan_type = ? WHERE owner_id = ? RETURNING id)
-		SELECT user_id FROM memberships JOIN updated ON updated.id = circle_id`,
-		NoCirclePlan, ownerID).Scan(&memberIDs).Error
-	return memberIDs, err
+func (s Store) listOwnersOfEndedPlans(ctx context.Context, now time.Time) (ownerIDs []uuid.UUID, err error) {
+	err = s.db.WithContext(ctx).Table("circles").Where("plan_ends_at <= ?", now).Pluck("owner_id", &ownerIDs).Error
+	return ownerIDs, err
 }

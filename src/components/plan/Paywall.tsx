@@ -14,13 +14,14 @@ import {useSession} from '@/runtime/SessionProvider';
 
 import FeatureSummary from './FeatureSummary';
 import PlanCard from './PlanCard';
+import PlanEndBanner from './PlanEndBanner';
 import PurchaseButton from './PurchaseButton';
 
 /** Offers the plans that unlock `feature`, or every plan without one. */
 export default function Paywall({feature}: {feature?: Feature}) {
   const {api} = useSession();
   const circle = useCircle().data ?? null;
-  const heldPlanId = getHeldPlanId(useCurrentUser(), circle);
+  const heldPlanId = getHeldPlanId(useCurrentUser());
   const [selectedId, setSelectedId] = useState<PlanId>();
   const catalog = useQuery({
     queryKey: ['plans'],
@@ -49,6 +50,7 @@ export default function Paywall({feature}: {feature?: Feature}) {
   );
   return (
     <Screen title={feature ? 'Upgrade' : 'Plan'} footer={footer}>
+      <PlanEndBanner />
       {feature && <FeatureSummary feature={feature} />}
       <QueryView query={catalog}>
         {({isBillingConnected}) => (

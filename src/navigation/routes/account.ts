@@ -49,7 +49,7 @@ export const ACCOUNT_ROUTES: StackRoute[] = [
   {name: 'CreateCircle', component: CreateCircleScreen},
   {name: 'JoinCircle', component: JoinCircleScreen, path: 'join/:inviteCode'},
   {name: 'RenameCircle', component: RenameCircleScreen},
-  {name: 'Plan', component: PlanScreen},
+  {name: 'Plan', component: PlanScreen, path: 'plan'},
 ];
 
 type CodeParams = {email: string; isPasswordReset: boolean};

@@ -9,6 +9,7 @@ import Screen from '@/components/Screen';
 import Text from '@/components/Text';
 import {describeDeparture} from '@/domain/circle';
 import {useCircle} from '@/hooks/useCircle';
+import {useCurrentUser} from '@/hooks/useCurrentUser';
 import {useFormSubmit} from '@/hooks/useFormSubmit';
 import {useConfirm} from '@/modals/ConfirmProvider';
 import {useRuntime} from '@/runtime/RuntimeProvider';
@@ -17,7 +18,8 @@ import {showToast} from '@/utils/toast';
 
 export default function DeleteAccountScreen() {
   const runtime = useRuntime();
-  const {api, storage, userId} = useSession();
+  const {api, storage} = useSession();
+  const user = useCurrentUser();
   const circle = useCircle().data;
   const confirm = useConfirm();
   const form = useForm({defaultValues: {currentPassword: ''}});
@@ -59,7 +61,7 @@ export default function DeleteAccountScreen() {
         everything else you saved. You'll no longer get your family's SOS
         alerts.
       </Text>
-      {circle && <Text>{describeDeparture(circle, userId)}</Text>}
+      {circle && <Text>{describeDeparture(circle, user)}</Text>}
       <PasswordField
         control={form.control}
         name="currentPassword"

@@ -19,7 +19,7 @@ it('returns to the locked feature after a purchase', async () => {
 });
 
 it('names the features that a downgrade removes before buying it', async () => {
-  const phone = new TestPhone();
+  const phone = new TestPhone({user: {familyPlan: 'family_plus'}});
   phone.api.respond('GET /plans', PLAN_CATALOG);
   await renderScreen(phone, PlanScreen);
 
@@ -30,4 +30,14 @@ it('names the features that a downgrade removes before buying it', async () => {
     await screen.findByText(/^Plus doesn't include Live family map\./),
   ).toBeVisible();
   expect(phone.api.listRequests('POST /plans/purchase')).toEqual([]);
+});
+
+it('offers a new owner the plan that is about to end', async () => {
+  const phone = new TestPhone({circle: {planEndsAt: '2026-06-17T16:00:00Z'}});
+  phone.api.respond('GET /plans', PLAN_CATALOG);
+
+  await renderScreen(phone, PlanScreen);
+
+  expect(await screen.findByText(/It ends Wed, Jun 17/)).toBeVisible();
+  expect(screen.getByText(/^Get Family Plus/)).toBeVisible();
 });

@@ -21,6 +21,7 @@ import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import {PLAN_NAMES} from '@/constants/plans';
 import {getHome} from '@/domain/geo';
+import {getHeldPlanId} from '@/domain/plans';
 import {useCircle} from '@/hooks/useCircle';
 import {useCurrentUser} from '@/hooks/useCurrentUser';
 import type {StackScreenProps} from '@/navigation/types';
@@ -34,7 +35,7 @@ export default function SettingsScreen({
   const circle = useCircle().data;
   const signOut = useSignOut();
   const planId =
-    circle && circle.planType !== 'none' ? circle.planType : user.tier;
+    circle && circle.planType !== 'none' ? circle.planType : getHeldPlanId(user);
 
   return (
     <Screen title="Settings">

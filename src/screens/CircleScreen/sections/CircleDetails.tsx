@@ -7,10 +7,12 @@ import type {Circle} from '@/api/generated';
 import Badge from '@/components/Badge';
 import Button from '@/components/Button';
 import ListRow from '@/components/ListRow';
+import PlanEndBanner from '@/components/plan/PlanEndBanner';
 import Section from '@/components/Section';
 import GrantToggleList from '@/components/sharing/GrantToggleList';
 import {PLAN_NAMES} from '@/constants/plans';
 import {describeDeparture} from '@/domain/circle';
+import {useCurrentUser} from '@/hooks/useCurrentUser';
 import {useDestructiveAction} from '@/hooks/useDestructiveAction';
 import {useSession} from '@/runtime/SessionProvider';
 
@@ -23,15 +25,18 @@ export default function CircleDetails({circle}: {circle: Circle}) {
   const navigation = useNavigation();
   const {members, maxMembers, planType} = circle;
   const isOwner = circle.ownerId === session.userId;
+  const user = useCurrentUser();
+  const losses = user.familyPlan === 'none' ? 'chat, calendar and plan.' : `chat and calendar. ${PLAN_NAMES[user.familyPlan]} stays yours.`;
   const departure = useDestructiveAction({
     title: `Leave ${circle.name}?`,
-    message: `Location sharing and SOS alerts between you and the circle end, and you lose its chat, calendar and plan. ${describeDeparture(circle, session.userId)}`,
+    message: `Location sharing and SOS alerts between you and the circle end, and you lose its ${losses} ${describeDeparture(circle, user)}`,
     confirmLabel: 'Leave',
     action: () => removeMember(session, session.userId),
   });
 
   return (
     <>
+      <PlanEndBanner action={{label: 'See plans', onPress: () => navigation.navigate('Plan')}} />
       {members.length < maxMembers && (
         <InviteCard circle={circle} canReplaceCode={isOwner} />
       )}
