@@ -75,7 +75,7 @@ test('a mailed code signs in and keeps the grants of an unconfirmed account', as
   await submitMailedCode(server, phone, teen.email);
   await phone.fillField('New password', 'a new password');
   await phone.saveScreenshots('ownership-question');
-  await phone.pressButton('Yes, I created it');
+  await phone.pressButton('I created it');
 
   await expect(getMapTab(phone.page)).toBeVisible();
   await expect
@@ -88,7 +88,7 @@ test("a mailbox's owner replaces an account that someone else created", async ({
   const phone = await openPhone(null);
 
   await submitMailedCode(server, phone, creator.email);
-  await phone.pressButton("No, it isn't mine");
+  await phone.pressButton("Not mine");
   await phone.pressButton('Delete it and start fresh');
   await phone.fillField('Name', 'Alex');
   await phone.fillField('Password', 'a new password');
@@ -136,7 +136,7 @@ test('a mailed code resets a forgotten password', async ({
   await phone.fillField('New password', 'a new password');
   await phone.saveScreenshots('password-reset');
   await phone.pressButton('Save and sign in');
-  await phone.pressButton('Yes, I created it');
+  await phone.pressButton('I created it');
 
   await expect(phone.page.getByText("Where's Home?")).toBeVisible();
   const body = {email, password: 'a new password'};

@@ -46,7 +46,7 @@ it("names an unconfirmed account's recipients before it starts a session", async
 it('requires a new password to keep an unconfirmed account', async () => {
   const phone = await submitCode(ACCOUNT);
 
-  await pressButton('Yes, I created it');
+  await pressButton('I created it');
 
   expect(screen.getByText(/^Use a password of 8/)).toBeVisible();
   expect(await phone.services.tokenStore.readToken()).toBeNull();
@@ -60,7 +60,7 @@ it('reports a code that expired during the question', async () => {
   });
 
   fireEvent.changeText(screen.getByLabelText('New password'), 'a new password');
-  await pressButton('Yes, I created it');
+  await pressButton('I created it');
 
   expect(await screen.findByText('That code has expired.')).toBeVisible();
 });

@@ -41,8 +41,28 @@ export default function OwnershipQuestion({
     action: onDelete,
   });
 
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Not mine"
+          variant="secondary"
+          className="grow basis-32"
+          isLoading={deletion.isPending}
+          onPress={deletion.start}
+        />
+        <Button
+          label="I created it"
+          className="grow basis-32"
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      </View>
+    </>
+  );
   return (
-    <Screen title="Is this your account?" contentClassName="gap-4">
+    <Screen title="Is this your account?" contentClassName="gap-4" footer={footer}>
       <Text className="text-muted">
         Its email was never confirmed, so someone else could have made it. Keep
         it only if you created it.
@@ -69,20 +89,6 @@ export default function OwnershipQuestion({
         hint="At least 8 characters. Any other phone on this account is signed out, and has no SOS or sharing until it signs in again."
         isNew
       />
-      <ErrorBanner error={error} />
-      <View className="gap-2">
-        <Button
-          label="Yes, I created it"
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-        <Button
-          label="No, it isn't mine"
-          variant="secondary"
-          isLoading={deletion.isPending}
-          onPress={deletion.start}
-        />
-      </View>
     </Screen>
   );
 }
