@@ -729,8 +729,7 @@ paths:
   /flights/{id}:
     delete:
       operationId: deleteFlight
-      summary: Stops tracking a flight. Idempotent.
-      x-feature: flights
+      summary: Stops tracking a flight, on any plan. Idempotent.
       parameters:
         - $ref: '#/components/parameters/PathId'
       responses:
@@ -985,8 +984,7 @@ paths:
         default: {$ref: '#/components/responses/Failure'}
     delete:
       operationId: deletePlannedTrip
-      summary: Deletes a planned trip. Idempotent.
-      x-feature: trips
+      summary: Deletes a planned trip, on any plan. Idempotent.
       responses:
         '204': {description: The caller has no planned trip with this ID.}
         default: {$ref: '#/components/responses/Failure'}
@@ -1067,6 +1065,28 @@ paths:
                   format: date-time
       responses:
         '204': {description: The answer is stored.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/saved-data/{feature}:
+    parameters:
+      - name: feature
+        in: path
+        required: true
+        schema: {$ref: '#/components/schemas/SavedDataFeature'}
+    get:
+      operationId: getSavedData
+      summary: Counts what the caller saved with a gated feature, on any plan.
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SavedData'}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteSavedData
+      summary: Deletes all that the caller saved with a gated feature, on any plan. Idempotent.
+      responses:
+        '204': {description: The count is 0.}
         default: {$ref: '#/components/responses/Failure'}
   /score:
     get:
@@ -1519,7 +1539,7 @@ components:
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
     ResourceName:
-      enum: [currentUser, alertSettings, events, car, threads, checkIns, circle, doorbell, drives, flights, hikes, insights, insightConsent, circleMap, places, plans, plannedTrips, safetyCheck, sessions, grants, accessLog, sos, sosContacts, storms, tasks, activeTrip]
+      enum: [currentUser, alertSettings, events, car, threads, checkIns, circle, doorbell, drives, flights, hikes, insights, insightConsent, circleMap, places, plans, plannedTrips, safetyCheck, savedData, sessions, grants, accessLog, sos, sosContacts, storms, tasks, activeTrip]
       description: The first element of the app's query keys for that resource.
       type: string
     Email:
@@ -2869,6 +2889,12 @@ components:
         checkId: {type: string, format: uuid}
         status: {$ref: '#/components/schemas/SafetyStatus'}
         answeredAt: {type: string, format: date-time}
+    SavedDataFeature: {type: string, enum: [spots, flights, trips, hikes, car]}
+    SavedData:
+      type: object
+      required: [itemCount]
+      properties:
+        itemCount: {type: integer}
     ScoreResult:
       type: object
       required: [lat, lng, at, score, crimeComponent, hourComponent, alertComponent, incidentCount, newestIncidentAt, placeName, advice, adviceItems, alerts, alertFeed]

@@ -1,8 +1,9 @@
 import {MAYA_ID} from '@dev/testing/fixtures';
 import {PLAN_CATALOG} from '@dev/testing/planCatalog';
+import {pressButton} from '@dev/testing/pressButton';
 import {renderScreen} from '@dev/testing/renderScreen';
 import {TestPhone} from '@dev/testing/TestPhone';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import type {Feature} from '@/api/generated';
 
@@ -43,6 +44,21 @@ it('shows the feature after a purchase', async () => {
   fireEvent.press(await screen.findByText('Get Core · $3.99/mo'));
 
   expect(await screen.findByText('Gated content')).toBeVisible();
+});
+
+it('deletes the data that a downgrade has locked', async () => {
+  const phone = createFreePhone();
+  phone.api.respond('GET /me/saved-data/spots', {itemCount: 2});
+  phone.api.respond('DELETE /me/saved-data/spots', () =>
+    phone.api.respond('GET /me/saved-data/spots', {itemCount: 0}),
+  );
+  await renderGate(phone, 'spots');
+  expect(await screen.findByText(/kept 2 Spots/)).toBeVisible();
+
+  await pressButton('Delete');
+  await pressButton('Delete for good');
+
+  await waitFor(() => expect(screen.queryByText(/kept 2 Spots/)).toBeNull());
 });
 
 it('shows a declined payment inline', async () => {

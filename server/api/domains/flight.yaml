@@ -26,8 +26,7 @@ paths:
   /flights/{id}:
     delete:
       operationId: deleteFlight
-      summary: Stops tracking a flight. Idempotent.
-      x-feature: flights
+      summary: Stops tracking a flight, on any plan. Idempotent.
       parameters:
         - $ref: '#/components/parameters/PathId'
       responses:

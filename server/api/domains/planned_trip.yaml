@@ -28,8 +28,7 @@ paths:
         default: {$ref: '#/components/responses/Failure'}
     delete:
       operationId: deletePlannedTrip
-      summary: Deletes a planned trip. Idempotent.
-      x-feature: trips
+      summary: Deletes a planned trip, on any plan. Idempotent.
       responses:
         '204': {description: The caller has no planned trip with this ID.}
         default: {$ref: '#/components/responses/Failure'}

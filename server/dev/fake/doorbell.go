@@ -28,7 +28,8 @@ var (
 
 // DoorbellProvider accepts each pairing code from BELL0000 to BELL9999, which is also the device's ID.
 type DoorbellProvider struct {
-	IsOffline atomic.Bool
+	IsOffline            atomic.Bool
+	LastUnlinkedDeviceID atomic.Pointer[string]
 }
 
 // LinkDevice returns a device called "Front door".
@@ -42,11 +43,12 @@ func (p *DoorbellProvider) LinkDevice(_ context.Context, pairingCode string) (do
 	return doorbell.Device{ID: pairingCode, Name: "Front door"}, nil
 }
 
-// UnlinkDevice fails only while the provider is offline.
-func (p *DoorbellProvider) UnlinkDevice(context.Context, string) error {
+// UnlinkDevice sets LastUnlinkedDeviceID.
+func (p *DoorbellProvider) UnlinkDevice(_ context.Context, deviceID string) error {
 	if p.IsOffline.Load() {
 		return errDoorbellOffline
 	}
+	p.LastUnlinkedDeviceID.Store(&deviceID)
 	return nil
 }
 

@@ -35,7 +35,12 @@ type Service struct {
 	billing       *billing.Service
 	notifications *notification.Service
 	clock         clockwork.Clock
+
+	deletionListeners []DeletionListener
 }
+
+// DeletionListener runs in the transaction that deletes userID, before the deletion.
+type DeletionListener func(ctx context.Context, userID uuid.UUID) error
 
 // NewService returns a Service.
 func NewService(
@@ -47,6 +52,11 @@ func NewService(
 	clock clockwork.Clock,
 ) *Service {
 	return &Service{db: db, store: NewStore(db), files: files, circles: circles, billing: billingService, notifications: notifications, clock: clock}
+}
+
+// AddDeletionListener must be called before the first request.
+func (s *Service) AddDeletionListener(listener DeletionListener) {
+	s.deletionListeners = append(s.deletionListeners, listener)
 }
 
 // CreateUser adds a user on the free tier.
@@ -128,6 +138,11 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 		// The provider goes first, because the locks that follow make the circle's SOS requests wait.
 		if err := s.billing.CancelSubscription(ctx, userID); err != nil {
 			return err
+		}
+		for _, listener := range s.deletionListeners {
+			if err := listener(ctx, userID); err != nil {
+				return err
+			}
 		}
 		if err := s.circles.RemoveMember(ctx, userID, userID); err != nil && !errors.Is(err, circle.ErrNoCircle) {
 			return err

@@ -9,6 +9,7 @@ import (
 	"porchlight.app/server/internal/httpapi"
 	"porchlight.app/server/internal/insight"
 	"porchlight.app/server/internal/placename"
+	"porchlight.app/server/internal/saveddata"
 )
 
 // HistoryServices covers drive history, hikes and Insights.
@@ -38,5 +39,6 @@ func (a *App) wireHistory(context.Context) error {
 	a.handlers.DriveHandler = httpapi.DriveHandler{Drives: drives, PlaceNames: placeNames}
 	a.handlers.HikeHandler = httpapi.HikeHandler{Hikes: a.Hikes}
 	a.handlers.InsightHandler = httpapi.InsightHandler{Insights: a.Insights, Scores: &a.handlers.ScoreHandler}
+	a.handlers.SavedDataHandler = httpapi.SavedDataHandler{SavedData: &saveddata.Service{DB: a.DB, Circles: a.Circles, Cars: a.Cars}}
 	return nil
 }

@@ -44,6 +44,7 @@ func (a *App) wirePlaces(context.Context) error {
 		Logger:        a.Logger,
 	})
 
+	a.Accounts.AddDeletionListener(a.Doorbells.UnlinkDoorbell)
 	a.Circles.AddLeaveListener(a.Places.UnsharePlaces)
 	a.Locations.AddListener("member-alerts", time.Second, a.MemberAlerts.NotifyViewers)
 	a.Jobs.Schedule("expire-doorbell-rings", time.Hour, a.Doorbells.DeleteExpiredRings)

@@ -40,6 +40,7 @@ func (a *App) wireTravel(context.Context) error {
 	})
 	a.PlannedTrips = plannedtrip.NewService(a.DB, a.Routes, a.Hub, a.Clock)
 
+	a.Accounts.AddDeletionListener(a.Cars.UnlinkCar)
 	a.Jobs.Schedule(flight.RefreshJob, flight.JobInterval, a.Flights.RefreshDueFlights)
 	a.Jobs.Schedule(flight.PromptJob, flight.JobInterval, a.Flights.SendPrompts)
 	a.Jobs.Schedule(flight.ExpiryJob, time.Hour, a.Flights.DeleteExpired)

@@ -140,7 +140,9 @@ func (s *Service) UnlinkCar(ctx context.Context, userID uuid.UUID) error {
 		return err
 	}
 	// callProvider logs a failure, and the link is unusable without its deleted ID.
-	_ = s.callProvider(ctx, "UnlinkCar", func(ctx context.Context) error { return s.Provider.UnlinkCar(ctx, car.LinkID) })
+	database.RunAfterCommit(ctx, func(ctx context.Context) {
+		_ = s.callProvider(ctx, "UnlinkCar", func(ctx context.Context) error { return s.Provider.UnlinkCar(ctx, car.LinkID) })
+	})
 	return nil
 }
 

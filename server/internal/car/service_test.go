@@ -61,6 +61,11 @@ func getCar(user *testserver.User) *api.Car {
 	return testserver.Decode[api.CarStatus](user.Get("/car")).Car
 }
 
+func (f *fixture) requireRevokedLink(t *testing.T) {
+	_, err := f.provider.GetState(t.Context(), *f.provider.LastLinkID.Load())
+	require.ErrorIs(t, err, car.ErrLinkRevoked)
+}
+
 func TestLinkedCarShowsItsPositionRangeAndLock(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
@@ -158,8 +163,26 @@ func TestUnlinkRevokesTheLinkAtTheProvider(t *testing.T) {
 
 	f.user.Delete("/car").RequireSuccess()
 
-	_, err := f.provider.GetState(t.Context(), *f.provider.LastLinkID.Load())
-	assert.ErrorIs(t, err, car.ErrLinkRevoked)
+	f.requireRevokedLink(t)
+}
+
+func TestAccountDeletionRevokesTheLinkAtTheProvider(t *testing.T) {
+	t.Parallel()
+	f := startWithCar(t)
+
+	f.user.DeleteAccount()
+
+	f.requireRevokedLink(t)
+}
+
+func TestDeletingSavedDataAfterADowngradeRevokesTheLinkAtTheProvider(t *testing.T) {
+	t.Parallel()
+	f := startWithCar(t)
+	f.SetTier(f.user, plan.Free)
+
+	f.user.Delete("/me/saved-data/car").RequireSuccess()
+
+	f.requireRevokedLink(t)
 }
 
 func TestUnlinkSucceedsWhileTheProviderIsOffline(t *testing.T) {

@@ -2,6 +2,7 @@ package contracttest
 
 import (
 	"errors"
+	"fmt"
 	"os"
 	"slices"
 	"testing"
@@ -9,6 +10,9 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"porchlight.app/server/api"
+	"porchlight.app/server/internal/testserver"
 )
 
 // A new table fails this test until an example fills it, so the deletion test covers it.
@@ -40,5 +44,22 @@ func TestAccountDeletionLeavesNoRowOrFile(t *testing.T) {
 			}
 			require.Empty(t, lo.Must(os.ReadDir(f.Config.UploadDirectory)))
 		})
+	}
+}
+
+func TestDowngradedUserDeletesEachKindOfSavedData(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.populate()
+	f.subject.Post("/plans/purchase", testserver.JSON{"planId": "free"}).RequireSuccess()
+
+	for _, feature := range lo.Must(api.LoadContract()).Components.Schemas["SavedDataFeature"].Value.Enum {
+		path := fmt.Sprint("/me/saved-data/", feature)
+		f.partner.Delete(path).RequireSuccess()
+		require.Positive(t, testserver.Decode[api.SavedData](f.subject.Get(path)).ItemCount, path)
+
+		f.subject.Delete(path).RequireSuccess()
+
+		require.Zero(t, testserver.Decode[api.SavedData](f.subject.Get(path)).ItemCount, path)
 	}
 }

@@ -129,13 +129,17 @@ func (s *Service) UnlinkDoorbell(ctx context.Context, ownerID uuid.UUID) error {
 		return err
 	}
 	if s.IsConnected() {
-		providerContext, cancel := context.WithTimeout(ctx, providerTimeout)
-		defer cancel()
-		if err := s.Provider.UnlinkDevice(providerContext, deviceID); err != nil {
-			s.Logger.WarnContext(ctx, "unlink doorbell", "error", err)
-		}
+		database.RunAfterCommit(ctx, func(ctx context.Context) { s.unlinkDevice(ctx, deviceID) })
 	}
 	return s.Circles.PublishChange(ctx, doorbellResource, ownerID)
+}
+
+func (s *Service) unlinkDevice(ctx context.Context, deviceID string) {
+	ctx, cancel := context.WithTimeout(ctx, providerTimeout)
+	defer cancel()
+	if err := s.Provider.UnlinkDevice(ctx, deviceID); err != nil {
+		s.Logger.WarnContext(ctx, "unlink doorbell", "error", err)
+	}
 }
 
 func (s *Service) checkCanLink(ctx context.Context, ownerID uuid.UUID) error {

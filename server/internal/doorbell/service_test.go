@@ -80,3 +80,12 @@ func TestMemberCannotUnlinkAnothersDoorbell(t *testing.T) {
 
 	require.Len(t, getStatus(family.teen).Doorbells, 1)
 }
+
+func TestAccountDeletionUnlinksTheDeviceAtTheProvider(t *testing.T) {
+	t.Parallel()
+	family := startFamily(t)
+
+	family.parent.DeleteAccount()
+
+	require.Equal(t, new(deviceID), family.provider.LastUnlinkedDeviceID.Load())
+}

@@ -8,6 +8,7 @@ type Handlers struct {
 	AccountHandler
 	CircleHandler
 	PlanHandler
+	SavedDataHandler
 	SharingHandler
 	LocationHandler
 	ScoreHandler

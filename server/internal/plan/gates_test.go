@@ -81,3 +81,9 @@ func TestNoEmergencyOperationIsGated(t *testing.T) {
 		require.NotContains(t, []string{"sos", "check-ins", "pings", "storms"}, strings.Split(operation.path, "/")[1])
 	}
 }
+
+func TestNoDeletionIsGated(t *testing.T) {
+	for _, operation := range listGatedOperations(t) {
+		require.NotEqual(t, http.MethodDelete, operation.method, operation.path)
+	}
+}

@@ -16,6 +16,7 @@ import FeatureSummary from './FeatureSummary';
 import PlanCard from './PlanCard';
 import PlanEndBanner from './PlanEndBanner';
 import PurchaseButton from './PurchaseButton';
+import SavedDataBanner, {canHaveSavedData} from './SavedDataBanner';
 
 /** Offers the plans that unlock `feature`, or every plan without one. */
 export default function Paywall({feature}: {feature?: Feature}) {
@@ -52,6 +53,7 @@ export default function Paywall({feature}: {feature?: Feature}) {
     <Screen title={feature ? 'Upgrade' : 'Plan'} footer={footer}>
       <PlanEndBanner />
       {feature && <FeatureSummary feature={feature} />}
+      {feature && canHaveSavedData(feature) && <SavedDataBanner feature={feature} />}
       <QueryView query={catalog}>
         {({isBillingConnected}) => (
           <>
