@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
-	"porchlight.app/server/internal/geo"
 	"porchlight.app/server/internal/leaveby"
 	"porchlight.app/server/internal/location"
 	"porchlight.app/server/internal/notification"
@@ -22,11 +21,6 @@ const (
 
 	promptHorizon  = 12 * time.Hour
 	promptPageSize = 500
-
-	// No drive is assumed to take longer than maxDetourDuration plus the straight line at
-	// minAverageSpeedMps. That saves the route searches until an event is near.
-	maxDetourDuration  = 45 * time.Minute
-	minAverageSpeedMps = 4
 )
 
 // SendPrompts sends each attendee one push per occurrence: at their leave-by time, or without one,
@@ -61,7 +55,7 @@ func (s *Service) promptAttendees(ctx context.Context, events []*Event, now time
 			continue
 		}
 		for _, attendeeID := range event.AttendeeIDs {
-			estimate := s.estimateIfNear(ctx, *occurrence, snapshots[attendeeID].State, now)
+			estimate := s.estimateIfNear(ctx, *occurrence, snapshots[attendeeID].State)
 			if estimate.IsDue(now) || occurrence.Start.Sub(now) <= leaveby.Margin {
 				prompts = append(prompts, buildPrompt(attendeeID, *occurrence, estimate, now))
 			}
@@ -71,13 +65,9 @@ func (s *Service) promptAttendees(ctx context.Context, events []*Event, now time
 }
 
 // estimateIfNear returns the zero Estimate while the prompt cannot be due.
-func (s *Service) estimateIfNear(ctx context.Context, occurrence Occurrence, state *location.State, now time.Time) leaveby.Estimate {
+func (s *Service) estimateIfNear(ctx context.Context, occurrence Occurrence, state *location.State) leaveby.Estimate {
 	destination := occurrence.Event.getDestination()
-	if destination == nil || state == nil {
-		return leaveby.Estimate{}
-	}
-	maxTravelTime := maxDetourDuration + time.Duration(geo.ComputeDistanceM(state.Point, *destination)/minAverageSpeedMps)*time.Second
-	if occurrence.Start.Sub(now) > maxTravelTime+leaveby.Margin {
+	if destination == nil || state == nil || !s.dependencies.LeaveBy.CanBeDue(state.Point, *destination, occurrence.Start) {
 		return leaveby.Estimate{}
 	}
 	return s.dependencies.LeaveBy.ComputeEstimate(ctx, &state.Fix, *destination, occurrence.Start)

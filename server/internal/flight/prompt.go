@@ -4,9 +4,6 @@ import (
 	"context"
 	"time"
 
-	"github.com/google/uuid"
-	"github.com/samber/lo"
-
 	"porchlight.app/server/internal/leaveby"
 	"porchlight.app/server/internal/location"
 )
@@ -36,7 +33,7 @@ func (s *Service) SendPrompts(ctx context.Context) error {
 	if flights, err = s.filterEntitled(ctx, flights); err != nil {
 		return err
 	}
-	snapshots, err := s.Locations.GetSnapshots(ctx, lo.Map(flights, func(flight *Flight, _ int) uuid.UUID { return flight.UserID }))
+	snapshots, err := s.Locations.GetSnapshots(ctx, listUserIDs(flights))
 	if err != nil {
 		return err
 	}
@@ -49,9 +46,13 @@ func (s *Service) SendPrompts(ctx context.Context) error {
 }
 
 func (s *Service) promptIfDue(ctx context.Context, flight *Flight, fix *location.Fix, now time.Time) error {
+	isLandingSoon := flight.ArrivalAt.Sub(now) <= reminderLeadTime
+	if !isLandingSoon && (fix == nil || !s.LeaveBy.CanBeDue(fix.Point, flight.Destination.Point, flight.ArrivalAt)) {
+		return nil
+	}
 	estimate := s.LeaveBy.ComputeEstimate(ctx, fix, flight.Destination.Point, flight.ArrivalAt)
 	isDriveUnknown := estimate.Status == leaveby.NoLocation || estimate.Status == leaveby.NoRoute
-	isReminderDue := isDriveUnknown && flight.ArrivalAt.Sub(now) <= reminderLeadTime
+	isReminderDue := isDriveUnknown && isLandingSoon
 	if !estimate.IsDue(now) && !isReminderDue {
 		return nil
 	}

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
+	"github.com/samber/lo"
 
 	"porchlight.app/server/internal/apperror"
 	"porchlight.app/server/internal/database"
@@ -168,15 +169,11 @@ func (s *Service) fetchReport(ctx context.Context, key Key) (Report, error) {
 }
 
 // A user without the feature keeps their flights, but causes no provider call and gets no push.
-func (s *Service) filterEntitled(ctx context.Context, flights []*Flight) (entitled []*Flight, err error) {
-	for _, flight := range flights {
-		entitlement, err := s.Plans.GetEntitlement(ctx, flight.UserID)
-		if err != nil {
-			return nil, err
-		}
-		if entitlement.HasFeature(plan.Flights) {
-			entitled = append(entitled, flight)
-		}
-	}
-	return entitled, nil
+func (s *Service) filterEntitled(ctx context.Context, flights []*Flight) ([]*Flight, error) {
+	entitlements, err := s.Plans.GetEntitlements(ctx, listUserIDs(flights))
+	return lo.Filter(flights, func(flight *Flight, _ int) bool { return entitlements[flight.UserID].HasFeature(plan.Flights) }), err
+}
+
+func listUserIDs(flights []*Flight) []uuid.UUID {
+	return lo.Map(flights, func(flight *Flight, _ int) uuid.UUID { return flight.UserID })
 }

@@ -18,6 +18,10 @@ const (
 	Margin = 10 * time.Minute
 
 	arrivalRadiusM = 150
+
+	// No drive is assumed to take longer than maxDetourDuration plus the straight line at minAverageSpeedMps.
+	maxDetourDuration  = 45 * time.Minute
+	minAverageSpeedMps = 4
 )
 
 // Status is Known, or the reason why an Estimate has no time.
@@ -52,6 +56,12 @@ type Router interface {
 type Estimator struct {
 	Router Router
 	Clock  clockwork.Clock
+}
+
+// CanBeDue is false while no drive needs to start yet, which saves a job its route searches.
+func (e Estimator) CanBeDue(origin, destination geo.Point, deadline time.Time) bool {
+	maxTravelTime := maxDetourDuration + time.Duration(geo.ComputeDistanceM(origin, destination)/minAverageSpeedMps)*time.Second
+	return e.Clock.Until(deadline) <= maxTravelTime+Margin
 }
 
 // ComputeEstimate starts from fix, the user's latest, which may be nil or stale.
