@@ -15,7 +15,11 @@ async function readMailedCode(server: DevServer, email: string) {
   return message?.body.match(/\d{6}/)?.[0] ?? '';
 }
 
-async function submitMailedCode(server: DevServer, phone: Phone, email: string) {
+async function submitMailedCode(
+  server: DevServer,
+  phone: Phone,
+  email: string,
+) {
   await phone.pressButton('I have an account');
   await phone.fillField('Email', email);
   await phone.pressButton('Email me a code instead');
@@ -66,7 +70,10 @@ test('a new user signs up, allows permissions, sets Home and reaches the map', a
   await phone.saveScreenshots('home');
 });
 
-test('a mailed code signs in and keeps the grants of an unconfirmed account', async ({server, openPhone}) => {
+test('a mailed code signs in and keeps the grants of an unconfirmed account', async ({
+  server,
+  openPhone,
+}) => {
   const {parent, teen} = await server.createFamily();
   await teen.setHome(server.landmarks.home);
   await teen.setGrant(parent, true);
@@ -83,12 +90,15 @@ test('a mailed code signs in and keeps the grants of an unconfirmed account', as
     .toContainEqual(expect.objectContaining({userId: teen.id, status: 'home'}));
 });
 
-test("a mailbox's owner replaces an account that someone else created", async ({server, openPhone}) => {
+test("a mailbox's owner replaces an account that someone else created", async ({
+  server,
+  openPhone,
+}) => {
   const creator = await server.createUser('Dana');
   const phone = await openPhone(null);
 
   await submitMailedCode(server, phone, creator.email);
-  await phone.pressButton("Not mine");
+  await phone.pressButton('Not mine');
   await phone.pressButton('Delete it and start fresh');
   await phone.fillField('Name', 'Alex');
   await phone.fillField('Password', 'a new password');
@@ -106,7 +116,10 @@ test('a signed-in user confirms their email', async ({server, openPhone}) => {
   await phone.saveScreenshots('account');
 
   await phone.pressButton('Send me a code');
-  await phone.fillField('6-digit code', await readMailedCode(server, user.email));
+  await phone.fillField(
+    '6-digit code',
+    await readMailedCode(server, user.email),
+  );
   await phone.saveScreenshots('confirm-email');
   await phone.pressButton('Confirm');
 

@@ -53,7 +53,9 @@ export default function Paywall({feature}: {feature?: Feature}) {
     <Screen title={feature ? 'Upgrade' : 'Plan'} footer={footer}>
       <PlanEndBanner />
       {feature && <FeatureSummary feature={feature} />}
-      {feature && canHaveSavedData(feature) && <SavedDataBanner feature={feature} />}
+      {feature && canHaveSavedData(feature) && (
+        <SavedDataBanner feature={feature} />
+      )}
       <QueryView query={catalog}>
         {({isBillingConnected}) => (
           <>

@@ -21,12 +21,18 @@ const ITEM_KINDS: Record<
   car: {noun: 'car link', resource: 'car'},
 };
 
-export function canHaveSavedData(feature: Feature): feature is SavedDataFeature {
+export function canHaveSavedData(
+  feature: Feature,
+): feature is SavedDataFeature {
   return feature in ITEM_KINDS;
 }
 
 /** Offers to delete what a downgrade has locked. */
-export default function SavedDataBanner({feature}: {feature: SavedDataFeature}) {
+export default function SavedDataBanner({
+  feature,
+}: {
+  feature: SavedDataFeature;
+}) {
   const {api, outbox, queryClient} = useSession();
   const {noun, resource} = ITEM_KINDS[feature];
   const path = {feature};

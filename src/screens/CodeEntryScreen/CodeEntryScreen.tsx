@@ -94,7 +94,10 @@ export default function CodeEntryScreen({
           isLoading={isSubmitting}
           onPress={submit}
         />
-        <ResendCodeButton email={email} onSent={() => form.resetField('code')} />
+        <ResendCodeButton
+          email={email}
+          onSent={() => form.resetField('code')}
+        />
       </View>
     </Screen>
   );

@@ -37,7 +37,10 @@ export default function ConfirmEmailScreen({
       <ErrorBanner error={error} />
       <View className="gap-2">
         <Button label="Confirm" isLoading={isSubmitting} onPress={submit} />
-        <ResendCodeButton email={email} onSent={() => form.resetField('code')} />
+        <ResendCodeButton
+          email={email}
+          onSent={() => form.resetField('code')}
+        />
       </View>
     </Screen>
   );

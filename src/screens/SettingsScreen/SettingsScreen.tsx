@@ -35,7 +35,9 @@ export default function SettingsScreen({
   const circle = useCircle().data;
   const signOut = useSignOut();
   const planId =
-    circle && circle.planType !== 'none' ? circle.planType : getHeldPlanId(user);
+    circle && circle.planType !== 'none'
+      ? circle.planType
+      : getHeldPlanId(user);
 
   return (
     <Screen title="Settings">
@@ -112,7 +114,9 @@ export default function SettingsScreen({
           icon={KeyRoundIcon}
           title="Account"
           subtitle={user.email}
-          trailing={!user.isEmailConfirmed && <Badge label="Confirm" tone="moderate" />}
+          trailing={
+            !user.isEmailConfirmed && <Badge label="Confirm" tone="moderate" />
+          }
           onPress={() => navigation.navigate('Account')}
         />
       </Section>

@@ -16,7 +16,11 @@ export default function SignUpScreen({route}: StackScreenProps<'SignUp'>) {
   const {publicApi} = useRuntime();
   const signIn = useSignIn();
   const form = useForm({
-    defaultValues: {displayName: '', email: route.params?.email ?? '', password: ''},
+    defaultValues: {
+      displayName: '',
+      email: route.params?.email ?? '',
+      password: '',
+    },
   });
   const {submit, isSubmitting, error} = useFormSubmit(form, values =>
     signIn(deviceName =>

@@ -26,7 +26,10 @@ export default function CircleDetails({circle}: {circle: Circle}) {
   const {members, maxMembers, planType} = circle;
   const isOwner = circle.ownerId === session.userId;
   const user = useCurrentUser();
-  const losses = user.familyPlan === 'none' ? 'chat, calendar and plan.' : `chat and calendar. ${PLAN_NAMES[user.familyPlan]} stays yours.`;
+  const losses =
+    user.familyPlan === 'none'
+      ? 'chat, calendar and plan.'
+      : `chat and calendar. ${PLAN_NAMES[user.familyPlan]} stays yours.`;
   const departure = useDestructiveAction({
     title: `Leave ${circle.name}?`,
     message: `Location sharing and SOS alerts between you and the circle end, and you lose its ${losses} ${describeDeparture(circle, user)}`,
@@ -36,7 +39,12 @@ export default function CircleDetails({circle}: {circle: Circle}) {
 
   return (
     <>
-      <PlanEndBanner action={{label: 'See plans', onPress: () => navigation.navigate('Plan')}} />
+      <PlanEndBanner
+        action={{
+          label: 'See plans',
+          onPress: () => navigation.navigate('Plan'),
+        }}
+      />
       {members.length < maxMembers && (
         <InviteCard circle={circle} canReplaceCode={isOwner} />
       )}

@@ -62,7 +62,10 @@ export default function OwnershipQuestion({
     </>
   );
   return (
-    <Screen title="Is this your account?" contentClassName="gap-4" footer={footer}>
+    <Screen
+      title="Is this your account?"
+      contentClassName="gap-4"
+      footer={footer}>
       <Text className="text-muted">
         Its email was never confirmed, so someone else could have made it. Keep
         it only if you created it.
