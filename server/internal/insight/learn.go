@@ -75,11 +75,16 @@ func clusterStays(stays []stay) (clusters []stayCluster) {
 	return clusters
 }
 
+// A stay counts on each day that it spans, since some people leave Home only rarely.
 func countDays(stays []stay, zone *time.Location) int {
-	return len(lo.Uniq(lo.Map(stays, func(current stay, _ int) day {
-		startDay, _ := splitTime(current.startedAt, zone)
-		return startDay
-	})))
+	days := map[day]bool{}
+	for _, current := range stays {
+		lastDay, _ := splitTime(current.endedAt, zone)
+		for stayDay, _ := splitTime(current.startedAt, zone); !stayDay.date.After(lastDay.date); stayDay = stayDay.addDays(1) {
+			days[stayDay] = true
+		}
+	}
+	return len(days)
 }
 
 // A place can have several routines, such as a school's drop-off and pickup.

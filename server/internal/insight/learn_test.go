@@ -52,6 +52,12 @@ func TestPlaceNeedsFiveDays(t *testing.T) {
 	require.Equal(t, 5, learnOffice(visitOffice(startAtHome(), listMornings(1, 2, 3, 4, 5)...)).DayCount)
 }
 
+func TestUninterruptedStayCountsEachOfItsDays(t *testing.T) {
+	track := locationtest.NewTrack(office, getJuneTime(1, 12, 0)).StayUntil(getJuneTime(6, 12, 0))
+
+	require.Equal(t, 6, learnOffice(track).DayCount)
+}
+
 func TestVisitsOnOneDayAreOneSample(t *testing.T) {
 	arrivals := lo.Times(6, func(index int) time.Time { return getJuneTime(1, 8+2*index, 0) })
 
