@@ -76,7 +76,14 @@ export default function CodeEntryScreen({
         If <Text variant="label">{email}</Text> has a Porchlight account, a code
         is on its way. It works for 10 minutes.
       </Text>
-      <CodeField control={form.control} onSubmitEditing={submit} />
+      <CodeField
+        control={form.control}
+        enterKeyHint={isPasswordReset ? 'next' : 'go'}
+        submitBehavior="submit"
+        onSubmitEditing={
+          isPasswordReset ? () => form.setFocus('newPassword') : submit
+        }
+      />
       {isPasswordReset && (
         <PasswordField
           control={form.control}

@@ -67,6 +67,7 @@ export default function DeleteAccountScreen() {
         name="currentPassword"
         label="Password"
         hint="So we know it's you."
+        onSubmitEditing={submit}
       />
       <ErrorBanner error={error} />
     </Screen>

@@ -12,7 +12,7 @@ import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import SosContactsRow from '@/components/sos/SosContactsRow';
 import TextField from '@/components/TextField';
-import type {StackScreenProps} from '@/navigation/types';
+import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useSession} from '@/runtime/SessionProvider';
 
 import ReturnTimeField from './components/ReturnTimeField';
@@ -29,9 +29,7 @@ interface FormValues {
 
 const DEFAULT_VALUES: FormValues = {name: '', returnTime: 4 * 3600};
 
-export default function NewHikeScreen({
-  navigation,
-}: StackScreenProps<'NewHike'>) {
+export default function NewHikeScreen() {
   const session = useSession();
   const isOnline = useAtomValue(isOnlineAtom);
   const form = useForm({defaultValues: DEFAULT_VALUES});
@@ -40,13 +38,14 @@ export default function NewHikeScreen({
     name: 'returnTime',
     rules: {validate: validateReturnTime},
   });
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const hasReturnTime = field.value !== null;
 
   const submit = form.handleSubmit(({name, returnTime}) => {
     const timeoutS =
       returnTime === null ? null : computeTimeoutS(returnTime, Date.now());
     startHike(session, name.trim(), timeoutS);
-    navigation.goBack();
+    leaveScreen();
   });
 
   return (

@@ -37,6 +37,9 @@ export default function ProfileScreen() {
         schema="DisplayName"
         autoComplete="given-name"
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('phone')}
       />
       <PhoneField
         control={form.control}

@@ -7,6 +7,7 @@ import ErrorBanner from '@/components/ErrorBanner';
 import Screen from '@/components/Screen';
 import Text from '@/components/Text';
 import TextField from '@/components/TextField';
+import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useFormSubmit} from '@/hooks/useFormSubmit';
 import {useSignIn} from '@/hooks/useSignIn';
 import type {StackScreenProps} from '@/navigation/types';
@@ -22,6 +23,7 @@ export default function SignUpScreen({route}: StackScreenProps<'SignUp'>) {
       password: '',
     },
   });
+  useDiscardGuard(form.formState.isDirty);
   const {submit, isSubmitting, error} = useFormSubmit(form, values =>
     signIn(deviceName =>
       publicApi.post('/auth/signup', {body: {...values, deviceName}}),

@@ -18,8 +18,9 @@ export default function ConfirmEmailCard({email}: {email: string}) {
     <Card className="gap-2">
       <Text variant="heading">Confirm your email</Text>
       <Text className="text-sm">
-        Whoever gets your email can sign in as you, so check that the address is
-        right and that our codes reach you.
+        Whoever gets your email can sign in as you, so check that our codes
+        reach you. If the address is wrong, delete this account and sign up
+        again.
       </Text>
       <ErrorBanner error={request.error} />
       <Button
