@@ -81,3 +81,26 @@ test("a removed member's phone shows that they have no circle", async ({
     teenPhone.page.getByText('Bring your family together'),
   ).toBeVisible();
 });
+
+test("a circle is warned when its plan's holder leaves", async ({
+  server,
+  openPhone,
+}) => {
+  const {parent, teen} = await server.createFamily();
+  const parentPhone = await openPhone(parent);
+  const teenPhone = await openPhone(teen);
+  await parentPhone.openLink('porchlight://circle');
+  await teenPhone.openLink('porchlight://plan');
+
+  await parentPhone.pressButton('Leave circle');
+  await expect(
+    parentPhone.page.getByText(/Family Core stays yours/),
+  ).toBeVisible();
+  await parentPhone.saveScreenshots('leave-circle');
+  await parentPhone.pressButton('Leave');
+
+  await expect(
+    teenPhone.page.getByText(/someone who left your circle/),
+  ).toBeVisible();
+  await teenPhone.saveScreenshots('plan-ending');
+});

@@ -1,5 +1,6 @@
 import type {DevServer} from './support/DevServer';
 import {expect, test} from './support/fixtures';
+import {computeDelayToLocalHourMs} from './support/localTime';
 
 async function createPlusUser(server: DevServer) {
   const user = await server.createUser('Dana');
@@ -10,7 +11,10 @@ async function createPlusUser(server: DevServer) {
 test('tracks a flight and moves its leave-by time with a delay', async ({
   server,
   openPhone,
+  advanceTime,
 }) => {
+  // After midnight the form's date would name yesterday's flight.
+  await advanceTime(computeDelayToLocalHourMs(server.getTimeMs(), 12));
   const user = await createPlusUser(server);
   await user.sendPing(server.landmarks.home);
   const phone = await openPhone(user, {position: server.landmarks.home});
@@ -72,4 +76,23 @@ test('links a car, plans a trip and sends it to the car', async ({
     phone.page.getByText('Sent Egret Soccer Complex to your car'),
   ).toBeVisible();
   await phone.saveScreenshots('planner-with-car');
+});
+
+test('a downgraded user unlinks their car from the paywall', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await createPlusUser(server);
+  await user.api.post('/car', {body: {pairingCode: 'CAR-1234'}});
+  await user.setPlan('free');
+  const phone = await openPhone(user);
+  const banner = phone.page.getByText(/kept 1 car link/);
+  await phone.openLink('porchlight://car');
+  await expect(banner).toBeVisible();
+  await phone.saveScreenshots('saved-data');
+
+  await phone.pressButton('Delete');
+  await phone.pressButton('Delete for good');
+
+  await expect(banner).toBeHidden();
 });

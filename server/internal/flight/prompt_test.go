@@ -21,11 +21,13 @@ func startWithUserAt(t *testing.T, position geo.Point) *fixture {
 	return f
 }
 
-// advanceAtHome pings every 10 minutes, so that the scheduler never sees a stale position.
-func (f *fixture) advanceAtHome(duration time.Duration) {
-	for ; duration > 0; duration -= 10 * time.Minute {
-		f.runJobsAfter(min(duration, 10*time.Minute))
-		f.SendPing(f.user, homePoint)
+// A scheduled run can read the position before one step and the clock after it, so two steps must
+// stay below location.StaleAge.
+func (f *fixture) advanceTimeAt(position geo.Point, duration time.Duration) {
+	const stepDuration = 5 * time.Minute
+	for ; duration > 0; duration -= stepDuration {
+		f.runJobsAfter(min(duration, stepDuration))
+		f.SendPing(f.user, position)
 	}
 }
 
@@ -40,10 +42,10 @@ func TestPromptIsSentOnceAtTheLeaveByTime(t *testing.T) {
 	t.Parallel()
 	f := startWithUserAt(t, homePoint)
 
-	f.advanceAtHome(14 * time.Minute)
+	f.advanceTimeAt(homePoint, 14*time.Minute)
 	assert.Empty(t, f.listPushTexts("flight_pickup"))
-	f.advanceAtHome(time.Minute)
-	f.advanceAtHome(time.Minute)
+	f.advanceTimeAt(homePoint, time.Minute)
+	f.advanceTimeAt(homePoint, time.Minute)
 
 	expected := "Time to leave for UA 123: It lands Wed 12:30 PM EDT at DCA, Terminal 2. The drive takes about 5 min."
 	assert.Equal(t, []string{expected}, f.listPushTexts("flight_pickup"))
@@ -54,9 +56,9 @@ func TestPromptFollowsADelay(t *testing.T) {
 	f := startWithUserAt(t, homePoint)
 	f.publishReport(flight.Departed, 20*time.Minute)
 
-	f.advanceAtHome(32 * time.Minute)
+	f.advanceTimeAt(homePoint, 32*time.Minute)
 	assert.Empty(t, f.listPushTexts("flight_pickup"))
-	f.advanceAtHome(time.Minute)
+	f.advanceTimeAt(homePoint, time.Minute)
 
 	assert.Len(t, f.listPushTexts("flight_pickup"), 1)
 }
@@ -67,10 +69,10 @@ func TestPromptIsRepeatedOnlyAfterADelayOfThirtyMinutes(t *testing.T) {
 		t.Run(delay.String(), func(t *testing.T) {
 			t.Parallel()
 			f := startWithUserAt(t, homePoint)
-			f.advanceAtHome(15 * time.Minute)
+			f.advanceTimeAt(homePoint, 15*time.Minute)
 
 			f.publishReport(flight.Departed, delay)
-			f.advanceAtHome(30 * time.Minute)
+			f.advanceTimeAt(homePoint, 30*time.Minute)
 
 			assert.Len(t, f.listPushTexts("flight_pickup"), expectedCount)
 		})
@@ -108,7 +110,7 @@ func TestPromptFromOldDataSaysSo(t *testing.T) {
 	f := startWithUserAt(t, homePoint)
 	f.provider.IsOffline.Store(true)
 
-	f.advanceAtHome(20 * time.Minute)
+	f.advanceTimeAt(homePoint, 20*time.Minute)
 
 	prompts := f.listPushTexts("flight_pickup")
 	require.Len(t, prompts, 1)
@@ -120,7 +122,7 @@ func TestCanceledFlightHasNoLeaveByTimeOrPrompt(t *testing.T) {
 	f := startWithUserAt(t, homePoint)
 
 	f.publishReport(flight.Canceled, 0)
-	f.advanceAtHome(20 * time.Minute)
+	f.advanceTimeAt(homePoint, 20*time.Minute)
 
 	assert.Nil(t, listFlights(f.user)[0].LeaveByStatus)
 	assert.Empty(t, f.listPushTexts("flight_pickup"))
@@ -129,10 +131,8 @@ func TestCanceledFlightHasNoLeaveByTimeOrPrompt(t *testing.T) {
 func TestUserAtTheAirportGetsNoPrompt(t *testing.T) {
 	t.Parallel()
 	f := startWithUserAt(t, airportPoint)
-	f.runJobsAfter(12 * time.Minute)
-	f.SendPing(f.user, airportPoint)
 
-	f.runJobsAfter(12 * time.Minute)
+	f.advanceTimeAt(airportPoint, 24*time.Minute)
 
 	assert.Empty(t, f.listPushTexts("flight_pickup"))
 }
@@ -142,7 +142,7 @@ func TestDowngradedUserGetsNoPrompt(t *testing.T) {
 	f := startWithUserAt(t, homePoint)
 	f.SetTier(f.user, plan.Core)
 
-	f.advanceAtHome(20 * time.Minute)
+	f.advanceTimeAt(homePoint, 20*time.Minute)
 
 	assert.Empty(t, f.listPushTexts("flight_pickup"))
 }
