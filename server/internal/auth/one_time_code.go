@@ -20,7 +20,7 @@ const (
 	codeLifetime        = 10 * time.Minute
 	maxCodeAttemptCount = 5
 	// Requests allowed until a code is used or expires. PostgreSQL counts them, so guessing stays
-	// bounded while Redis, and with it the rate limiter, is down.
+	// bounded when the rate limiter loses its counters.
 	maxCodeRequestCount = 5
 )
 

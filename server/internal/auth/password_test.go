@@ -108,6 +108,15 @@ func TestSignInWorksWhileRedisIsDown(t *testing.T) {
 	logIn(server, user.Email, testserver.Password).RequireSuccess()
 }
 
+func TestPasswordAttemptsAreLimitedWhileRedisIsDown(t *testing.T) {
+	server, user := startServerWithUser(t)
+	server.Redis.SetError("ERR unavailable")
+
+	exhaustPasswordAttempts(server, user.Email)
+
+	logIn(server, user.Email, testserver.Password).RequireError(http.StatusTooManyRequests, "rate_limited")
+}
+
 func TestPasswordChangeReplacesThePassword(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
