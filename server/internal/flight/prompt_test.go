@@ -108,9 +108,10 @@ func TestUserWithoutALocationIsRemindedAnHourBeforeTheArrival(t *testing.T) {
 func TestPromptFromOldDataSaysSo(t *testing.T) {
 	t.Parallel()
 	f := startWithUserAt(t, homePoint)
+	f.publishReport(flight.Departed, 10*time.Minute)
 	f.provider.IsOffline.Store(true)
 
-	f.advanceTimeAt(homePoint, 20*time.Minute)
+	f.advanceTimeAt(homePoint, 25*time.Minute)
 
 	prompts := f.listPushTexts("flight_pickup")
 	require.Len(t, prompts, 1)
