@@ -36,6 +36,9 @@ type Extract struct {
 
 // Read parses the PBF or XML file at path. It copies the bytes of every pass to progress.
 func Read(ctx context.Context, path string, progress io.Writer) (Extract, error) {
+	if err := checkOverpassError(path); err != nil {
+		return Extract{}, fmt.Errorf("read %s as an OpenStreetMap extract: %w", path, err)
+	}
 	elements := newCollector()
 	for _, elementType := range passes {
 		if err := scanFile(ctx, path, elementType, progress, elements.addElement); err != nil {

@@ -102,6 +102,16 @@ func TestReadRefusesUnusableFileWithItsCause(t *testing.T) {
 	}
 }
 
+func TestReadRefusesInterruptedOverpassExport(t *testing.T) {
+	town, err := os.ReadFile(townPath)
+	require.NoError(t, err)
+	content := bytes.Replace(town, []byte("</osm>"), []byte("<remark> runtime error: Query timed out. </remark>\n</osm>"), 1)
+
+	_, err = readContent(t, "export.osm", content)
+
+	assert.ErrorContains(t, err, `the export is incomplete: Overpass reported "Query timed out."`)
+}
+
 func FuzzRead(f *testing.F) {
 	town, err := os.ReadFile(townPath)
 	require.NoError(f, err)
