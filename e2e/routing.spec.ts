@@ -96,3 +96,22 @@ test('a Core user opens a live camera along the route', async ({
   expect((await imageResponse).headers()['content-type']).toBe('image/png');
   await phone.saveScreenshots('camera');
 });
+
+test('a pause during a trip asks before the route is switched', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser('Dana');
+  const phone = await openPhone(user, {position: server.landmarks.home});
+  await planToSchool(phone);
+  await phone.pressButton('Start');
+  await expect(phone.page.getByText(/min · Safe/)).toBeVisible();
+
+  await user.api.put('/me/pause', {body: {paused: true}});
+  await expect(phone.page.getByText(/New routes need it/)).toBeVisible();
+  await phone.saveScreenshots('drive-paused');
+  await phone.pressButton('Allow');
+  await phone.pressButton('Switch route');
+
+  await expect(phone.page.getByRole('radio')).toHaveCount(3);
+});

@@ -168,6 +168,9 @@ export function createRoutingPhone(): TestPhone {
   phone.api.respond('POST /trips', respondWithTrip);
   phone.api.respond('PUT /trips/{id}/route', respondWithTrip);
   phone.api.respond('POST /trips/{id}/end');
+  phone.api.respond('PUT /me/pause', ({body}: RecordedRequest) => {
+    phone.api.respond('GET /me', {...phone.user, ...(body as object)});
+  });
   return phone;
 }
 

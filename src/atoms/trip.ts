@@ -5,6 +5,7 @@ import {createTrack} from '@/domain/routeProgress';
 import {getActiveRoute} from '@/domain/routes';
 
 import {createPersistedAtom} from './createPersistedAtom';
+import {isPausedAtom} from './location';
 
 /** The trip that this phone navigates. The user's other phones stay silent. */
 export const activeTripAtom = createPersistedAtom<Trip | null>(
@@ -27,6 +28,16 @@ export const earlierTraveledMAtom = createPersistedAtom('earlierTraveledM', 0);
 export const carHeadingAtom = atom<number | undefined>(undefined);
 
 export const isOffRouteAtom = atom(false);
+
+/** The user lets this trip send their position during the current pause. */
+export const hasPausedTripConsentAtom = createPersistedAtom(
+  'hasPausedTripConsent',
+  false,
+);
+
+export const canReplanAtom = atom(
+  get => !get(isPausedAtom) || get(hasPausedTripConsentAtom),
+);
 
 /** Why the last automatic replan failed, in the user's words. */
 export const replanFailureAtom = atom<string | null>(null);

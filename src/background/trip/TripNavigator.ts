@@ -4,6 +4,7 @@ import {latestFixAtom} from '@/atoms/location';
 import {
   activeTripAtom,
   arrivalNameAtom,
+  canReplanAtom,
   carHeadingAtom,
   isGuidanceMutedAtom,
   isOffRouteAtom,
@@ -105,7 +106,8 @@ export class TripNavigator {
   }
 
   private async replanIfDue(fix: Fix, intervalMs: number): Promise<void> {
-    if (this.isReplanning || Date.now() - this.replannedAtMs < intervalMs) {
+    const isDue = Date.now() - this.replannedAtMs >= intervalMs;
+    if (!isDue || this.isReplanning || !this.session.store.get(canReplanAtom)) {
       return;
     }
     this.isReplanning = true;

@@ -1,9 +1,10 @@
 import {atom} from 'jotai';
 
 import {approximatePositionAtom} from '@/atoms/approximatePosition';
-import {isSosActiveAtom, latestFixAtom} from '@/atoms/location';
+import {isPausedAtom, isSosActiveAtom, latestFixAtom} from '@/atoms/location';
 import {
   activeTripAtom,
+  hasPausedTripConsentAtom,
   isGuidanceMutedAtom,
   traveledMAtom,
   tripMovedAtMsAtom,
@@ -45,6 +46,7 @@ export const navigateActiveTrip: SessionTask = session => {
       store.sub(approximatePositionAtom, () =>
         store.set(tripMovedAtMsAtom, Date.now()),
       ),
+      store.sub(isPausedAtom, () => store.set(hasPausedTripConsentAtom, false)),
       store.sub(isGuidanceMutedAtom, () => services.speech.stop()),
       () => clearInterval(idleTimer),
     );

@@ -3,11 +3,13 @@ import {atom} from 'jotai';
 import {hasErrorCode} from '@/api/ApiError';
 import type {RouteKind, Trip, TripStart} from '@/api/generated';
 import {createActiveTripQuery} from '@/api/routes';
+import {isPausedAtom} from '@/atoms/location';
 import {
   activeTripAtom,
   arrivalNameAtom,
   carHeadingAtom,
   earlierTraveledMAtom,
+  hasPausedTripConsentAtom,
   isOffRouteAtom,
   replanFailureAtom,
   traveledMAtom,
@@ -34,8 +36,11 @@ export const tripEndQueue: QueueDefinition<string> = {
 
 const lastReplanAtom = atom({completion: Promise.resolve()});
 
+/** While sharing is paused, the caller must first obtain the user's consent to send positions. */
 export async function startTrip(session: Session, body: TripStart) {
+  const hasConsent = session.store.get(isPausedAtom);
   resumeTrip(session, await session.api.post('/trips', {body}));
+  session.store.set(hasPausedTripConsentAtom, hasConsent);
 }
 
 /** Makes this phone navigate `trip`. */
@@ -43,6 +48,7 @@ export function resumeTrip(session: Session, trip: Trip): void {
   session.store.set(tripMovedAtMsAtom, Date.now());
   session.store.set(arrivalNameAtom, null);
   session.store.set(carHeadingAtom, undefined);
+  session.store.set(hasPausedTripConsentAtom, false);
   setActiveTrip(session, trip);
   session.store.set(earlierTraveledMAtom, 0);
 }

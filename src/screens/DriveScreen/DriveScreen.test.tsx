@@ -1,7 +1,9 @@
 import {renderScreen} from '@dev/testing/renderScreen';
 import {createCarFix, moveCar, startTestTrip} from '@dev/testing/routeFixtures';
 import {advanceTime} from '@dev/testing/TestPhone';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {setPaused} from '@/background/location/pause';
 
 import DriveScreen from './DriveScreen';
 
@@ -56,6 +58,34 @@ it('says that it keeps the route while offline', async () => {
   await phone.setOnline(false);
 
   expect(screen.getByText("You're offline. Keeping this route.")).toBeVisible();
+});
+
+it('does not promise a new route while location is paused', async () => {
+  const phone = await renderDrive();
+  act(() => setPaused(phone.session, true));
+
+  await moveCar(phone, createCarFix(0, 1100), 3000);
+
+  expect(screen.getByText('Head back to the route')).toBeVisible();
+});
+
+it('requests no other routes while location is paused', async () => {
+  const phone = await renderDrive();
+  act(() => setPaused(phone.session, true));
+
+  await pressText('Switch route');
+
+  expect(phone.api.listRequests('POST /routes')).toEqual([]);
+});
+
+it('replans during a pause once the driver allows it', async () => {
+  const phone = await renderDrive();
+  act(() => setPaused(phone.session, true));
+
+  await pressText('Allow');
+  await moveCar(phone, createCarFix(0, 1100), 3000);
+
+  expect(phone.api.listRequests('PUT /trips/{id}/route')).toHaveLength(1);
 });
 
 it('says when the position is out of date', async () => {

@@ -6,11 +6,14 @@ import LocateOffIcon from 'lucide-react-native/icons/locate-off';
 import type {RouteSegment} from '@/api/generated';
 import {isOnlineAtom} from '@/atoms/device';
 import {latestFixAtom} from '@/atoms/location';
+import {canReplanAtom} from '@/atoms/trip';
 import Banner from '@/components/Banner';
 import PermissionBanner from '@/components/PermissionBanner';
 import {MAX_GUIDANCE_ACCURACY_M} from '@/domain/routeProgress';
 import {useNow} from '@/hooks/useNow';
 import {usePermission} from '@/hooks/usePermission';
+
+import PausedTripBanner from '../components/PausedTripBanner';
 
 const FIX_TIMEOUT_MS = 15_000;
 
@@ -19,6 +22,7 @@ export default function DriveNotice({segments}: {segments: RouteSegment[]}) {
   const permission = usePermission('location');
   const fix = useAtomValue(latestFixAtom);
   const isOnline = useAtomValue(isOnlineAtom);
+  const canReplan = useAtomValue(canReplanAtom);
   const nowMs = useNow(5000);
   const workSegment = segments.find(segment => segment.closures.length > 0);
 
@@ -51,6 +55,9 @@ export default function DriveNotice({segments}: {segments: RouteSegment[]}) {
         message="You're offline. Keeping this route."
       />
     );
+  }
+  if (!canReplan) {
+    return <PausedTripBanner />;
   }
   return workSegment ? (
     <Banner

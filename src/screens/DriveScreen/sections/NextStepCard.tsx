@@ -3,7 +3,12 @@ import RouteOffIcon from 'lucide-react-native/icons/route-off';
 import {View} from 'react-native';
 
 import type {Route} from '@/api/generated';
-import {isOffRouteAtom, replanFailureAtom, traveledMAtom} from '@/atoms/trip';
+import {
+  canReplanAtom,
+  isOffRouteAtom,
+  replanFailureAtom,
+  traveledMAtom,
+} from '@/atoms/trip';
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
 import {FLOATING_SHADOW} from '@/constants/theme';
@@ -19,14 +24,16 @@ function useGuidance(route: Route) {
   const traveledM = useAtomValue(traveledMAtom);
   const isOffRoute = useAtomValue(isOffRouteAtom);
   const replanFailure = useAtomValue(replanFailureAtom);
+  const canReplan = useAtomValue(canReplanAtom);
   const [step, followingStep] = listGuidanceSteps(route, traveledM);
   if (isOffRoute || !step) {
     return {
       icon: RouteOffIcon,
       headline: 'Off route',
-      instruction: replanFailure
-        ? 'Head back to the route'
-        : 'Finding a new route…',
+      instruction:
+        replanFailure || !canReplan
+          ? 'Head back to the route'
+          : 'Finding a new route…',
       note: replanFailure,
     };
   }
