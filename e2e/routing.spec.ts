@@ -108,7 +108,7 @@ test('a pause during a trip asks before the route is switched', async ({
   await expect(phone.page.getByText(/min · Safe/)).toBeVisible();
 
   await user.api.put('/me/pause', {body: {paused: true}});
-  await expect(phone.page.getByText(/New routes need it/)).toBeVisible();
+  await expect(phone.page.getByText(/New routes need/)).toBeVisible();
   await phone.saveScreenshots('drive-paused');
   await phone.pressButton('Allow');
   await phone.pressButton('Switch route');

@@ -10,7 +10,7 @@ export default function PausedTripBanner() {
     <Banner
       tone="moderate"
       icon={PauseIcon}
-      message="Location paused. New routes need it; your circle won't see it."
+      message="Paused. New routes need your location."
       action={{label: 'Allow', onPress: () => setHasConsent(true)}}
     />
   );
