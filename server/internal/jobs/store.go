@@ -11,7 +11,7 @@ import (
 // returns their names.
 func (r *Runner) claimDueJobs(ctx context.Context, claimAll bool) ([]string, error) {
 	now := r.clock.Now()
-	var names, claimedNames []string
+	var names []string
 	var nextRunTimes []time.Time
 	for name, entry := range r.schedules {
 		names = append(names, name)
@@ -19,12 +19,13 @@ func (r *Runner) claimDueJobs(ctx context.Context, claimAll bool) ([]string, err
 		nextRunTimes = append(nextRunTimes, now.Add(entry.interval-schedulerTickInterval/2))
 	}
 	// ORDER BY makes replicas lock the rows in the same order.
-	err := r.db.WithContext(ctx).Raw(`
+	query := r.db.WithContext(ctx).Raw(`
 		INSERT INTO job_schedules (name, next_run_at)
 		SELECT * FROM unnest(?::text[], ?::timestamptz[]) ORDER BY 1
 		ON CONFLICT (name) DO UPDATE SET next_run_at = excluded.next_run_at
 		WHERE ? OR job_schedules.next_run_at <= ?
 		RETURNING name`,
-		database.NewArray(names), database.NewArray(nextRunTimes), claimAll, now).Scan(&claimedNames).Error
-	return claimedNames, err
+		database.NewArray(names), database.NewArray(nextRunTimes), claimAll, now)
+	// If ctx is canceled between two rows, GORM's Scan appends an empty name.
+	return database.ScanRows(query, func(name *string) []any { return []any{name} })
 }
