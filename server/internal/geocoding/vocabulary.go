@@ -31,11 +31,11 @@ type term struct {
 	documentIDs []int32 // Ascending.
 }
 
-// vocabulary is an inverted index. A city has some 20,000 terms, few enough to scan for each word
-// of a query.
+// vocabulary is an inverted index. A city has some 20,000 terms, few enough to scan for typos.
 type vocabulary struct {
-	terms        []term
-	termIDByWord map[string]int32
+	terms            []term
+	termIDByWord     map[string]int32
+	termIDsByInitial [256][]int32 // By the first byte of the word.
 }
 
 func (v *vocabulary) addWord(word string, documentID int32) (termID int32) {
@@ -43,6 +43,7 @@ func (v *vocabulary) addWord(word string, documentID int32) (termID int32) {
 	if !isKnown {
 		termID = int32(len(v.terms))
 		v.termIDByWord[word] = termID
+		v.termIDsByInitial[word[0]] = append(v.termIDsByInitial[word[0]], termID)
 		v.terms = append(v.terms, term{word: word, characters: []rune(word)})
 	}
 	v.terms[termID].documentIDs = append(v.terms[termID].documentIDs, documentID)
@@ -70,26 +71,36 @@ func (v *vocabulary) matchWord(word string, isLast bool) queryWord {
 		maxEditCount = 1
 	}
 
-	for termID := range v.terms {
-		candidate := &v.terms[termID]
-		suffix, hasPrefix := strings.CutPrefix(candidate.word, word)
-		var quality matchQuality
-		switch {
-		case candidate.word == word:
-			quality = exactMatch
-		case slices.Contains(synonyms, candidate.word), hasPrefix && isNumber && slices.Contains(ordinalSuffixes, suffix):
-			quality = synonymMatch
-		case hasPrefix && allowsPrefix:
-			quality = prefixMatch
-		// "Northeast" is two edits from "Northwest", but no typo.
-		case maxEditCount > 0 && len(synonyms) == 0 && isWithinEdits(characters, candidate.characters, maxEditCount):
-			quality = typoMatch
-		default:
-			continue
+	addMatch := func(termID int32, quality matchQuality) {
+		if result.qualityByTermID[termID] == noMatch {
+			result.termIDs = append(result.termIDs, termID)
+			result.documentCount += len(v.terms[termID].documentIDs)
 		}
-		result.qualityByTermID[termID] = quality
-		result.termIDs = append(result.termIDs, int32(termID))
-		result.documentCount += len(candidate.documentIDs)
+		result.qualityByTermID[termID] = max(result.qualityByTermID[termID], quality)
+	}
+	for _, termID := range v.termIDsByInitial[word[0]] {
+		switch suffix, hasPrefix := strings.CutPrefix(v.terms[termID].word, word); {
+		case hasPrefix && suffix == "":
+			addMatch(termID, exactMatch)
+		case hasPrefix && isNumber && slices.Contains(ordinalSuffixes, suffix):
+			addMatch(termID, synonymMatch)
+		case hasPrefix && allowsPrefix:
+			addMatch(termID, prefixMatch)
+		}
+	}
+	for _, synonym := range synonyms {
+		if termID, isKnown := v.termIDByWord[synonym]; isKnown {
+			addMatch(termID, synonymMatch)
+		}
+	}
+	// "Northeast" is two edits from "Northwest", but no typo.
+	if maxEditCount == 0 || len(synonyms) > 0 {
+		return result
+	}
+	for termID := range v.terms {
+		if isWithinEdits(characters, v.terms[termID].characters, maxEditCount) {
+			addMatch(int32(termID), typoMatch)
+		}
 	}
 	return result
 }
